@@ -1,0 +1,57 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const PURE = 'lib/{geometry,vastu,detect,editor,scene,report,units,i18n,theme,validations,constants,utils}';
+const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**', 'bench/**'];
+
+const FRAMEWORKS = ['react', 'react-*', 'expo', 'expo-*', '@expo*/**', '@react-native*/**', 'zustand', '@tanstack/*'];
+const DEVICE_SERVICES = [
+  ...[
+    'file-system',
+    'image-picker',
+    'document-picker',
+    'image-manipulator',
+    'print',
+    'sharing',
+    'haptics',
+    'asset',
+  ].map((name) => `expo-${name}`),
+  'react-native-pdf-thumbnail',
+  'react-native-view-shot',
+  '@react-native-async-storage/*',
+  'idb-keyval',
+  'pdfjs-dist',
+];
+
+const LAYERS = [['app'], ['components'], ['lib/hooks', 'lib/stores'], ['lib/storage', 'lib/import'], ['lib/platform']];
+const foldersAbove = (depth) => LAYERS.slice(0, depth).flatMap((layer) => layer.map((folder) => `@/${folder}/*`));
+
+function forbid(folders, group, paths = []) {
+  const patterns = [{ group: [...group, '../*'], message: 'Imports run one way, by "@/": see docs/architecture.md.' }];
+  return {
+    files: folders.map((folder) => `${folder}/**`),
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
+  };
+}
+
+const platformCheck = { name: 'react-native', importNames: ['Platform'], message: 'Only lib/platform asks that.' };
+
+module.exports = defineConfig([
+  globalIgnores(['dist*/', 'public/', '.expo/', 'android/', 'ios/', 'test-results/', 'expo-env.d.ts']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  ...LAYERS.map((layer, depth) =>
+    layer.includes('lib/platform')
+      ? forbid(layer, foldersAbove(depth))
+      : forbid(layer, [...foldersAbove(depth), ...DEVICE_SERVICES], [platformCheck]),
+  ),
+  forbid([PURE], [...foldersAbove(LAYERS.length), ...FRAMEWORKS]),
+]);

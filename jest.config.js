@@ -1,0 +1,15 @@
+const PURE = '<rootDir>/lib/(geometry|vastu|detect|editor|scene|report|units|i18n|theme|validations|utils)/';
+const ES_MODULES = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|clipper2-ts|fast-png|iobuffer';
+
+const project = (platform, testPathIgnorePatterns) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/(components|lib|plugins|testing)/**/*.test.ts?(x)'],
+  testPathIgnorePatterns,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
+});
+
+// Pure code is the same on both platforms, so it runs once.
+module.exports = { projects: [project('ios', []), project('android', [PURE])] };

@@ -1,0 +1,11 @@
+export const LIMITS = {
+  nameLength: 80,
+  labelLength: 60,
+  notesLength: 5000,
+  polygonPoints: 500,
+  /** Each of doors, exclusions and details. */
+  items: 200,
+  fileBytes: 50 * 1024 * 1024,
+  imagePixels: 250_000_000,
+  planSidePx: 4096,
+} as const;

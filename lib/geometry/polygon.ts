@@ -1,0 +1,57 @@
+import { distance, turn, type Point, type Space } from './point';
+import { TOLERANCE } from './scalar';
+import { segmentsMeet, touchesSegment, type Segment } from './segment';
+
+/** Corners in order, either way round; the last joins the first. */
+export type Polygon<S extends Space = 'plan'> = readonly Point<S>[];
+export type PolygonFault = 'too-few-points' | 'no-area' | 'crosses-itself';
+
+/** Edge `index` runs from that corner to the next. */
+export function edgeAt<S extends Space>(polygon: Polygon<S>, index: number): Segment<S> {
+  return [polygon[index], polygon[(index + 1) % polygon.length]];
+}
+
+export function edgesOf<S extends Space>(polygon: Polygon<S>): Segment<S>[] {
+  return polygon.map((_, index) => edgeAt(polygon, index));
+}
+
+/** The shoelace formula: positive when the corners run clockwise on the page. */
+export function signedArea<S extends Space>(polygon: Polygon<S>): number {
+  let doubled = 0;
+  for (let i = 2; i < polygon.length; i++) doubled += turn(polygon[0], polygon[i - 1], polygon[i]);
+  return doubled / 2;
+}
+
+export function containsPoint<S extends Space>(polygon: Polygon<S>, { x, y }: Point<S>): boolean {
+  let inside = false;
+  for (let i = 0, previous = polygon.length - 1; i < polygon.length; previous = i++) {
+    const a = polygon[previous];
+    const b = polygon[i];
+    if (a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x)) inside = !inside;
+  }
+  return inside;
+}
+
+function liesOnOneLine<S extends Space>(polygon: Polygon<S>): boolean {
+  const [first] = polygon;
+  const far = polygon.reduce((best, point) => (distance(first, point) > distance(first, best) ? point : best));
+  return polygon.every((point) => Math.abs(turn(first, far, point)) <= TOLERANCE * distance(first, far));
+}
+
+function crossesItself<S extends Space>(polygon: Polygon<S>): boolean {
+  const edges = edgesOf(polygon);
+  return edges.some((edge, i) => {
+    const next = edges[(i + 1) % edges.length];
+    const doublesBack = touchesSegment(edge, next[1]) || touchesSegment(next, edge[0]);
+    const end = i === 0 ? edges.length - 1 : edges.length;
+    for (let other = i + 2; other < end; other++) if (segmentsMeet(edge, edges[other])) return true;
+    return doublesBack;
+  });
+}
+
+/** Why these corners enclose no single area, or null when they do. */
+export function polygonFault<S extends Space>(polygon: Polygon<S>): PolygonFault | null {
+  if (polygon.length < 3) return 'too-few-points';
+  if (liesOnOneLine(polygon)) return 'no-area';
+  return crossesItself(polygon) ? 'crosses-itself' : null;
+}

@@ -1,0 +1,52 @@
+import { createInstance, type TFunction } from 'i18next';
+
+import type { LabelLanguage } from '@/types/project';
+
+import { analysisWords } from './app/analysis';
+import { commonWords } from './app/common';
+import { editorWords } from './app/editor';
+import { exportWords } from './app/export';
+import { importWords } from './app/import';
+import { projectsWords } from './app/projects';
+import { settingsWords } from './app/settings';
+import { englishLabels } from './labels/en';
+import { hindiLabels } from './labels/hi';
+
+// `app` is the controls, always English. `labels` is what a client reads, in the project's language.
+const english = {
+  app: {
+    common: commonWords,
+    projects: projectsWords,
+    import: importWords,
+    editor: editorWords,
+    analysis: analysisWords,
+    export: exportWords,
+    settings: settingsWords,
+  },
+  labels: englishLabels,
+} as const;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'app';
+    resources: typeof english;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  defaultNS: 'app',
+  resources: { en: english, hi: { labels: hindiLabels } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export type Words = TFunction<'labels'>;
+
+const WORDS: Record<LabelLanguage, Words> = { en: i18n.getFixedT('en', 'labels'), hi: i18n.getFixedT('hi', 'labels') };
+
+export function wordsFor(language: LabelLanguage): Words {
+  return WORDS[language];
+}
