@@ -1,7 +1,7 @@
 import type { ExportFormat, ExportRecord, Project, ProjectStatus } from '@/types/project';
 
 export type ProjectSummary = Pick<Project, 'id' | 'name' | 'updatedAt' | 'thumbnailUri'> & { status: ProjectStatus };
-export type UnreadableRecord = { id: string; reason: 'corrupt' | 'too-new' };
+export type UnreadableRecord = { id: string; reason: 'corrupt' | 'missing' | 'too-new' };
 export type ProjectListing = { projects: ProjectSummary[]; unreadable: UnreadableRecord[] };
 
 /** An imported plan, still in scratch files. The store copies them; the caller removes them. */
@@ -13,7 +13,7 @@ export type NewPlan = Pick<
 /** A finished report: its text, or a scratch file that the store copies and the caller removes. */
 export type NewExport = { format: ExportFormat; fileName: string; content: { text: string } | { scratchUri: string } };
 
-export type StoreFault = 'not-found' | 'corrupt' | 'too-new' | 'write-failed';
+export type StoreFault = 'not-found' | 'corrupt' | 'too-new' | 'plan-missing' | 'read-failed' | 'write-failed';
 
 export class StoreError extends Error {
   constructor(

@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { APP_FOLDER } from '@/lib/constants/app-folder';
+
+import type { Files } from './files.types';
+
+const fileAt = (path: string): File => new File(Paths.document, APP_FOLDER, path);
+const folderAt = (path: string): Directory => new Directory(Paths.document, APP_FOLDER, path);
+
+function placeFor(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const files: Files = {
+  async uriOf(path) {
+    const file = fileAt(path);
+    if (!file.exists) throw new Error(`No file at ${path}`);
+    return file.uri;
+  },
+
+  async copyIn(sourceUri, path) {
+    await new File(sourceUri).copy(placeFor(path));
+  },
+
+  async writeText(path, text) {
+    placeFor(path).write(text);
+  },
+
+  async namesIn(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+
+  async removeFolder(path) {
+    const folder = folderAt(path);
+    if (folder.exists) folder.delete();
+  },
+};

@@ -1,0 +1,28 @@
+import type { Project } from '@/types/project';
+
+import type { NewPlan } from './project-store';
+
+/** What a project holds, apart from what the store gives each new one: its id, dates and files. */
+export type ProjectContent = Omit<Project, 'id' | 'createdAt' | 'updatedAt' | 'planFileUri' | 'thumbnailUri'>;
+
+export function blankProject(plan: NewPlan): ProjectContent {
+  const { name, labelLang, sourceType, pdfPage, planWidthPx, planHeightPx } = plan;
+  return {
+    name,
+    labelLang,
+    sourceType,
+    pdfPage,
+    planWidthPx,
+    planHeightPx,
+    northDeg: 0,
+    northSet: false,
+    scaleMetresPerPx: null,
+    notes: '',
+    layers: { directions: true, padas: true, brahmasthan: true },
+    boundary: { closed: false, source: 'manual' },
+    points: [],
+    doors: [],
+    exclusions: [],
+    details: [],
+  };
+}

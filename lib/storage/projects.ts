@@ -1,0 +1,7 @@
+import { files } from '@/lib/platform/files';
+import { keyValue } from '@/lib/platform/key-value';
+
+import { createProjectStore } from './create-project-store';
+import type { ProjectStore } from './project-store';
+
+export const projects: ProjectStore = createProjectStore(keyValue, files);

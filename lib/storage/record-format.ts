@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { exportRecordSchema, projectSchema } from '@/lib/validations/project';
+
+const FORMAT_VERSION = 1;
+
+// Android writes a longer row without complaint, and then cannot read it back.
+const MOST_RECORD_CHARACTERS = 1_800_000;
+
+const versionSchema = z.object({ formatVersion: z.int().positive() });
+const recordSchema = z.object({ project: projectSchema, exports: z.array(exportRecordSchema) });
+
+export type ProjectRecord = z.infer<typeof recordSchema>;
+export type Decoded = ProjectRecord | 'corrupt' | 'too-new';
+
+/** Throws on anything that could not be read back. */
+export function encodeRecord(record: ProjectRecord): string {
+  const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...recordSchema.parse(record) });
+  if (text.length > MOST_RECORD_CHARACTERS) throw new Error('The project is too large to store.');
+  return text;
+}
+
+export function decodeRecord(id: string, text: string): Decoded {
+  try {
+    const json: unknown = JSON.parse(text);
+    if (versionSchema.parse(json).formatVersion > FORMAT_VERSION) return 'too-new';
+    const record = recordSchema.parse(json);
+    return record.project.id === id ? record : 'corrupt';
+  } catch {
+    return 'corrupt';
+  }
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import type { KeyValue } from '@/lib/platform/key-value';
+
+import { bestEffort } from './best-effort';
+import { decodeRecord, encodeRecord, type Decoded, type ProjectRecord } from './record-format';
+
+const INDEX_KEY = 'vastu:index';
+const RECORD_KEY = /^vastu:(?:project|pending):(.+)$/;
+const projectKey = (id: string): string => `vastu:project:${id}`;
+const pendingKey = (id: string): string => `vastu:pending:${id}`;
+
+const indexSchema = z.array(z.string());
+
+/** The JSON documents and their index. Calls for one project must not overlap. */
+export class Records {
+  constructor(private readonly keyValue: KeyValue) {}
+
+  async storedIds(): Promise<Set<string>> {
+    const keys = await this.keyValue.getAllKeys();
+    return new Set(keys.flatMap((key) => RECORD_KEY.exec(key)?.[1] ?? []));
+  }
+
+  /** The newest valid copy. A pending one is never the older, because it is written first. */
+  async read(id: string): Promise<Decoded | 'not-found'> {
+    const texts = await Promise.all([this.keyValue.getItem(pendingKey(id)), this.keyValue.getItem(projectKey(id))]);
+    const copies = texts.filter((text) => text !== null).map((text) => decodeRecord(id, text));
+    if (copies.includes('too-new')) return 'too-new';
+    const newest = copies.find((copy) => copy !== 'corrupt');
+    if (newest && texts[0] !== null) await bestEffort(() => this.swapIn(id, encodeRecord(newest as ProjectRecord)));
+    return newest ?? (copies.length ? 'corrupt' : 'not-found');
+  }
+
+  /** Resolves once the pending key is written: from then on, `read` finds the new state. */
+  async write(record: ProjectRecord): Promise<void> {
+    const { id } = record.project;
+    const text = encodeRecord(record);
+    // What is still pending may be the only copy of the last good state.
+    const unswapped = await this.keyValue.getItem(pendingKey(id));
+    if (unswapped !== null) throw new Error('An earlier save could not be finished.');
+    try {
+      await this.keyValue.setItem(pendingKey(id), text);
+    } catch (error) {
+      // iOS keeps the value of a failed write in memory, and would hand it out.
+      await bestEffort(() => this.keyValue.removeItem(pendingKey(id)));
+      throw error;
+    }
+    await bestEffort(() => this.swapIn(id, text));
+  }
+
+  /** The older copy goes first, so that stopping half-way cannot bring it back. */
+  async remove(id: string): Promise<void> {
+    await this.keyValue.removeItem(projectKey(id));
+    await this.keyValue.removeItem(pendingKey(id));
+  }
+
+  /** The ids that should have a record. A lost or damaged index is rebuilt from the keys, so it reads as empty. */
+  async readIndex(): Promise<string[]> {
+    try {
+      return indexSchema.parse(JSON.parse((await this.keyValue.getItem(INDEX_KEY)) ?? '[]'));
+    } catch {
+      return [];
+    }
+  }
+
+  writeIndex(ids: string[]): Promise<void> {
+    return bestEffort(() => this.keyValue.setItem(INDEX_KEY, JSON.stringify(ids)));
+  }
+
+  private async swapIn(id: string, text: string): Promise<void> {
+    await this.keyValue.setItem(projectKey(id), text);
+    await this.keyValue.removeItem(pendingKey(id));
+  }
+}
