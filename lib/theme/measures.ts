@@ -7,4 +7,4 @@ export const TOUCH_TARGET = 44;
 export const WIDE_SCREEN = 700;
 
 export const FLOATING_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.16)';
-export const MOTION = { entranceMs: 460, entranceRise: 18, pressedScale: 0.97, closeMs: 160 } as const;
+export const MOTION = { entranceMs: 460, entranceRise: 18, sheetRise: 160, pressedScale: 0.97 } as const;

@@ -11,6 +11,9 @@ export type Palette = Record<Tone, string> & {
   tint: Record<Tone, string>;
 };
 
+/** A colour that text or an icon may have. */
+export type Ink = Tone | 'text' | 'mutedText' | 'onSolid';
+
 export const LIGHT: Palette = {
   page: '#F8F9FB',
   card: '#FFFFFF',

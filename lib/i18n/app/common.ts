@@ -1,5 +1,8 @@
 export const commonWords = {
+  appName: 'Vastu Floor Plan',
   back: 'Back',
+  backToPlans: 'Back to plans',
+  crash: { title: 'This screen stopped working', caption: 'Your saved plans are unchanged.' },
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
+import { RADIUS } from '@/lib/theme/measures';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  kind?: 'primary' | 'plain' | 'danger';
+  icon?: IconName;
+  /** Shows only the icon, in a square; the label is still read aloud. */
+  iconOnly?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  iconOnly,
+  disabled,
+  busy,
+  style,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const ink = kind === 'plain' ? 'text' : 'onSolid';
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.button, styles[kind], !iconOnly && styles.worded, style]}
+    >
+      {busy ? <ActivityIndicator color={palette[ink]} aria-hidden /> : icon && <Icon name={icon} ink={ink} />}
+      {!iconOnly && (
+        <Text variant="button" ink={ink} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, borderRadius: RADIUS.card },
+  worded: { paddingHorizontal: 14, paddingVertical: 6 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  primary: { backgroundColor: palette.primary },
+  danger: { backgroundColor: palette.danger },
+  plain: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.border },
+}));

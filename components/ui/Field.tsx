@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
+import { RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
+
+import { fontOf, Text } from './Text';
+
+type Props = TextInputProps & {
+  label: string;
+  value: string;
+  error?: string;
+  /** Shown under the input while there is no error. */
+  help?: string;
+  /** Stands to the right of the input. */
+  beside?: ReactNode;
+};
+
+/** A labelled input. With `maxLength` it has a counter. */
+export function Field({ label, error, help, beside, style, ...input }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { fontFamily, fontSize } = fontOf('input', input.value);
+  const note = error ?? help;
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <Text variant="strong" style={styles.label}>
+          {label}
+        </Text>
+        {input.maxLength !== undefined && (
+          <Text variant="caption" ink="mutedText">
+            {t('common.counter', { used: input.value.length, most: input.maxLength })}
+          </Text>
+        )}
+      </View>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.mutedText}
+          style={[styles.input, { fontFamily, fontSize }, error !== undefined && styles.refused, style]}
+          {...input}
+        />
+        {beside}
+      </View>
+      {note !== undefined && (
+        <Text
+          variant="caption"
+          ink={error ? 'danger' : 'mutedText'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.input,
+    backgroundColor: palette.page,
+    color: palette.text,
+    outlineColor: palette.primary,
+  },
+  refused: { borderColor: palette.danger, outlineColor: palette.danger },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/lib/hooks/use-palette';
+import { RADIUS } from '@/lib/theme/measures';
+import type { Tone } from '@/lib/theme/palette';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  primary: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** A tinted message, with room for a button at its right. A danger notice is announced. */
+export function Notice({
+  message,
+  tone,
+  children,
+}: {
+  message: string;
+  tone: Tone;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: usePalette().tint[tone] }]}
+    >
+      <Icon name={ICONS[tone]} size={18} ink={tone} />
+      <Text ink={tone} style={styles.message} aria-live={tone === 'danger' ? 'assertive' : undefined}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12, borderRadius: RADIUS.card },
+  message: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+
+import { BACKDROP } from '@/lib/theme/palette';
+
+type Props = {
+  label: string;
+  place: 'center' | 'flex-end';
+  visible?: boolean;
+  /** The backdrop was tapped. */
+  onBackdrop?: () => void;
+  /** Android's back button, or Escape. */
+  onRequestClose: () => void;
+  onDismiss?: () => void;
+  children: ReactNode;
+};
+
+export function Overlay({ label, place, onBackdrop, children, ...modal }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      {...modal}
+    >
+      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,31 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
+import { loadAsync, type FontSource } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { usePreferences } from '@/lib/stores/preferences';
+
+const TEXT_FONTS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_600SemiBold,
+};
+
+void preventAutoHideAsync();
+
+/** True once fonts and preferences are in, so that the first screen never shows in the wrong theme or type. */
+export function useStartUp(iconFont: Record<string, FontSource>): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const loads = [loadAsync({ ...TEXT_FONTS, ...iconFont }), usePreferences.persist.rehydrate()];
+    void Promise.allSettled(loads).then(() => {
+      setReady(true);
+      hide();
+    });
+  }, [iconFont]);
+  return ready;
+}
