@@ -4,8 +4,12 @@ import { APP_FOLDER } from '@/lib/constants/app-folder';
 
 import type { Files } from './files.types';
 
-const fileAt = (path: string): File => new File(Paths.document, APP_FOLDER, path);
-const folderAt = (path: string): Directory => new Directory(Paths.document, APP_FOLDER, path);
+// expo-file-system leaves [, ] and | in a path as they are, and Android then refuses the URI.
+const uriAt = (path: string): string =>
+  `${Paths.join(Paths.document, APP_FOLDER)}/${path.split('/').map(encodeURIComponent).join('/')}`;
+
+const fileAt = (path: string): File => new File(uriAt(path));
+const folderAt = (path: string): Directory => new Directory(uriAt(path));
 
 function placeFor(path: string): File {
   const file = fileAt(path);

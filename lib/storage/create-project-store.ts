@@ -13,7 +13,7 @@ import { Records } from './records';
 
 type Images = Pick<NewPlan, 'scratchImageUri' | 'scratchThumbnailUri'> & { imageFormat: string };
 
-const PLAIN_FILE_NAME = /^[^./\\][^/\\]*$|^\.+[^./\\][^/\\]*$/;
+const PLAIN_FILE_NAME = /^(?!\.*$)[^/\\]+$/;
 
 export function createProjectStore(keyValue: KeyValue, files: Files): ProjectStore {
   const records = new Records(keyValue);
@@ -82,16 +82,13 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
   }
 
   async function remove(id: string): Promise<void> {
-    await records.writeIndex(catalogue.ids().filter((other) => other !== id));
-    try {
-      await records.remove(id);
-    } catch (error) {
-      if ((await records.read(id)) !== 'not-found') throw error;
-      // iOS has dropped the record from memory, but perhaps not from disk: the next start decides about its files.
-      return catalogue.forget(id);
-    }
+    const remaining = catalogue.ids().filter((other) => other !== id);
+    await records.writeIndex(remaining);
+    const outcome = await records.remove(id);
     catalogue.forget(id);
     await bestEffort(() => removeFilesOf(files, id));
+    // Now that the files have made room.
+    if (outcome === 'needs-flush') await records.flush(remaining);
   }
 
   async function addExport(projectId: string, { format, fileName, content }: NewExport): Promise<ExportRecord> {

@@ -21,14 +21,15 @@ export class Records {
     return new Set(keys.flatMap((key) => RECORD_KEY.exec(key)?.[1] ?? []));
   }
 
-  /** The newest valid copy. A pending one is never the older, because it is written first. */
+  /** The newest valid copy, whose swap it finishes. A pending copy is never the older: it is written first. */
   async read(id: string): Promise<Decoded | 'not-found'> {
     const texts = await Promise.all([this.keyValue.getItem(pendingKey(id)), this.keyValue.getItem(projectKey(id))]);
     const copies = texts.filter((text) => text !== null).map((text) => decodeRecord(id, text));
     if (copies.includes('too-new')) return 'too-new';
-    const newest = copies.find((copy) => copy !== 'corrupt');
-    if (newest && texts[0] !== null) await bestEffort(() => this.swapIn(id, encodeRecord(newest as ProjectRecord)));
-    return newest ?? (copies.length ? 'corrupt' : 'not-found');
+    const newest = copies.find((copy) => typeof copy === 'object');
+    if (!newest) return copies.length ? 'corrupt' : 'not-found';
+    if (texts[0] !== null) await bestEffort(() => this.swapIn(id, encodeRecord(newest)));
+    return newest;
   }
 
   /** Resolves once the pending key is written: from then on, `read` finds the new state. */
@@ -49,9 +50,16 @@ export class Records {
   }
 
   /** The older copy goes first, so that stopping half-way cannot bring it back. */
-  async remove(id: string): Promise<void> {
-    await this.keyValue.removeItem(projectKey(id));
-    await this.keyValue.removeItem(pendingKey(id));
+  async remove(id: string): Promise<'removed' | 'needs-flush'> {
+    try {
+      await this.keyValue.removeItem(projectKey(id));
+      await this.keyValue.removeItem(pendingKey(id));
+      return 'removed';
+    } catch (error) {
+      if ((await this.read(id)) !== 'not-found') throw error;
+      // On a full disk, iOS drops the record from memory and then fails to write its list of keys.
+      return 'needs-flush';
+    }
   }
 
   /** The ids that should have a record. A lost or damaged index is rebuilt from the keys, so it reads as empty. */
@@ -65,6 +73,12 @@ export class Records {
 
   writeIndex(ids: string[]): Promise<void> {
     return bestEffort(() => this.keyValue.setItem(INDEX_KEY, JSON.stringify(ids)));
+  }
+
+  /** Makes iOS write its list of keys, which it does only when one comes or goes. The index can be spared. */
+  async flush(ids: string[]): Promise<void> {
+    await bestEffort(() => this.keyValue.removeItem(INDEX_KEY));
+    await this.writeIndex(ids);
   }
 
   private async swapIn(id: string, text: string): Promise<void> {
