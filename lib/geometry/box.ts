@@ -10,3 +10,31 @@ export function boundingBox<S extends Space>(points: readonly Point<S>[]): Box<S
   const y = Math.min(...ys);
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
+
+export function centreOf<S extends Space>({ x, y, width, height }: Box<S>): Point<S> {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Larger by `margin` on every side; smaller when it is negative. */
+export function growBox<S extends Space>({ x, y, width, height }: Box<S>, margin: number): Box<S> {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** Clockwise from the top left. */
+export function cornersOf<S extends Space>({ x, y, width, height }: Box<S>): Point<S>[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function boxContains<S extends Space>(box: Box<S>, { x, y }: Point<S>): boolean {
+  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}
+
+/** Touching is not overlapping. */
+export function boxesOverlap<S extends Space>(a: Box<S>, b: Box<S>): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}

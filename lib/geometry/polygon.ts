@@ -22,6 +22,10 @@ export function signedArea<S extends Space>(polygon: Polygon<S>): number {
   return doubled / 2;
 }
 
+export function clockwise<S extends Space>(polygon: Polygon<S>): Polygon<S> {
+  return signedArea(polygon) < 0 ? [...polygon].reverse() : polygon;
+}
+
 export function containsPoint<S extends Space>(polygon: Polygon<S>, { x, y }: Point<S>): boolean {
   let inside = false;
   for (let i = 0, previous = polygon.length - 1; i < polygon.length; previous = i++) {

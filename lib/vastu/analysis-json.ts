@@ -1,0 +1,73 @@
+import { wrapDegrees } from '@/lib/geometry/angle';
+import type { Point } from '@/lib/geometry/point';
+import type { Polygon } from '@/lib/geometry/polygon';
+import { wordsFor } from '@/lib/i18n';
+
+import type { Analysis, DoorHit } from './analyse';
+import { sideOf, type Direction, type PadaCode, type Side } from './names';
+import type { WarningCode } from './warnings';
+import { warningSentence } from './wording';
+
+type PadaJson = { side: Side; index: number };
+
+type DoorHitJson = {
+  doorId: string;
+  direction: Direction;
+  padaSide: Side;
+  padaIndex: number;
+  shares: (PadaJson & { share: number })[];
+  northSlackDeg: { anticlockwise: number; clockwise: number };
+  chakraPada: PadaJson;
+};
+
+export type AnalysisJson = {
+  centre: Point;
+  sectors16: { name: Direction; startDeg: number; endDeg: number; areaPx: number }[];
+  padas32: (PadaJson & { polygon: Polygon; startBearingDeg: number; areaPx: number; wallPx: number })[];
+  brahmasthan: Polygon;
+  doorHits: DoorHitJson[];
+  detailHits: { detailId: string; direction: Direction }[];
+  warnings: string[];
+  warningCodes: WarningCode[];
+};
+
+const padaJson = (code: PadaCode): PadaJson => ({ side: sideOf(code), index: Number(code[1]) });
+
+function doorHitJson({ door, direction, pada, shares, northSlack, chakraPada }: DoorHit): DoorHitJson {
+  const { side, index } = padaJson(pada);
+  return {
+    doorId: door.id,
+    direction,
+    padaSide: side,
+    padaIndex: index,
+    shares: shares.map((each) => ({ ...padaJson(each.pada), share: each.share })),
+    northSlackDeg: { anticlockwise: northSlack.anticlockwise.degrees, clockwise: northSlack.clockwise.degrees },
+    chakraPada: padaJson(chakraPada),
+  };
+}
+
+/** The `analysis` of the JSON export. Its warnings are English whatever the project's language. */
+export function analysisJson({ grid, directions, padas, doors, details, warnings }: Analysis): AnalysisJson {
+  const { centre, marks, northDeg, brahmasthan } = grid;
+  return {
+    centre,
+    sectors16: directions.map(({ code, start, end, areaPx }) => ({
+      name: code,
+      startDeg: wrapDegrees(start + northDeg),
+      endDeg: wrapDegrees(end + northDeg),
+      areaPx,
+    })),
+    padas32: padas.map(({ code, start, areaPx, stretches }, i) => ({
+      ...padaJson(code),
+      polygon: [centre, marks[i], marks[(i + 1) % marks.length]],
+      startBearingDeg: start,
+      areaPx,
+      wallPx: stretches.reduce((sum, { fromPx, toPx }) => sum + toPx - fromPx, 0),
+    })),
+    brahmasthan,
+    doorHits: doors.map(doorHitJson),
+    detailHits: details.map(({ detail, direction }) => ({ detailId: detail.id, direction })),
+    warnings: warnings.map((warning) => warningSentence(warning, wordsFor('en'))),
+    warningCodes: warnings.map(({ code }) => code),
+  };
+}

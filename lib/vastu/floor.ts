@@ -1,0 +1,32 @@
+import { centroidOf } from '@/lib/geometry/centroid';
+import { convexHull } from '@/lib/geometry/frame';
+import type { Point } from '@/lib/geometry/point';
+import { clockwise, signedArea, type Polygon } from '@/lib/geometry/polygon';
+import { subtract } from '@/lib/geometry/subtract';
+
+/** All that depends on the boundary and the exclusions, but not on north. */
+export type Floor = {
+  /** The boundary's convex hull, to which the rectangle is fitted. */
+  hull: Polygon;
+  /** The boundary less its exclusions: outlines clockwise, holes anticlockwise. */
+  rings: Polygon[];
+  centre: Point;
+  areaPx: number;
+  /** The exclusions cover too much to be used, so the rest describes the raw boundary. */
+  covered: boolean;
+};
+
+/** 95%, less what rounding the corners for the subtraction can lose. */
+const COVERED_FROM = 0.95 - 1e-6;
+
+const areaOf = (rings: Polygon[]): number => rings.reduce((sum, ring) => sum + signedArea(ring), 0);
+
+/** `points` must be a valid polygon. */
+export function floorOf(points: Polygon, exclusions: readonly { points: Polygon }[]): Floor {
+  const whole = [clockwise(points)];
+  const holes = exclusions.map((exclusion) => exclusion.points);
+  const left = holes.length ? subtract(points, holes) : whole;
+  const covered = areaOf(left) <= areaOf(whole) * (1 - COVERED_FROM);
+  const rings = covered ? whole : left;
+  return { hull: convexHull(points), rings, centre: centroidOf(rings), areaPx: areaOf(rings), covered };
+}
