@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { NewPlan, ProjectListing, StoreError } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
@@ -15,9 +16,17 @@ export const PROJECT_LIST_KEY = ['projects'] as const;
 type Named = Pick<Project, 'id' | 'name'>;
 type Change<Result, Input> = UseMutationResult<Result, StoreError, Input>;
 
+/** It listens only while its screen is in front, so an autosave in the Editor costs the list nothing. */
 export function useProjectList(): UseQueryResult<ProjectListing, StoreError> {
-  // The store hands back the same summary until a project changes, so a deep comparison would only cost time.
-  return useQuery({ queryKey: PROJECT_LIST_KEY, queryFn: () => projects.list(), structuralSharing: false });
+  return useQuery({
+    queryKey: PROJECT_LIST_KEY,
+    queryFn: () => projects.list(),
+    subscribed: useIsFocused(),
+    // Unsubscribed, it would be dropped after five minutes, and the list would lose its place.
+    gcTime: Infinity,
+    // The store hands back the same summary until a project changes.
+    structuralSharing: false,
+  });
 }
 
 function useListChange<Result, Input>(mutationFn: (input: Input) => Promise<Result>): Change<Result, Input> {

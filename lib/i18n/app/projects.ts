@@ -1,1 +1,60 @@
-export const projectsWords = {} as const;
+export const projectsWords = {
+  title: 'Plans',
+  count_one: '{{count}} plan on this device',
+  count_other: '{{count}} plans on this device',
+  matchCount: '{{shown}} of {{total}} shown',
+  new: 'New plan',
+  empty: {
+    title: 'No plans yet',
+    caption: 'Start from a photo, an image or a PDF of a floor plan. It stays on this device.',
+    import: 'Import',
+  },
+  loadFailed: { title: 'Your plans could not be loaded', caption: 'Nothing has been changed or removed.' },
+  search: {
+    label: 'Search by name',
+    clear: 'Clear search',
+    noneTitle: 'No plan matches',
+    noneCaption: 'Check the spelling, or try a part of the name.',
+  },
+  sort: { label: 'Sort by', chosen: 'Sort by: {{order}}', date: 'Last edited', name: 'Name' },
+  card: {
+    label: '{{name}}, {{status}}, edited {{date}}',
+    edited: 'Edited {{date}}',
+    actions: 'Actions for {{name}}',
+  },
+  duplicate: {
+    action: 'Duplicate',
+    suffix: ' copy',
+    done: 'Duplicated as “{{name}}”',
+  },
+  rename: {
+    action: 'Rename',
+    title: 'Rename plan',
+    field: 'Name',
+  },
+  name: { empty: 'Enter a name', tooLong: 'Use at most {{most}} characters' },
+  delete: {
+    title: 'Delete this plan?',
+    message: '“{{name}}” will be removed from this device, with its drawing, notes and reports. This cannot be undone.',
+    failed: 'The plan could not be deleted. Try again.',
+  },
+  fault: {
+    'not-found': 'This plan has been deleted.',
+    corrupt: 'This plan is damaged and cannot be read.',
+    'too-new': 'This plan was saved by a newer version of the app.',
+    'plan-missing': 'This plan’s image is missing, so it cannot be duplicated.',
+    'read-failed': 'This plan could not be read. Try again.',
+    'write-failed': 'Could not save. Free some storage on this device and try again.',
+  },
+  unreadable: {
+    damaged_one: '1 plan is damaged and cannot be opened. It has been left as it is.',
+    damaged_other: '{{count}} plans are damaged and cannot be opened. They have been left as they are.',
+    tooNew_one: '1 plan was saved by a newer version of the app. Update the app to open it.',
+    tooNew_other: '{{count}} plans were saved by a newer version of the app. Update the app to open them.',
+    remove_one: 'Delete the damaged plan',
+    remove_other: 'Delete the damaged plans',
+    removeTitle_one: 'Delete the damaged plan?',
+    removeTitle_other: 'Delete {{count}} damaged plans?',
+    removeMessage: 'Whatever is left of the image, drawing and reports will be removed. This cannot be undone.',
+  },
+} as const;

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useProjectList } from '@/lib/hooks/use-projects';
+import type { ProjectSummary } from '@/lib/storage/project-store';
+import { SPACE } from '@/lib/theme/measures';
+import { searchProjects, sortProjects, type ProjectOrder } from '@/lib/utils/arrange-projects';
+
+import { LoadingCards } from './LoadingCards';
+import { ProjectActions } from './ProjectActions';
+import { ProjectCard } from './ProjectCard';
+import { SearchCard } from './SearchCard';
+import { SortCard } from './SortCard';
+import { UnreadableNotices } from './UnreadableNotices';
+
+const startImport = (): void => router.navigate('/import');
+
+export function ProjectsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data, isError, refetch } = useProjectList();
+  const [search, setSearch] = useState('');
+  const [order, setOrder] = useState<ProjectOrder>('date');
+  const [actionsFor, setActionsFor] = useState<ProjectSummary>();
+  const all = useMemo(() => sortProjects(data?.projects ?? [], order), [data, order]);
+  const shown = useMemo(() => searchProjects(all, search), [all, search]);
+
+  const count =
+    shown.length === all.length
+      ? t('projects.count', { count: all.length })
+      : t('projects.matchCount', { shown: shown.length, total: all.length });
+
+  function whyEmpty(): ReactElement {
+    if (isError) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('projects.loadFailed.title')}
+          caption={t('projects.loadFailed.caption')}
+        >
+          <Button label={t('common.tryAgain')} onPress={refetch} />
+        </EmptyState>
+      );
+    }
+    if (!data) return <LoadingCards />;
+    if (all.length) {
+      return (
+        <EmptyState icon="magnify" title={t('projects.search.noneTitle')} caption={t('projects.search.noneCaption')} />
+      );
+    }
+    return (
+      <EmptyState icon="floor-plan" title={t('projects.empty.title')} caption={t('projects.empty.caption')}>
+        <Button icon="plus" label={t('projects.empty.import')} onPress={startImport} />
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {data && <UnreadableNotices records={data.unreadable} />}
+      {all.length > 0 && <SearchCard value={search} onChange={setSearch} />}
+      {all.length > 0 && <SortCard value={order} onChange={setOrder} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('projects.title')}
+      caption={all.length ? count : t('common.appName')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => router.navigate('/settings')} />
+          <IconButton
+            kind="primary"
+            icon="plus"
+            label={t('projects.new')}
+            onPress={() => {
+              // A search left standing would hide the plan that is about to be added.
+              setSearch('');
+              startImport();
+            }}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={shown}
+        renderItem={({ item }) => <ProjectCard project={item} onActions={setActionsFor} />}
+        ListHeaderComponent={all.length || data?.unreadable.length ? header : null}
+        ListEmptyComponent={whyEmpty()}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      <ProjectActions project={actionsFor} all={all} onClose={() => setActionsFor(undefined)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter, gap: SPACE.between },
+  header: { gap: SPACE.between },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageChoice } from '@/components/ui/LanguageChoice';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { wordsFor } from '@/lib/i18n';
+import { usePreferences, type Preferences } from '@/lib/stores/preferences';
+import { showToast } from '@/lib/stores/toast';
+
+import { Topic } from './Topic';
+import { TopicGroup } from './TopicGroup';
+
+const THEMES: Preferences['theme'][] = ['system', 'light', 'dark'];
+const LENGTH_UNITS: Preferences['lengthUnit'][] = ['feet', 'metres'];
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { labelLang, theme, lengthUnit } = usePreferences();
+
+  const wordsOf = (
+    topic: 'language' | 'theme' | 'lengthUnit' | 'angles' | 'privacy',
+  ): { title: string; description: string } => ({
+    title: t(`settings.${topic}.title`),
+    description: t(`settings.${topic}.description`),
+  });
+
+  async function change(preference: Partial<Preferences>): Promise<void> {
+    try {
+      await usePreferences.setState(preference);
+    } catch {
+      showToast({ tone: 'danger', message: t('settings.saveFailed') });
+    }
+  }
+
+  return (
+    <Screen back title={t('settings.title')}>
+      <TopicGroup title={t('settings.preferences')}>
+        <Topic icon="translate" tone="primary" {...wordsOf('language')}>
+          <LanguageChoice value={labelLang} onChange={(chosen) => change({ labelLang: chosen })} />
+        </Topic>
+        <Topic icon="ruler" tone="primary" {...wordsOf('lengthUnit')}>
+          <Segmented
+            label={t('settings.lengthUnit.title')}
+            options={LENGTH_UNITS.map((value) => ({ value, label: t(`settings.lengthUnit.${value}`) }))}
+            value={lengthUnit}
+            onChange={(chosen) => change({ lengthUnit: chosen })}
+          />
+        </Topic>
+        <Topic icon="theme-light-dark" tone="primary" {...wordsOf('theme')}>
+          <Segmented
+            label={t('settings.theme.title')}
+            options={THEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
+            value={theme}
+            onChange={(chosen) => change({ theme: chosen })}
+          />
+        </Topic>
+      </TopicGroup>
+      <TopicGroup title={t('settings.about')}>
+        <Topic icon="compass-outline" tone="info" {...wordsOf('angles')} />
+        <Topic icon="shield-lock-outline" tone="success" {...wordsOf('privacy')} />
+        <Topic
+          icon="scale-balance"
+          tone="warning"
+          title={t('settings.disclaimer')}
+          description={wordsFor('en')('disclaimer')}
+        />
+      </TopicGroup>
+    </Screen>
+  );
+}
