@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { NamingScreen } from '@/components/import/NamingScreen';
+import { PagesScreen } from '@/components/import/PagesScreen';
+import { SourceScreen } from '@/components/import/SourceScreen';
+import { WorkingScreen } from '@/components/import/WorkingScreen';
+import { useImport } from '@/lib/hooks/use-import';
+
+export default function ImportRoute(): ReactElement {
+  const { current, pick, choosePage, cancel, saving } = useImport(({ id }) => router.replace(`/projects/${id}`));
+  switch (current.step) {
+    case 'source':
+      return <SourceScreen step={current} onPick={pick} />;
+    case 'working':
+      return <WorkingScreen step={current} onCancel={cancel} />;
+    case 'pages':
+      return <PagesScreen step={current} onChoose={choosePage} onCancel={cancel} />;
+    case 'naming':
+      return <NamingScreen step={current} saving={saving} onCancel={cancel} />;
+  }
+}

@@ -1,0 +1,60 @@
+import type { SharedRef } from 'expo-modules-core/types';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import type { Box, Size } from '@/lib/geometry/box';
+import type { Pixels } from '@/types/pixels';
+
+import { pixelRegion } from './images-region';
+import type { ImageFormat, ScratchImage } from './images.types';
+import { scratch } from './scratch';
+
+type Change = { region?: Box; steps?: Size[] };
+
+/** Lends `work` a bitmap, cropped and then resized through each step, and frees its memory straight after. */
+export async function withBitmap<Result>(
+  source: string | SharedRef<'image'>,
+  { region, steps = [] }: Change,
+  work: (bitmap: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  const context = ImageManipulator.manipulate(source);
+  let bitmap: ImageRef | undefined;
+  try {
+    if (region) context.crop({ originX: region.x, originY: region.y, width: region.width, height: region.height });
+    for (const size of steps) context.resize(size);
+    bitmap = await context.renderAsync();
+    return await work(bitmap);
+  } finally {
+    bitmap?.release();
+    context.release();
+  }
+}
+
+/** The same for a region, or the whole, of a file whose size is not yet known. */
+export function withShrunk<Result>(
+  uri: string,
+  { region, stepsFor }: { region?: Box; stepsFor: (size: Size) => Size[] },
+  work: (bitmap: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  return withBitmap(uri, {}, (whole) => {
+    const part = region && pixelRegion(region, whole);
+    return withBitmap(whole, { region: part, steps: stepsFor(part ?? whole) }, work);
+  });
+}
+
+export async function saveBitmap(bitmap: ImageRef, format: ImageFormat, quality = 1): Promise<ScratchImage> {
+  const options = { format: format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality };
+  const { uri, width, height } = await bitmap.saveAsync(options);
+  return { uri, width, height, format };
+}
+
+/** A PNG file is the only way that a phone's bitmap reaches JavaScript. */
+export async function pixelsOf(bitmap: ImageRef): Promise<Pixels> {
+  const { uri } = await saveBitmap(bitmap, 'png');
+  try {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- run on first use, not at start-up
+    const { decodePng } = require('./pixels-png') as typeof import('./pixels-png');
+    return decodePng(await scratch.bytesOf(uri));
+  } finally {
+    scratch.remove(uri);
+  }
+}

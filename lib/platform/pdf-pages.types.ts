@@ -1,0 +1,14 @@
+import type { ScratchImage } from './images.types';
+
+/** Pages count from 1. */
+export type PdfPages = {
+  pageCount: number;
+  /** A small picture of a page, which lasts until `close`. Aborting says that it is no longer on screen. */
+  thumbnail(page: number, signal: AbortSignal): Promise<string>;
+  /** The page at twice its size, within the limit. It never waits for thumbnails. */
+  render(page: number): Promise<ScratchImage>;
+  close(): void;
+};
+
+/** Rejects with a Refusal if the file is locked or damaged. The file must stay until `close`. */
+export type OpenPdf = (uri: string) => Promise<PdfPages>;

@@ -1,0 +1,29 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { SCRATCH_FOLDER } from './scratch-folder';
+import type { Scratch } from './scratch.types';
+
+// Where each library puts its output in the cache. PDF pages lie loose, named after their source.
+const FOLDERS = [SCRATCH_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator'];
+const PDF_PAGE = /-thumbnail-\d+-\d+\.jpg$/;
+
+/** What cannot be removed now is left for the next sweep, and must not fail the work that is done. */
+function removeIfPossible(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {}
+}
+
+export const scratch: Scratch = {
+  sizeOf: async (uri) => new File(uri).size,
+
+  bytesOf: (uri) => new File(uri).bytes(),
+
+  remove: (uri) => removeIfPossible(new File(uri)),
+
+  sweep() {
+    for (const entry of new Directory(Paths.cache).list()) {
+      if (FOLDERS.includes(entry.name) || PDF_PAGE.test(entry.name)) removeIfPossible(entry);
+    }
+  },
+};
