@@ -89,8 +89,8 @@ export function createImportFlow(): ImportFlow {
       if (now.step !== 'source' || now.picking) return;
       const { signal } = (fileWork = new AbortController());
       show({ step: 'source', picking: source });
-      scratch.sweep();
       await attempt(START, signal, async () => {
+        scratch.sweep();
         const file = await pickers[source]().catch(refuseAs(UNAVAILABLE[source]));
         return file ? readFile(holdFileUntil(signal, file), signal) : show(START, signal);
       });

@@ -3,7 +3,7 @@ import { normaliseImage, thumbnailOf } from '@/lib/platform/images';
 import type { ScratchImage } from '@/lib/platform/images.types';
 import { scratch } from '@/lib/platform/scratch';
 import type { NewPlan } from '@/lib/storage/project-store';
-import { Refusal } from '@/lib/utils/refusal';
+import { Refusal, refuseAs } from '@/lib/utils/refusal';
 
 import { inspectFile, type PlanFormat } from './inspect-file';
 
@@ -45,6 +45,8 @@ export async function preparePlan(
 ): Promise<PreparedPlan> {
   holdFileUntil(signal, image);
   const thumbnail = holdFileUntil(signal, await thumbnailOf(image.uri));
+  // On a full disk, Android's encoder reports success and leaves half a file.
+  for (const { uri } of [image, thumbnail]) await scratch.bytesOf(uri).then(inspectFile).catch(refuseAs('failed'));
   return {
     sourceType: pdfPage === null ? 'image' : 'pdf',
     pdfPage,

@@ -41,7 +41,7 @@ export const openPdf: OpenPdf = async (uri) => {
 
     close() {
       // The library cannot be stopped, so thumbnails still being drawn are removed when they arrive.
-      // If it fails, it removes its own.
+      // Those of a run that fails are left for the next sweep.
       void thumbnails?.then(
         (pages) => pages.forEach((page) => scratch.remove(page.uri)),
         () => undefined,

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PickedFile, Pickers } from './pickers.types';
 import { newScratchFile } from './scratch-folder';
@@ -21,7 +22,8 @@ export const pickers: Pickers = {
 
   async files() {
     // Any type, or a plan with a missing or wrong extension could not be chosen.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // iOS has made the app a copy already, which would stay behind if the picker made a second.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS !== 'ios' });
     return assets && adopt(assets[0].uri, assets[0].name);
   },
 };
