@@ -36,7 +36,7 @@ export const ProjectCard = memo(function ProjectCard({ project, onActions }: Pro
           <View style={styles.facts}>
             <StatusChip status={status} />
             <Text variant="caption" ink="mutedText">
-              {t('projects.card.edited', { date })}
+              {date}
             </Text>
           </View>
         </View>

@@ -21,6 +21,9 @@ import { UnreadableNotices } from './UnreadableNotices';
 
 const startImport = (): void => router.navigate('/import');
 
+// A list measures its separators, but not a flex gap.
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
 export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const { data, isError, refetch } = useProjectList();
@@ -94,6 +97,7 @@ export function ProjectsScreen(): ReactElement {
         data={shown}
         renderItem={({ item }) => <ProjectCard project={item} onActions={setActionsFor} />}
         ListHeaderComponent={all.length || data?.unreadable.length ? header : null}
+        ItemSeparatorComponent={Gap}
         ListEmptyComponent={whyEmpty()}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
@@ -105,6 +109,7 @@ export function ProjectsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter, gap: SPACE.between },
-  header: { gap: SPACE.between },
+  list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  header: { gap: SPACE.between, paddingBottom: SPACE.between },
+  gap: { height: SPACE.between },
 });

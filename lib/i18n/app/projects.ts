@@ -19,7 +19,6 @@ export const projectsWords = {
   sort: { label: 'Sort by', chosen: 'Sort by: {{order}}', date: 'Last edited', name: 'Name' },
   card: {
     label: '{{name}}, {{status}}, edited {{date}}',
-    edited: 'Edited {{date}}',
     actions: 'Actions for {{name}}',
   },
   duplicate: {

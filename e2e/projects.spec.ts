@@ -1,0 +1,177 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { importPlan } from './support/import-plan';
+import { chooseAction, deleteProject, projectCard, projectCards } from './support/project-list';
+import { fillStorage, seedProjects, storedFileSizes, storedProjects, storedValues } from './support/stored-data';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const editedOn = (day: number) => `2027-01-0${day}T12:00:00.000Z`;
+
+const expectCards = (page: Page, names: string[]) =>
+  expect(projectCards(page)).toHaveText(names.map((name) => new RegExp(`^${name}(Draft|Ready)`)));
+
+async function importAndReturn(page: Page, name: string) {
+  await importPlan(page, { name });
+  await button(page, 'Back').click();
+  await expect(projectCard(page, name)).toBeVisible();
+}
+
+test('acceptance 1: a fresh install shows "No plans yet" and an Import button', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
+  await button(page, 'Import').click();
+  await expect(page).toHaveURL('/import');
+});
+
+test('acceptance 12: a deleted project leaves the list, and its plan file leaves storage', async ({ page }) => {
+  await importAndReturn(page, 'Keep');
+  const kept = { files: await storedFileSizes(page), values: await storedValues(page) };
+  await importAndReturn(page, 'Flat 402');
+  const { id, planFileUri } = (await storedProjects(page)).find(({ name }) => name === 'Flat 402')!;
+  expect((await storedFileSizes(page))[planFileUri]).toBeGreaterThan(1000);
+
+  await deleteProject(page, 'Flat 402');
+
+  await expectCards(page, ['Keep']);
+  expect(await storedFileSizes(page)).toEqual(kept.files);
+  expect(await storedValues(page)).toEqual(kept.values);
+  await page.goto(`/projects/${id}`);
+  await button(page, 'Back to plans').click();
+  await expectCards(page, ['Keep']);
+});
+
+test('workspace: a card shows its thumbnail, name, date and status, and opens the project', async ({ page }) => {
+  await seedProjects(page, [
+    { name: 'Villa', updatedAt: editedOn(5) },
+    { name: 'Plot', updatedAt: editedOn(2), boundary: { closed: false, source: 'manual' } },
+  ]);
+  await expect(page.getByText('2 plans on this device')).toBeVisible();
+  await expect(projectCards(page)).toHaveText(['VillaReady5 Jan 2027', 'PlotDraft2 Jan 2027']);
+  await expect(projectCard(page, 'Plot').locator('img')).toHaveJSProperty('naturalWidth', 170);
+  await projectCard(page, 'Plot').click();
+  await expect(page).toHaveURL('/projects/plan1');
+});
+
+test('workspace: the list is searched in either script, and sorted by date or name', async ({ page }) => {
+  const names = ['Plan 2', 'शर्मा निवास', 'Plan 10', 'apartment'];
+  await seedProjects(
+    page,
+    names.map((name, index) => ({ name, updatedAt: editedOn(index + 1) })),
+  );
+  await expectCards(page, [...names].reverse());
+
+  await button(page, 'Sort by: Last edited').click();
+  await page.getByRole('radio', { name: 'Name' }).click();
+  await expectCards(page, ['apartment', 'Plan 2', 'Plan 10', 'शर्मा निवास']);
+
+  const search = page.getByRole('searchbox', { name: 'Search by name' });
+  await search.pressSequentially('  pLAN ');
+  await expectCards(page, ['Plan 2', 'Plan 10']);
+  await expect(page.getByText('2 of 4 shown')).toBeVisible();
+  await search.fill('निवास');
+  await expectCards(page, ['शर्मा निवास']);
+  await search.fill('temple');
+  await expect(page.getByRole('heading', { name: 'No plan matches' })).toBeVisible();
+  await button(page, 'Clear search').click();
+  await expect(projectCards(page)).toHaveCount(4);
+});
+
+test('workspace: renaming takes 1 to 80 characters, and keeps the typed name when storage is full', async ({
+  page,
+}) => {
+  await seedProjects(page, [{ name: 'Villa' }]);
+  await chooseAction(page, 'Villa', 'Rename');
+  const field = page.getByRole('textbox', { name: 'Name', exact: true });
+  await field.fill('   ');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a name');
+  await field.fill('x'.repeat(90));
+  await expect(field).toHaveValue('x'.repeat(80));
+
+  const makeRoom = await fillStorage(page);
+  await field.fill(' <b>गृह</b> ');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  expect(await storedProjects(page)).toMatchObject([{ name: 'Villa' }]);
+
+  await makeRoom();
+  await button(page, 'Save').click();
+  await expectCards(page, ['<b>गृह</b>']);
+  await page.reload();
+  await expectCards(page, ['<b>गृह</b>']);
+});
+
+test('workspace: deleting an original leaves its duplicate whole', async ({ page }) => {
+  await seedProjects(page, [{ name: 'Villa' }]);
+  const [{ id, name, createdAt, updatedAt, planFileUri, thumbnailUri, ...drawing }] = await storedProjects(page);
+  const sizes = await storedFileSizes(page);
+
+  await chooseAction(page, 'Villa', 'Duplicate');
+  await expect(projectCard(page, 'Villa copy')).toBeVisible();
+  await deleteProject(page, 'Villa');
+  await expectCards(page, ['Villa copy']);
+  await page.reload();
+
+  const [copy] = await storedProjects(page);
+  expect(copy).toMatchObject(drawing);
+  expect(await storedFileSizes(page)).toEqual({
+    [copy.planFileUri]: sizes[planFileUri],
+    [copy.thumbnailUri]: sizes[thumbnailUri],
+  });
+  await projectCard(page, 'Villa copy').click();
+  await expect(page.getByLabel('Plan', { exact: true }).locator('img')).toHaveJSProperty('naturalWidth', 170);
+});
+
+test('workspace: a delete can be cancelled, and works on full storage where a duplicate does not', async ({ page }) => {
+  await seedProjects(page, [{ name: 'Villa' }]);
+  const files = await storedFileSizes(page);
+  await chooseAction(page, 'Villa', 'Delete');
+  await button(page, 'Cancel').click();
+  await expectCards(page, ['Villa']);
+
+  await fillStorage(page);
+  await chooseAction(page, 'Villa', 'Duplicate');
+  await expect(page.getByText('Could not save')).toBeVisible();
+  expect(await storedFileSizes(page)).toEqual(files);
+
+  await deleteProject(page, 'Villa');
+  await expect(page.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
+  expect(await storedFileSizes(page)).toEqual({});
+});
+
+test('workspace: unreadable records are reported above the list, and kept until the user says', async ({ page }) => {
+  await seedProjects(page, [{ name: 'Whole' }, {}, {}, {}]);
+  await page.evaluate(() => {
+    localStorage.setItem('vastu:project:plan1', '{"formatVersion":1,"proj');
+    localStorage.removeItem('vastu:project:plan2');
+    localStorage.setItem('vastu:project:plan3', '{"formatVersion":2}');
+  });
+  const before = { files: await storedFileSizes(page), values: await storedValues(page) };
+  await page.reload();
+
+  await expectCards(page, ['Whole']);
+  await expect(page.getByText('2 plans are damaged')).toBeVisible();
+  await expect(page.getByText('1 plan was saved by a newer version')).toBeVisible();
+  expect({ files: await storedFileSizes(page), values: await storedValues(page) }).toEqual(before);
+
+  await button(page, 'Delete the damaged plans').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('2 plans are damaged')).toBeHidden();
+  const keptPaths = Object.keys(before.files).filter((path) => /plan[03]/.test(path));
+  expect(Object.keys(await storedFileSizes(page))).toEqual(keptPaths);
+});
+
+test('workspace: a list that cannot be loaded says so, and can be tried again', async ({ page }) => {
+  await seedProjects(page, [{ name: 'Villa' }]);
+  await page.addInitScript(() => {
+    const { key } = Storage.prototype;
+    Storage.prototype.key = () => {
+      Storage.prototype.key = key;
+      throw new Error('Storage is unavailable.');
+    };
+  });
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Your plans could not be loaded' })).toBeVisible();
+  await button(page, 'Try again').click();
+  await expectCards(page, ['Villa']);
+});
