@@ -38,3 +38,12 @@ export function boxContains<S extends Space>(box: Box<S>, { x, y }: Point<S>): b
 export function boxesOverlap<S extends Space>(a: Box<S>, b: Box<S>): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
+
+export function boxAround<S extends Space>({ x, y }: Point<S>, { width, height }: Size): Box<S> {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+/** How far an upright box reaches from its centre along the unit vector `way`. */
+export function reachOf<S extends Space>({ width, height }: Size, way: Point<S>): number {
+  return (width * Math.abs(way.x) + height * Math.abs(way.y)) / 2;
+}

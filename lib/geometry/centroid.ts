@@ -1,8 +1,8 @@
-import { turn, type Point } from './point';
+import { turn, type Point, type Space } from './point';
 import type { Polygon } from './polygon';
 
 /** The area centroid of rings that together have an area. A hole runs the other way round from its outline. */
-export function centroidOf(rings: readonly Polygon[]): Point {
+export function centroidOf<S extends Space>(rings: readonly Polygon<S>[]): Point<S> {
   const origin = rings[0][0];
   let weight = 0;
   let x = 0;

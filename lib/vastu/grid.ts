@@ -14,6 +14,8 @@ export type Grid = {
   northDeg: ImageAngle;
   /** The floor's centroid, where every ray starts. */
   centre: Point;
+  /** The boundary's convex hull, clockwise. */
+  hull: Polygon;
   /** NW, NE, SE, SW. */
   rectangle: Polygon;
   /** Where each pada starts on the rectangle, N1 first. */
@@ -40,7 +42,7 @@ export function gridOf({ hull, centre }: Floor, northDeg: ImageAngle): Grid {
     const side = edgeAt(rectangle, Math.floor(pada / PADAS_PER_SIDE));
     return between(side[0], side[1], (pada % PADAS_PER_SIDE) / PADAS_PER_SIDE);
   });
-  return { northDeg, centre, rectangle, marks, brahmasthan: onPlan(middleThird(frame.box)), frame };
+  return { northDeg, centre, hull, rectangle, marks, brahmasthan: onPlan(middleThird(frame.box)), frame };
 }
 
 /** The centre has no direction of its own. Where one is needed, it counts as due north. */

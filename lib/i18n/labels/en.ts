@@ -61,6 +61,9 @@ export const englishLabels = {
     squareFeet: 'sq ft',
   },
   legendEntry: {
+    boundary: 'Boundary',
+    door: 'Door',
+    exclusion: 'Exclusion',
     directions: '16 directions, 22.5° each',
     padas: '32 padas, 8 on each side',
     brahmasthan: 'Brahmasthan, at the rectangle’s centre',

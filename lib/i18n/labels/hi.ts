@@ -64,6 +64,9 @@ export const hindiLabels: Translation<typeof englishLabels> = {
     squareFeet: 'वर्ग फ़ुट',
   },
   legendEntry: {
+    boundary: 'सीमा',
+    door: 'द्वार',
+    exclusion: 'छोड़ा गया क्षेत्र',
     directions: '16 दिशाएँ, प्रत्येक 22.5°',
     padas: '32 पद, हर भुजा पर 8',
     brahmasthan: 'ब्रह्मस्थान, आयत के मध्य में',

@@ -1,0 +1,99 @@
+import { boundingBox, boxContains, reachOf } from '@/lib/geometry/box';
+import { toScreen } from '@/lib/geometry/camera';
+import { centroidOf } from '@/lib/geometry/centroid';
+import { chordsOf } from '@/lib/geometry/chords';
+import { clipPolygon } from '@/lib/geometry/clip';
+import { between, distance, heading, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { containsPoint, signedArea, type Polygon } from '@/lib/geometry/polygon';
+import { nameOf } from '@/lib/vastu/wording';
+import type { Detail, Exclusion } from '@/types/project';
+
+import { brahmasthanCentre } from './grid-shapes';
+import { beside, keepClear, place, type LabelStyle } from './label-layout';
+import { doorsOnScreen, pinsOnScreen } from './plan-shapes';
+import { onScreen, type GridStage, type Stage } from './stage';
+import { COLOUR, MARK_RADIUS } from './styles';
+import { captionOf, shortened, type Caption } from './text-size';
+
+const WIDEST_LABEL = 104;
+const DOOR_ROOM = 6;
+
+const chip = (colour: string): LabelStyle => ({ bold: false, colour, background: COLOUR.paper });
+const userCaption = (text: string): Caption => captionOf(shortened(text, WIDEST_LABEL));
+
+/** The middle of what shows of a region; for one that bends round its own middle, that of its widest part there. */
+function middleOf(seen: Polygon<'screen'>): ScreenPoint {
+  const centroid = centroidOf([seen]);
+  if (containsPoint(seen, centroid)) return centroid;
+  const chords = chordsOf(seen, centroid, { x: 1, y: 0 }).sort((a, b) => distance(...b) - distance(...a));
+  return chords.length ? between(...chords[0], 0.5) : centroid;
+}
+
+function placeRegionLabel(
+  { camera, layout, words }: Stage,
+  key: string,
+  item: Exclusion | Detail,
+  colour: string,
+): void {
+  const seen = clipPolygon(onScreen(camera, item.points), layout.screen);
+  if (seen.length < 3) return;
+  const caption = userCaption(nameOf(item, words));
+  const middle = middleOf(seen);
+  const { width, height } = boundingBox(seen);
+  // A label that would hide a small region goes beside it.
+  const spots =
+    width < caption.width && height < 2 * caption.height
+      ? beside(middle, height / 2, caption)
+      : [middle, ...beside(middle, caption.height / 2, caption).slice(0, 2)];
+  place(layout, key, caption, chip(colour), spots);
+}
+
+function placeDoorLabels(stage: Stage): void {
+  const { layout, outline } = stage;
+  const inside = signedArea(outline) < 0 ? 1 : -1;
+  for (const { door, segment } of doorsOnScreen(stage)) {
+    const middle = between(segment[0], segment[1], 0.5);
+    if (!door.label.trim() || !boxContains(layout.screen, middle)) continue;
+    const caption = userCaption(door.label.trim());
+    const across = leftOf(heading(segment[0], segment[1]));
+    const gap = inside * (reachOf(caption, across) + DOOR_ROOM);
+    const spots = [gap, -gap].map((offset) => moved(middle, across, offset));
+    place(layout, `door-${door.id}`, caption, chip(COLOUR.door), spots);
+  }
+}
+
+/** Keeps labels that are placed from now on off the pins and the doors. */
+export function keepMarksClear(stage: Stage): void {
+  const doors = doorsOnScreen(stage).map(({ segment }) => between(segment[0], segment[1], 0.5));
+  for (const mark of [...doors, ...pinsOnScreen(stage)]) {
+    if (boxContains(stage.layout.screen, mark)) keepClear(stage.layout, mark, MARK_RADIUS.pin - 1);
+  }
+}
+
+export function placeItemLabels(stage: Stage): void {
+  const { plan, camera, layout, words } = stage;
+  placeDoorLabels(stage);
+  for (const detail of plan.details) {
+    const key = `detail-${detail.id}`;
+    const pin = toScreen(camera, detail.points[0]);
+    if (detail.kind === 'room') placeRegionLabel(stage, key, detail, COLOUR.detail);
+    else if (boxContains(layout.screen, pin)) {
+      const caption = userCaption(nameOf(detail, words));
+      place(layout, key, caption, chip(COLOUR.detail), beside(pin, MARK_RADIUS.pin, caption));
+    }
+  }
+  for (const exclusion of plan.exclusions)
+    placeRegionLabel(stage, `exclusion-${exclusion.id}`, exclusion, COLOUR.exclusion);
+}
+
+/** Inside the Brahmasthan, as near to its middle as the two centre marks allow. */
+export function placeBrahmasthanLabel(stage: GridStage): void {
+  const { grid, camera, layout, captions } = stage;
+  const seen = clipPolygon(onScreen(camera, grid.brahmasthan), layout.screen);
+  if (seen.length < 3) return;
+  keepClear(layout, brahmasthanCentre(stage), MARK_RADIUS.cross);
+  const { x, y } = centroidOf([seen]);
+  const first = MARK_RADIUS.cross + captions.brahmasthan.height / 2 + 3;
+  const spots = [first, first + 8, first + 16, 0].flatMap((down) => [down, -down].map((dy) => ({ x, y: y + dy })));
+  place(layout, 'brahmasthan', captions.brahmasthan, chip(COLOUR.brahmasthan), spots);
+}

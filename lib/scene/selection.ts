@@ -1,0 +1,61 @@
+import { reachOf } from '@/lib/geometry/box';
+import { toScreen } from '@/lib/geometry/camera';
+import { distance, heading, leftOf, moved, type Point } from '@/lib/geometry/point';
+import { stretchesByPada, type Stretch, type Wall } from '@/lib/vastu/walls';
+import type { Shape } from '@/types/scene';
+
+import { beside, keepClear, place, type LabelStyle } from './label-layout';
+import { discsPath, fillsPath, linesPath, segmentsAlong } from './paths';
+import { onScreen, type GridStage } from './stage';
+import { COLOUR, MARK_RADIUS, shapesOf } from './styles';
+import { captionOf } from './text-size';
+
+const WALL_NUMBER: LabelStyle = { bold: true, colour: COLOUR.selected, background: COLOUR.paper };
+const CORNER_ROOM = MARK_RADIUS.corner + 1;
+
+/** The way that a tape goes along the wall, from its corner to the start of the stretch. */
+function tapeOf({ wall, fromPx, path }: Stretch): Point[] {
+  let walked = 0;
+  const passed = wall.path.filter((point, i) => (walked += i && distance(wall.path[i - 1], point)) <= fromPx);
+  return [...passed, path[0]];
+}
+
+/** Beside the corner's mark, on the inside of its own wall. */
+function placeWallNumber({ camera, layout, words }: GridStage, { number, path }: Wall): void {
+  const caption = captionOf(`${words('wall')} ${number}`);
+  const corner = toScreen(camera, path[0]);
+  const along = heading(corner, toScreen(camera, path[1]));
+  const outwards = leftOf(along);
+  const onWall = moved(corner, along, reachOf(caption, along) + CORNER_ROOM);
+  const spots = [-1, 1].map((side) => moved(onWall, outwards, side * (reachOf(caption, outwards) + CORNER_ROOM)));
+  place(layout, `wall-${number}`, caption, WALL_NUMBER, [...spots, ...beside(corner, CORNER_ROOM, caption)]);
+}
+
+/** `wedge` goes beneath the boundary, `walls` over it, and `corners` over all. `placeLabels` names the walls. */
+export type Selection = { wedge: Shape[]; walls: Shape[]; corners: Shape[]; placeLabels: () => void };
+
+export function selectionOf(stage: GridStage, pada: number): Selection {
+  const { plan, grid, camera, centre, cells, layers, layout, area } = stage;
+  const [start, end] = cells[pada];
+  const stretches = stretchesByPada(plan.points, grid)[pada];
+  const walls = [...new Set(stretches.map(({ wall }) => wall))];
+  const corners = walls.map(({ path }) => toScreen(camera, path[0]));
+  const along = (paths: Point[][]): string =>
+    linesPath(
+      paths.flatMap((path) => segmentsAlong(onScreen(camera, path))),
+      area,
+    );
+  return {
+    wedge: shapesOf({
+      selectedWash: fillsPath([[centre, start, end]], area),
+      selectedEdge: linesPath(segmentsAlong([start, centre, end]), area),
+      selectedCell: layers.padas ? fillsPath([cells[pada]], area) : '',
+    }),
+    walls: shapesOf({ tape: along(stretches.map(tapeOf)), stretch: along(stretches.map(({ path }) => path)) }),
+    corners: shapesOf({ corner: discsPath(corners, MARK_RADIUS.corner, area) }),
+    placeLabels: () => {
+      corners.forEach((corner) => keepClear(layout, corner, MARK_RADIUS.corner));
+      walls.forEach((wall) => placeWallNumber(stage, wall));
+    },
+  };
+}
