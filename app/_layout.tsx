@@ -1,11 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ScreenBoundary } from '@/components/shell/ScreenBoundary';
+import { ScreenStack } from '@/components/shell/ScreenStack';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { queryClient } from '@/lib/hooks/query-client';
@@ -23,10 +22,7 @@ export default function AppLayout(): ReactElement | null {
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={palette === DARK ? 'light' : 'dark'} />
-          <Stack
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
-            screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-          />
+          <ScreenStack />
           <ToastHost />
         </QueryClientProvider>
       </I18nextProvider>

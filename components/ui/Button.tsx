@@ -15,6 +15,8 @@ type Props = {
   icon?: IconName;
   /** Shows only the icon, in a square; the label is still read aloud. */
   iconOnly?: boolean;
+  /** Read aloud after the label. */
+  hint?: string;
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export function Button({
   kind = 'primary',
   icon,
   iconOnly,
+  hint,
   disabled,
   busy,
   style,
@@ -39,6 +42,7 @@ export function Button({
       onPress={() => onPress()}
       disabled={disabled || busy}
       aria-busy={busy}
+      accessibilityHint={hint}
       style={[styles.button, styles[kind], !iconOnly && styles.worded, style]}
     >
       {busy ? <ActivityIndicator color={palette[ink]} aria-hidden /> : icon && <Icon name={icon} ink={ink} />}

@@ -17,7 +17,7 @@ type Props = TextInputProps & {
   beside?: ReactNode;
 };
 
-/** A labelled input. With `maxLength` it has a counter. */
+/** A labelled input. With `maxLength` it has a counter, and with `multiline` it fills its parent. */
 export function Field({ label, error, help, beside, style, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
   const { fontFamily, fontSize } = fontOf('input', input.value);
   const note = error ?? help;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, input.multiline && styles.filling]}>
       <View style={styles.row}>
         <Text variant="strong" style={styles.label}>
           {label}
@@ -36,8 +36,9 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
           </Text>
         )}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, input.multiline && styles.filling]}>
         <TextInput
+          textAlignVertical={input.multiline ? 'top' : undefined}
           aria-label={label}
           placeholderTextColor={palette.mutedText}
           style={[styles.input, { fontFamily, fontSize }, error !== undefined && styles.refused, style]}
@@ -62,6 +63,7 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
 const useStyles = themedStyles((palette) => ({
   field: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  filling: { flex: 1, alignItems: 'stretch' },
   label: { flex: 1 },
   input: {
     flex: 1,

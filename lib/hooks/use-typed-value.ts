@@ -5,7 +5,11 @@ import { z } from 'zod';
 type TypedValue = {
   /** Props for a Field. */
   input: { value: string; error?: string; onChangeText: (text: string) => void; onSubmitEditing: () => void };
+  /** The text is no longer `initial`. */
+  edited: boolean;
   submit: () => void;
+  /** Submits, and goes on only if the text was accepted. */
+  submitThen: (next: () => void) => void;
 };
 
 /** A form of one text field, which starts again whenever `initial` changes. */
@@ -19,7 +23,12 @@ export function useTypedValue<Value>(
     resolver: zodResolver(z.object({ text: schema })),
   });
   const { field, fieldState } = useController({ name: 'text', control: form.control });
-  const submit = (): void => void form.handleSubmit(({ text }) => onSubmit(text))();
+  const submitThen = (next?: () => void): void =>
+    void form.handleSubmit(({ text }) => {
+      onSubmit(text);
+      next?.();
+    })();
+  const submit = (): void => submitThen();
   return {
     input: {
       value: field.value,
@@ -27,6 +36,8 @@ export function useTypedValue<Value>(
       onChangeText: field.onChange,
       onSubmitEditing: submit,
     },
+    edited: field.value !== initial,
     submit,
+    submitThen,
   };
 }

@@ -7,6 +7,7 @@ import { commonWords } from './app/common';
 import { editorWords } from './app/editor';
 import { exportWords } from './app/export';
 import { importWords } from './app/import';
+import { projectWords } from './app/project';
 import { projectsWords } from './app/projects';
 import { settingsWords } from './app/settings';
 import { englishLabels } from './labels/en';
@@ -17,6 +18,7 @@ const english = {
   app: {
     common: commonWords,
     projects: projectsWords,
+    project: projectWords,
     import: importWords,
     editor: editorWords,
     analysis: analysisWords,

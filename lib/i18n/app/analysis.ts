@@ -1,1 +1,17 @@
-export const analysisWords = {} as const;
+export const analysisWords = {
+  title: 'Analysis',
+  export: 'Export',
+  layers: { title: 'Layers', directions: '16 directions', padas: '32 padas', brahmasthan: 'Brahmasthan' },
+  tabs: { title: 'Readings', summary: 'Summary', padas: 'Padas', directions: 'Directions', notes: 'Notes' },
+  setNorth: 'Set north',
+  setScale: 'Set scale',
+  noScale: 'Without a scale, lengths and areas read as percentages.',
+  noDoors: 'Mark a door to see which pada it is in.',
+  addDoor: 'Add a door',
+  previous: 'Previous pada',
+  next: 'Next pada',
+  closeCard: 'Close pada card',
+  none: '—',
+  notes: 'Notes',
+  notesPlaceholder: 'Your findings, for the report',
+} as const;

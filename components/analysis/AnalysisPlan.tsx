@@ -1,0 +1,35 @@
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+
+import { PlanViewport } from '@/components/plan/PlanViewport';
+import { SceneLayer } from '@/components/plan/SceneLayer';
+import type { Size } from '@/lib/geometry/box';
+import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
+import { buildScene } from '@/lib/scene/build-scene';
+import { frameGrid } from '@/lib/scene/framing';
+import { padaAt, type Grid } from '@/lib/vastu/grid';
+import type { PadaCode } from '@/lib/vastu/names';
+import type { PlanTouch } from '@/types/plan-touch';
+import type { Plan } from '@/types/project';
+
+type Props = { plan: Plan; grid: Grid; selectedPada: PadaCode | null; onSelect: (pada: PadaCode) => void };
+
+export const AnalysisPlan = memo(function AnalysisPlan({ plan, grid, selectedPada, onSelect }: Props): ReactElement {
+  const words = useLabelWords();
+  const layers = useOpenProject(({ project }) => project.layers);
+  const frame = useCallback((viewport: Size) => frameGrid(grid, viewport), [grid]);
+  const touch = useMemo(
+    (): PlanTouch => ({ tap: (at) => layers.padas && onSelect(padaAt(grid, at)) }),
+    [grid, layers.padas, onSelect],
+  );
+  return (
+    <PlanViewport frame={frame} touch={touch}>
+      {(view) => (
+        <SceneLayer
+          scene={buildScene({ ...view, plan, closed: true, grid, layers, words, selectedPada })}
+          viewport={view.viewport}
+          overdraw={view.overdraw}
+        />
+      )}
+    </PlanViewport>
+  );
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import type { DirectionReading } from '@/lib/scene/readings';
+
+import { ReadingList } from './ReadingList';
+import { ReadingRow } from './ReadingRow';
+
+export function DirectionList({ directions }: { directions: DirectionReading[] }): ReactElement {
+  return (
+    <ReadingList>
+      {directions.map(({ code, name, bearings, area, share }) => (
+        <ReadingRow key={code} code={code} title={name} caption={bearings} values={[area, share]} />
+      ))}
+    </ReadingList>
+  );
+}

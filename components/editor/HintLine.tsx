@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+
+import { Text } from '@/components/ui/Text';
+import { hintFor } from '@/lib/editor/hint';
+import { useEditorState, useLabelWords } from '@/lib/hooks/use-workspace';
+
+export function HintLine(): ReactElement {
+  const { t } = useTranslation();
+  const words = useLabelWords();
+  const { text, alarming } = useEditorState(useShallow((state) => hintFor(state, t, words)));
+  const nothingFound = text === t('editor.refusal.no-boundary-found');
+  return (
+    <View role="status" aria-live="polite" style={styles.line}>
+      <Text variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>
+        {text}
+      </Text>
+      {nothingFound && <Text ink="mutedText">{t('editor.zoomToDetect')}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexShrink: 1, flexGrow: 1 } });

@@ -1,0 +1,115 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { shownWork } from '@/lib/editor/editor-state';
+import { setNorth } from '@/lib/editor/tools/north';
+import type { Outcome } from '@/lib/editor/work';
+import { imageAngle, pointAtAngle, roundDegrees } from '@/lib/geometry/angle';
+import type { ScreenPoint } from '@/lib/geometry/point';
+import { usePalette } from '@/lib/hooks/use-palette';
+import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
+import { formatDegrees } from '@/lib/units/format';
+import { oncePerFrame } from '@/lib/utils/once-per-frame';
+
+const SIZE = 116;
+const RADIUS = SIZE / 2;
+const MIDDLE: ScreenPoint = { x: RADIUS, y: RADIUS };
+const KNOB = 26;
+/** A thumb cannot do better than this; the field takes tenths. */
+const STEP_DEG = 0.5;
+
+const at = (angle: number, length: number): string => {
+  const { x, y } = pointAtAngle(MIDDLE, angle, length);
+  return `${x} ${y}`;
+};
+const TICKS = Array.from(
+  { length: 16 },
+  (_, i) => `M${at(i * 22.5, RADIUS - 3)}L${at(i * 22.5, RADIUS - (i % 4 ? 7 : 12))}`,
+).join('');
+const needle = (angle: number): string => `M${at(angle, RADIUS - KNOB - 2)}L${at(angle + 90, 6)}L${at(angle - 90, 6)}Z`;
+
+export function NorthDial(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { editor } = useWorkspace();
+  const northDeg = useEditorState((state) => shownWork(state).drawing.northDeg);
+
+  const gesture = useMemo(() => {
+    const nextFrame = oncePerFrame();
+    const pointAt = (finger: ScreenPoint): Outcome => {
+      const angle = Math.round(imageAngle(MIDDLE, finger) / STEP_DEG) * STEP_DEG;
+      return setNorth(editor.getState().history.present, roundDegrees(angle));
+    };
+    const show = (finger: ScreenPoint): void => nextFrame.run(() => editor.preview(pointAt(finger)));
+    const keep = (finger: ScreenPoint, completed: boolean): void => {
+      if (completed) editor.apply(pointAt(finger));
+    };
+    const turn = Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(2)
+      .maxPointers(1)
+      .onUpdate(show)
+      .onEnd(keep)
+      .onFinalize(() => {
+        nextFrame.cancel();
+        editor.preview(null);
+      });
+    return Gesture.Exclusive(turn, Gesture.Tap().runOnJS(true).onEnd(keep));
+  }, [editor]);
+
+  const knob = pointAtAngle(MIDDLE, northDeg, RADIUS - KNOB / 2 - 1);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        role="slider"
+        aria-label={t('editor.north.dial')}
+        aria-valuemin={0}
+        aria-valuemax={360}
+        aria-valuenow={Math.round(northDeg)}
+        aria-valuetext={formatDegrees(northDeg)}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          editor.apply((work) =>
+            setNorth(work, roundDegrees(northDeg + (nativeEvent.actionName === 'increment' ? 1 : -1))),
+          )
+        }
+      >
+        <Svg width={SIZE} height={SIZE} style={styles.inert}>
+          <Circle cx={RADIUS} cy={RADIUS} r={RADIUS - 1} fill={palette.fill} stroke={palette.border} />
+          <Path d={TICKS} stroke={palette.mutedText} />
+          <Path d={needle(northDeg + 180)} fill={palette.border} />
+          <Path d={needle(northDeg)} fill={palette.primary} />
+        </Svg>
+        <View
+          style={[
+            styles.inert,
+            styles.knob,
+            { left: knob.x - KNOB / 2, top: knob.y - KNOB / 2, backgroundColor: palette.primary },
+          ]}
+        >
+          <Text variant="strong" ink="onSolid" allowFontScaling={false}>
+            {t('editor.north.letter')}
+          </Text>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+  knob: {
+    position: 'absolute',
+    width: KNOB,
+    height: KNOB,
+    borderRadius: KNOB / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

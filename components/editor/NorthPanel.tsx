@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { setNorth } from '@/lib/editor/tools/north';
+import { useTypedValue } from '@/lib/hooks/use-typed-value';
+import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
+import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
+import { typedAngle } from '@/lib/validations/typed-values';
+
+import { NorthDial } from './NorthDial';
+
+export function NorthPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { editor } = useWorkspace();
+  const { northDeg, northSet, boundary } = useEditorState(({ history }) => history.present.drawing);
+  const turningTo = useEditorState(({ live }) => live?.work?.drawing.northDeg);
+  const { input, submit, submitThen, edited } = useTypedValue(typedAngle, String(northDeg), (angle) =>
+    editor.apply((work) => setNorth(work, angle)),
+  );
+
+  return (
+    <View style={styles.row}>
+      <NorthDial />
+      <View style={styles.column}>
+        <Field
+          {...input}
+          value={turningTo === undefined ? input.value : String(turningTo)}
+          label={t('editor.north.field')}
+          keyboardType={SIGNED_KEYPAD}
+          returnKeyType="done"
+          selectTextOnFocus
+          // Looking at the field confirms nothing, but what is typed there is never dropped.
+          onBlur={() => edited && submit()}
+          beside={
+            boundary.closed && (
+              <Button
+                kind="plain"
+                label={t('editor.north.fromWall')}
+                onPress={() => editor.chooseTool('facing')}
+                style={styles.facing}
+              />
+            )
+          }
+        />
+        <Button
+          label={t(northSet || edited ? 'editor.done' : 'editor.north.isUp')}
+          onPress={() => submitThen(() => editor.chooseTool(editor.getState().drawingTool))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  column: { flex: 1, gap: 8 },
+  facing: { flexShrink: 1, maxWidth: '55%', paddingHorizontal: 8, paddingVertical: 0 },
+});

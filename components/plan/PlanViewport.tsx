@@ -1,0 +1,105 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import type { Box, Size } from '@/lib/geometry/box';
+import type { Camera } from '@/lib/geometry/camera';
+import { usePlanPage } from '@/lib/hooks/use-plan-page';
+import { FLOATING_SHADOW, TOUCH_TARGET } from '@/lib/theme/measures';
+import { LIGHT } from '@/lib/theme/palette';
+import type { PlanTouch, PlanView } from '@/types/plan-touch';
+
+import { seenThrough } from './camera-style';
+import { PlanImage } from './PlanImage';
+import { useCamera } from './use-camera';
+
+const INSET = 8;
+const OVERDRAW = 96;
+
+/** A view, with what a scene needs in order to be drawn in it. */
+export type SceneView = PlanView & { overdraw: number; reserved: Box<'screen'>[] };
+
+type Props = {
+  /** The fitted camera for a viewport. */
+  frame: (viewport: Size) => Camera;
+  touch: PlanTouch;
+  onRefit?: () => void;
+  /** Draws over the plan, in screen coordinates. */
+  children: (view: SceneView) => ReactNode;
+};
+
+function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport: Size }): ReactElement {
+  const { t } = useTranslation();
+  const { page, uri, missing } = usePlanPage();
+  const fitted = useMemo(() => frame(viewport), [frame, viewport]);
+  const { live, settled, refit, gesture, wheelTarget } = useCamera(fitted, page, viewport, touch);
+  const moved = refit !== null;
+
+  const view = useMemo((): SceneView => {
+    const side = TOUCH_TARGET + INSET;
+    const fitButton = { x: viewport.width - side, y: viewport.height - side, width: side, height: side };
+    return { camera: settled, viewport, overdraw: OVERDRAW, reserved: moved ? [fitButton] : [] };
+  }, [settled, viewport, moved]);
+
+  // The overlay is drawn for the settled camera. Undoing that inside the live one keeps it on the plan in every frame.
+  const throughLive = useAnimatedStyle(() => seenThrough(live.get(), viewport));
+  const undoSettled = { zoom: 1 / settled.zoom, x: -settled.x / settled.zoom, y: -settled.y / settled.zoom };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View ref={wheelTarget} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
+          <Animated.View style={[styles.layer, viewport, throughLive]}>
+            <PlanImage uri={uri} {...page} />
+            <View style={[styles.layer, viewport, seenThrough(undoSettled, viewport)]}>{children(view)}</View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {missing && (
+        <View style={styles.missing}>
+          <Notice tone="warning" message={t('project.planMissing')} />
+        </View>
+      )}
+      {refit && (
+        <IconButton
+          icon="fit-to-screen-outline"
+          label={t('project.fit')}
+          style={styles.fit}
+          onPress={() => {
+            onRefit?.();
+            refit();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** The open project's plan, to pan, pinch and touch. */
+export function PlanViewport({ style, ...stage }: Props & { style?: StyleProp<ViewStyle> }): ReactElement {
+  const [viewport, setViewport] = useState<Size>();
+  return (
+    <View
+      style={[styles.viewport, style]}
+      // A screen that is covered, or squeezed out by the keyboard, is laid out with no size.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width * layout.height > 0 && setViewport({ width: layout.width, height: layout.height })
+      }
+    >
+      {viewport && <Stage viewport={viewport} {...stage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Light in either theme: the grid reaches past the page, and is drawn for paper.
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: LIGHT.border },
+  fill: { flex: 1 },
+  layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  fit: { position: 'absolute', right: INSET, bottom: INSET, boxShadow: FLOATING_SHADOW },
+  missing: { position: 'absolute', top: INSET, left: INSET, right: INSET, pointerEvents: 'none' },
+});

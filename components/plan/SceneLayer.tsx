@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Size } from '@/lib/geometry/box';
+import { LABEL_RADIUS } from '@/lib/theme/measures';
+import { fontFamilyFor, scriptOf } from '@/lib/theme/typography';
+import type { Label, Scene, Shape } from '@/types/scene';
+
+const ShapePath = memo(function ShapePath({ fill = 'none', ...paint }: Omit<Shape, 'key'>): ReactElement {
+  return <Path fill={fill} strokeLinejoin="round" {...paint} />;
+});
+
+type WordsProps = Pick<Label, 'fontSize' | 'bold' | 'colour'> & { text: string; lineHeight: number };
+
+// Native text, because react-native-svg does not shape Devanagari. Its box is fixed, so its size is too.
+const LabelWords = memo(function LabelWords({ text, fontSize, bold, colour, lineHeight }: WordsProps): ReactElement {
+  return (
+    <>
+      {text.split('\n').map((line, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{ fontFamily: fontFamilyFor(scriptOf(line), bold), fontSize, lineHeight, color: colour }}
+        >
+          {line}
+        </Text>
+      ))}
+    </>
+  );
+});
+
+/** `overdraw` is drawn beyond each side, to hide the layer's edge while it is panned. */
+export function SceneLayer({
+  scene,
+  viewport,
+  overdraw = 0,
+}: {
+  scene: Scene;
+  viewport: Size;
+  overdraw?: number;
+}): ReactElement {
+  const width = viewport.width + 2 * overdraw;
+  const height = viewport.height + 2 * overdraw;
+  return (
+    <View aria-hidden style={styles.layer}>
+      <View style={[styles.placed, { left: -overdraw, top: -overdraw }]}>
+        <Svg width={width} height={height} viewBox={`${-overdraw} ${-overdraw} ${width} ${height}`}>
+          {scene.shapes.map(({ key, ...shape }) => (
+            <ShapePath key={key} {...shape} />
+          ))}
+        </Svg>
+      </View>
+      {scene.labels.map(({ key, lines, box, background, ...words }) => (
+        <View
+          key={key}
+          style={[
+            styles.label,
+            { left: box.x, top: box.y, width: box.width, height: box.height, backgroundColor: background },
+          ]}
+        >
+          <LabelWords text={lines.join('\n')} lineHeight={box.height / lines.length} {...words} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  placed: { position: 'absolute' },
+  label: { position: 'absolute', alignItems: 'center', borderRadius: LABEL_RADIUS },
+});

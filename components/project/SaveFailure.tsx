@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { usePalette } from '@/lib/hooks/use-palette';
+import { useOpenProject } from '@/lib/hooks/use-workspace';
+
+/** Stays under every screen of the project until a save works. */
+export function SaveFailure(): ReactElement | null {
+  const { t } = useTranslation();
+  const { page } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const failed = useOpenProject((open) => open.saveFailed);
+  const flush = useOpenProject((open) => open.flush);
+  if (!failed) return null;
+  return (
+    <View style={[styles.bar, { backgroundColor: page, paddingBottom: bottom + 8 }]}>
+      <Notice tone="danger" message={t('project.saveFailed')}>
+        <Button kind="plain" label={t('common.tryAgain')} onPress={() => void flush()} />
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingHorizontal: 8 } });

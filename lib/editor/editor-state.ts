@@ -1,0 +1,69 @@
+import type { Point } from '@/lib/geometry/point';
+import type { Drawing } from '@/types/project';
+
+import { record, startHistory, type History } from './history';
+import { isRefused, type Message, type Outcome, type Question, type Selection, type ToolName, type Work } from './work';
+
+/** What a finger is doing now. It is drawn, and neither saved nor undone. */
+export type Live = Outcome & { focus?: Point; deleting?: boolean };
+
+export type Detection = { progress: number } | { proposal: Point[] };
+
+export type EditorState = {
+  history: History<Work>;
+  tool: ToolName;
+  /** Where the north and scale controls return to. */
+  drawingTool: ToolName;
+  selection: Selection | null;
+  facingWall: number | null;
+  live: Live | null;
+  message: Message | null;
+  question: Question | null;
+  detection: Detection | null;
+  gridShown: boolean;
+  /** The outline whose grid the view fits, or null for the page. It ignores edits, so the plan stays under the finger. */
+  framed: Point[] | null;
+};
+
+const SIDE_TOOLS: ToolName[] = ['north', 'facing', 'scale', 'detect'];
+
+const AT_REST = { selection: null, facingWall: null, live: null, message: null, question: null, detection: null };
+
+export function openEditor(drawing: Drawing): EditorState {
+  const history = startHistory<Work>({ drawing, sketch: null });
+  return showGrid(
+    { ...AT_REST, history, tool: 'boundary', drawingTool: 'boundary', gridShown: false, framed: null },
+    drawing.boundary.closed,
+  );
+}
+
+export function shownWork({ live, history }: EditorState): Work {
+  return live?.work ?? history.present;
+}
+
+export function showGrid(state: EditorState, gridShown: boolean): EditorState {
+  const { points, boundary } = state.history.present.drawing;
+  return { ...state, gridShown, framed: gridShown && boundary.closed ? points : null };
+}
+
+export function chooseTool(state: EditorState, tool: ToolName): EditorState {
+  const chosen = { ...state, ...AT_REST, tool, drawingTool: SIDE_TOOLS.includes(tool) ? state.drawingTool : tool };
+  return tool === 'north' ? showGrid(chosen, true) : chosen;
+}
+
+export function applyOutcome(state: EditorState, outcome: Outcome): EditorState {
+  const { work, message = null, question = null, selection = state.selection, facingWall = state.facingWall } = outcome;
+  if (isRefused(outcome)) return { ...state, live: null, message };
+  const history = work ? record(state.history, work) : state.history;
+  const applied = { ...state, history, selection, facingWall, live: null, message, question };
+  return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
+}
+
+/** Moves to another step of history, and to the tool that shows it. */
+export function travel(state: EditorState, history: History<Work>): EditorState {
+  const { sketch, drawing } = history.present;
+  const reopened = state.history.present.drawing.boundary.closed && !drawing.boundary.closed;
+  const moved = { ...state, ...AT_REST, selection: state.selection, history };
+  if (sketch && sketch !== state.history.present.sketch) return chooseTool(moved, sketch.tool);
+  return reopened || state.tool === 'detect' ? chooseTool(moved, 'boundary') : moved;
+}
