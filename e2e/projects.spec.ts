@@ -119,7 +119,27 @@ test('workspace: deleting an original leaves its duplicate whole', async ({ page
     [copy.thumbnailUri]: sizes[thumbnailUri],
   });
   await projectCard(page, 'Villa copy').click();
-  await expect(page.getByLabel('Plan', { exact: true }).locator('img')).toHaveJSProperty('naturalWidth', 170);
+  await expect(page.getByLabel('Plan', { exact: true }).locator('img').first()).toHaveJSProperty('naturalWidth', 170);
+});
+
+test('workspace: an edit shows in the list on return, and no autosave brings a deleted project back', async ({
+  page,
+}) => {
+  const blank = { boundary: { closed: false, source: 'manual' as const }, points: [], doors: [] };
+  await seedProjects(page, [
+    { ...blank, name: 'Older', updatedAt: '2020-01-01T12:00:00.000Z' },
+    { ...blank, name: 'Newer', updatedAt: '2020-01-02T12:00:00.000Z' },
+  ]);
+  await projectCard(page, 'Older').click();
+  await page.getByLabel('Plan', { exact: true }).tap();
+  await expect(button(page, 'Undo')).toBeEnabled();
+  await button(page, 'Back').click();
+  await expectCards(page, ['Older', 'Newer']);
+
+  await deleteProject(page, 'Older');
+  await expectCards(page, ['Newer']);
+  await page.reload();
+  await expectCards(page, ['Newer']);
 });
 
 test('workspace: a delete can be cancelled, and works on full storage where a duplicate does not', async ({ page }) => {
