@@ -90,7 +90,7 @@ export function createImportFlow(): ImportFlow {
       const { signal } = (fileWork = new AbortController());
       show({ step: 'source', picking: source });
       await attempt(START, signal, async () => {
-        scratch.sweep();
+        await scratch.sweep();
         const file = await pickers[source]().catch(refuseAs(UNAVAILABLE[source]));
         return file ? readFile(holdFileUntil(signal, file), signal) : show(START, signal);
       });

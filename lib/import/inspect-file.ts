@@ -81,7 +81,7 @@ function checkHeicSizes(meta: Uint8Array): void {
 function checkPdf(bytes: Uint8Array): void {
   // A whole PDF ends with its index. One saved for the web has another near its start.
   const index = lastPlaceOf(bytes, 'startxref');
-  need(index >= 0 && lastPlaceOf(bytes.subarray(index), ' obj') < 0);
+  need(index >= 0 && lastPlaceOf(bytes.subarray(index), '0 obj') < 0);
 }
 
 const CHECKS = { jpg: checkJpeg, png: checkPng, heic: checkHeic, pdf: checkPdf };

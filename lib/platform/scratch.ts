@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { SCRATCH_FOLDER } from './scratch-folder';
 import type { Scratch } from './scratch.types';
@@ -21,9 +22,10 @@ export const scratch: Scratch = {
 
   remove: (uri) => removeIfPossible(new File(uri)),
 
-  sweep() {
+  async sweep() {
     for (const entry of new Directory(Paths.cache).list()) {
       if (FOLDERS.includes(entry.name) || PDF_PAGE.test(entry.name)) removeIfPossible(entry);
     }
+    await Image.clearDiskCache();
   },
 };

@@ -5,5 +5,5 @@ export type Scratch = {
   /** Does nothing if the file is gone already. */
   remove(uri: string): void;
   /** Removes whatever a crash left behind. */
-  sweep(): void;
+  sweep(): Promise<void>;
 };

@@ -11,5 +11,5 @@ export const scratch: Scratch = {
     URL.revokeObjectURL(uri);
   },
 
-  sweep: () => [...scratchBlobs.keys()].forEach(scratch.remove),
+  sweep: async () => [...scratchBlobs.keys()].forEach(scratch.remove),
 };

@@ -81,11 +81,12 @@ export class File extends Entry {
   }
 
   /** Not atomic: a write that does not go through leaves half of the file. */
-  write(content: string | Uint8Array) {
+  write(content: string | Uint8Array, { append = false } = {}) {
     const { path } = this;
     if (!this.parentDirectory.exists) throw new Error(`No folder for ${this.uri}`);
     if (Buffer.byteLength(this.name) > 255) throw new Error('File name too long');
-    const bytes = new Uint8Array(Buffer.from(content));
+    const kept = (append && disk.files.get(path)) || new Uint8Array();
+    const bytes = new Uint8Array(Buffer.concat([kept, Buffer.from(content)]));
     writeToDisk(`write ${path}`, {
       whole: () => disk.files.set(path, bytes),
       torn: () => disk.files.set(path, bytes.slice(0, bytes.length / 2)),
