@@ -12,6 +12,8 @@ import { projectsWords } from './app/projects';
 import { settingsWords } from './app/settings';
 import { englishLabels } from './labels/en';
 import { hindiLabels } from './labels/hi';
+import { englishReport } from './report/en';
+import { hindiReport } from './report/hi';
 
 // `app` is the controls, always English. `labels` is what a client reads, in the project's language.
 const english = {
@@ -26,6 +28,7 @@ const english = {
     settings: settingsWords,
   },
   labels: englishLabels,
+  report: englishReport,
 } as const;
 
 declare module 'i18next' {
@@ -40,7 +43,7 @@ export const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   defaultNS: 'app',
-  resources: { en: english, hi: { labels: hindiLabels } },
+  resources: { en: english, hi: { labels: hindiLabels, report: hindiReport } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });
@@ -51,4 +54,11 @@ const WORDS: Record<LabelLanguage, Words> = { en: i18n.getFixedT('en', 'labels')
 
 export function wordsFor(language: LabelLanguage): Words {
   return WORDS[language];
+}
+
+/** What only a report says. */
+export type ReportWords = TFunction<'report'>;
+
+export function reportWordsFor(language: LabelLanguage): ReportWords {
+  return i18n.getFixedT(language, 'report');
 }

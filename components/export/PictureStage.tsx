@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import type { PictureRequest } from '@/lib/hooks/use-export-picture';
+import { INK } from '@/lib/report/look';
+import { pictureScale } from '@/lib/report/sheet';
+
+import { scaledSize, SheetView } from './SheetView';
+
+/** Holds the PNG's view, at its size in pixels, until it is captured. It belongs behind an opaque page. */
+export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest): ReactElement {
+  const view = useRef<View>(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+  const [hasImage, setHasImage] = useState(image === null);
+  const scale = pictureScale(sheet) / PixelRatio.get();
+
+  useEffect(() => {
+    if (!isLaidOut || !hasImage) return;
+    const frame = requestAnimationFrame(() => view.current && onDrawn(view.current));
+    return () => cancelAnimationFrame(frame);
+  }, [isLaidOut, hasImage, onDrawn]);
+
+  return (
+    <View aria-hidden style={styles.stage}>
+      <View
+        ref={view}
+        collapsable={false}
+        onLayout={() => setLaidOut(true)}
+        style={[styles.paper, scaledSize(sheet.size, scale)]}
+      >
+        <SheetView
+          sheet={sheet}
+          image={image}
+          scale={scale}
+          onImageShown={() => setHasImage(true)}
+          onImageFailed={onFailed}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  paper: { position: 'absolute', backgroundColor: INK.paper },
+});

@@ -1,0 +1,88 @@
+import { files } from '@/lib/platform/files';
+import { reportImage } from '@/lib/platform/images';
+import { printer } from '@/lib/platform/print';
+import { readReportFonts } from '@/lib/platform/report-fonts';
+import { scratch } from '@/lib/platform/scratch';
+import { shareFile } from '@/lib/platform/share';
+import { reportOf, type Inclusions } from '@/lib/report/content';
+import type { Embedded } from '@/lib/report/embedded';
+import type { Figure } from '@/lib/report/figure';
+import { fileStem } from '@/lib/report/file-name';
+import { pageFigure, reportHtml } from '@/lib/report/html';
+import { reportJson } from '@/lib/report/json';
+import type { PageSize } from '@/lib/report/paper';
+import { pictureSheet, wholeSheet, type Sheet } from '@/lib/report/sheet';
+import { reportSvg } from '@/lib/report/svg';
+import { StoreError, type NewExport } from '@/lib/storage/project-store';
+import { projects } from '@/lib/storage/projects';
+import type { ExportFormat, LengthUnit, Project } from '@/types/project';
+
+export type ExportChoices = Inclusions & { format: ExportFormat; pageSize: PageSize };
+export type ExportStep = 'drawing' | 'saving' | 'sharing';
+export type Picture = { sheet: Sheet; image: string | null };
+
+export type ExportJob = {
+  project: Project;
+  choices: ExportChoices;
+  unit: LengthUnit;
+  /** Shows the picture in a view, and gives a scratch PNG of it. */
+  capture(picture: Picture): Promise<string>;
+  onStep(step: ExportStep): void;
+  /** Aborted when the user leaves, so that no share sheet opens over another screen. */
+  signal: AbortSignal;
+};
+
+/** About 280 dpi across a page. */
+const IMAGE_SIDE = 2000;
+
+async function imageFor({ planFileUri }: Project, { crop }: Figure): Promise<string | null> {
+  const uri = await files.uriOf(planFileUri).catch((cause: unknown) => {
+    throw new StoreError('plan-missing', { cause });
+  });
+  return crop && reportImage(uri, crop.region, IMAGE_SIDE);
+}
+
+async function embeddedFor(project: Project, figure: Figure): Promise<Embedded> {
+  const [image, fonts] = await Promise.all([imageFor(project, figure), readReportFonts()]);
+  return { image, fonts };
+}
+
+async function draw({ project, choices, unit, capture, signal }: ExportJob): Promise<NewExport['content'] | null> {
+  if (choices.format === 'json') return { text: reportJson(project, choices) };
+  const report = reportOf(project, choices, unit, new Date());
+  switch (choices.format) {
+    case 'png': {
+      const sheet = pictureSheet(report);
+      return { scratchUri: await capture({ sheet, image: await imageFor(project, sheet.figure) }) };
+    }
+    case 'svg': {
+      const sheet = wholeSheet(report);
+      return { text: reportSvg(report, sheet, await embeddedFor(project, sheet.figure)) };
+    }
+    case 'pdf': {
+      const page = { size: choices.pageSize, marginsInCss: printer.marginsInCss };
+      const figure = pageFigure(report, page.size);
+      const html = reportHtml(report, figure, await embeddedFor(project, figure), page);
+      const scratchUri = signal.aborted ? null : await printer.print(html, page.size);
+      return scratchUri === null ? null : { scratchUri };
+    }
+  }
+}
+
+/** Draws, stores and shares a report. Gives its file's name, or null if no file came to the app. */
+export async function exportReport(job: ExportJob): Promise<string | null> {
+  const { project, choices, onStep, signal } = job;
+  const { format } = choices;
+  const content = await draw(job);
+  if (!content) return null;
+
+  onStep('saving');
+  const name = `${fileStem(project)}.${format}`;
+  const { fileUri } = await projects.addExport(project.id, { format, fileName: name, content }).finally(() => {
+    if ('scratchUri' in content) scratch.remove(content.scratchUri);
+  });
+
+  onStep('sharing');
+  if (!signal.aborted) await shareFile(await files.uriOf(fileUri), { name, format });
+  return name;
+}

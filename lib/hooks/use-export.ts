@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { exportReport, type ExportChoices, type ExportStep } from '@/lib/export/export-report';
+import { haptics } from '@/lib/platform/haptics';
+import { StoreError } from '@/lib/storage/project-store';
+import { usePreferences } from '@/lib/stores/preferences';
+
+import { useExportPicture, type PictureRequest } from './use-export-picture';
+import { useWorkspace } from './use-workspace';
+
+export type ExportOutcome = { fileName: string | null } | { failure: ExportStep | 'planMissing' };
+
+type Exporting = {
+  /** Null while idle. */
+  step: ExportStep | null;
+  outcome: ExportOutcome | null;
+  picture: PictureRequest | null;
+  start(choices: ExportChoices): void;
+  clearOutcome(): void;
+};
+
+/** A small export is over before the second tap of a double tap lands, so it counts as running for this long. */
+const DOUBLE_TAP_MS = 500;
+
+const pause = (ms: number): Promise<void> => new Promise((resume) => setTimeout(resume, ms));
+
+/** Exports the open project, one report at a time. */
+export function useExport(): Exporting {
+  const { openProject } = useWorkspace();
+  const { request, capture } = useExportPicture();
+  const [step, setStep] = useState<ExportStep | null>(null);
+  const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
+  const running = useRef<AbortController | null>(null);
+
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function attempt(choices: ExportChoices, signal: AbortSignal): Promise<ExportOutcome> {
+    let reached: ExportStep = 'drawing';
+    const onStep = (next: ExportStep): void => {
+      reached = next;
+      setStep(next);
+    };
+    setStep(reached);
+    // Lets the progress show before the work holds the thread.
+    await pause(0);
+    const { project } = openProject.getState();
+    const unit = usePreferences.getState().lengthUnit;
+    return exportReport({ project, choices, unit, capture, onStep, signal }).then(
+      (fileName) => ({ fileName }),
+      (error: unknown) => ({
+        failure: error instanceof StoreError && error.fault === 'plan-missing' ? 'planMissing' : reached,
+      }),
+    );
+  }
+
+  async function start(choices: ExportChoices): Promise<void> {
+    if (running.current) return;
+    running.current = new AbortController();
+    const { signal } = running.current;
+    setOutcome(null);
+    const [result] = await Promise.all([attempt(choices, signal), pause(DOUBLE_TAP_MS)]);
+    running.current = null;
+    if (signal.aborted) return;
+    ('failure' in result ? haptics.error : haptics.success)();
+    setOutcome(result);
+    setStep(null);
+  }
+
+  return {
+    step,
+    outcome,
+    picture: request,
+    start: (choices) => void start(choices),
+    clearOutcome: () => setOutcome(null),
+  };
+}

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+
+import { PAGE_MARGIN, PAPER } from '@/lib/report/paper';
+import { withinTime } from '@/lib/utils/within-time';
+
+import type { Printer } from './print.types';
+import { newScratchFile } from './scratch-folder';
+
+/** A web view that dies while printing never answers. */
+const PRINT_TIMEOUT_MS = 60_000;
+const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
+
+const marginsInCss = Platform.OS !== 'ios';
+
+let lastJob: Promise<unknown> = Promise.resolve();
+
+/** A failed print leaves its part of a file there. */
+function clearPrintFolder(): void {
+  const folder = new Directory(Paths.cache, 'Print');
+  if (folder.exists) folder.delete();
+}
+
+const printNow: Printer['print'] = async (html, size) => {
+  try {
+    const options = { html, ...PAPER[size], textZoom: 100, ...(marginsInCss ? {} : { margins: MARGINS }) };
+    const { uri } = await withinTime(printToFileAsync(options), PRINT_TIMEOUT_MS);
+    const pdf = newScratchFile();
+    await new File(uri).move(pdf);
+    return pdf.uri;
+  } finally {
+    clearPrintFolder();
+  }
+};
+
+export const printer: Printer = {
+  marginsInCss,
+
+  // One at a time: the screen that began the last one may have been left.
+  print(html, size) {
+    const job = lastJob.then(() => printNow(html, size));
+    lastJob = job.catch(() => undefined);
+    return job;
+  },
+};

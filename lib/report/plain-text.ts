@@ -1,0 +1,34 @@
+import type { Project } from '@/types/project';
+
+/** Control characters, half a surrogate pair, and the marks that would reverse the text after them. */
+const UNPRINTABLE = /[^\n\u0020-\u007e\u00a0-\u2029\u202f-\u2065\u206a-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+
+/** A long run of empty lines is shortened, since it could fill a page. */
+function paragraphs(text: string): string {
+  return text
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/\t/g, '    ')
+    .replace(UNPRINTABLE, '')
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n')
+    .replace(/\n{4,}/g, '\n\n\n')
+    .replace(/^\n+|\n+$/g, '');
+}
+
+export function oneLine(text: string): string {
+  return paragraphs(text).replace(/\s+/g, ' ').trim();
+}
+
+/** The project with all that the user typed made fit to print. */
+export function printable(project: Project): Project {
+  const relabel = <Item extends { label: string }>(item: Item): Item => ({ ...item, label: oneLine(item.label) });
+  return {
+    ...project,
+    name: oneLine(project.name),
+    notes: paragraphs(project.notes),
+    doors: project.doors.map(relabel),
+    exclusions: project.exclusions.map(relabel),
+    details: project.details.map(relabel),
+  };
+}

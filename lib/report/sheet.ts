@@ -1,0 +1,96 @@
+import type { Size } from '@/lib/geometry/box';
+import type { ScreenPoint } from '@/lib/geometry/point';
+
+import { gap, heightOf, shifted, stacked, type Block } from './blocks';
+import type { Report } from './content';
+import { figureOf, type Figure } from './figure';
+import {
+  continuedBlock,
+  footBlock,
+  headBlock,
+  legendBlock,
+  sectionsOf,
+  warningsBlock,
+  type Section,
+} from './sheet-parts';
+
+/** A report on one sheet, with every line placed: what the PNG and the SVG both draw. */
+export type Sheet = {
+  size: Size;
+  figure: Figure;
+  figureAt: ScreenPoint;
+  marks: Block;
+  /** Some of its lists or notes end with "continued in the PDF". */
+  isCutShort: boolean;
+};
+
+const WIDTH = 580;
+const MARGIN = 20;
+const TEXT_WIDTH = WIDTH - 2 * MARGIN;
+const FIGURE_ROOM = { width: TEXT_WIDTH, height: 560 };
+const FONT_SIZES = [13, 12, 11];
+
+/** A phone's proportions, so that the whole picture can be read on one. */
+const PICTURE_HEIGHT = 1290;
+/** iOS may return a blank image above this. The little that is spare allows for a layout's rounding. */
+const PICTURE_PIXELS = { width: 2000 - 8, height: 3000 - 8 };
+
+const sectionHeight = ({ heading, blocks }: Section): number => heading.height + heightOf(blocks);
+
+/** Each section in turn takes what it needs, but leaves the later ones up to an even share of the room. */
+function cutToFit(sections: Section[], room: number, continued: Block): Block[] {
+  const share = room / sections.length;
+  let left = room;
+  return sections.map((section, index) => {
+    const owed = sections.slice(index + 1).reduce((sum, later) => sum + Math.min(share, sectionHeight(later)), 0);
+    let { blocks } = section;
+    if (sectionHeight(section) > left - owed) {
+      let spare = left - owed - section.heading.height - continued.height;
+      blocks = [...blocks.filter(({ height }) => (spare -= height) >= 0), continued];
+    }
+    const shown = stacked([section.heading, ...blocks]);
+    left -= shown.height;
+    return shown;
+  });
+}
+
+function layOut(report: Report, figure: Figure, fontSize: number, tallest: number): Sheet {
+  const setting = { report, width: TEXT_WIDTH, fontSize };
+  const head = headBlock(setting);
+  const top = [head, gap(figure.size.height), legendBlock(setting), warningsBlock(setting)];
+  const foot = footBlock(setting);
+  const sections = sectionsOf(setting);
+  const room = tallest - 2 * MARGIN - heightOf([...top, foot]);
+  const isCutShort = sections.length > 0 && sections.reduce((sum, each) => sum + sectionHeight(each), 0) > room;
+  const middle = isCutShort
+    ? cutToFit(sections, room, continuedBlock(setting))
+    : sections.map(({ heading, blocks }) => stacked([heading, ...blocks]));
+  const marks = shifted(stacked([...top, ...middle, foot]), MARGIN, MARGIN);
+  return {
+    size: { width: WIDTH, height: Math.ceil(marks.height) + MARGIN },
+    figure,
+    figureAt: { x: MARGIN, y: MARGIN + head.height },
+    marks,
+    isCutShort,
+  };
+}
+
+/** As tall as the report needs. */
+export function wholeSheet(report: Report): Sheet {
+  return layOut(report, figureOf(report, FIGURE_ROOM), FONT_SIZES[0], Infinity);
+}
+
+/** In the largest type at which all of it fits a picture; failing that, cut short in the smallest. */
+export function pictureSheet(report: Report): Sheet {
+  const figure = figureOf(report, FIGURE_ROOM);
+  const [largest, ...smaller] = FONT_SIZES;
+  return smaller.reduce(
+    (sheet, fontSize) => (sheet.isCutShort ? layOut(report, figure, fontSize, PICTURE_HEIGHT) : sheet),
+    layOut(report, figure, largest, PICTURE_HEIGHT),
+  );
+}
+
+/** The PNG's pixels to one unit of the sheet. */
+export function pictureScale({ size }: Sheet): number {
+  return Math.min(PICTURE_PIXELS.width / size.width, PICTURE_PIXELS.height / size.height);
+}
