@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,10 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/lib/constants/limits';
 import type { Saving } from '@/lib/hooks/use-import';
+import { themedStyles } from '@/lib/hooks/use-palette';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import type { NamingStep } from '@/lib/import/import-flow';
 import { suggestedName } from '@/lib/import/suggested-name';
-import { SPACE } from '@/lib/theme/measures';
+import { RADIUS, SPACE } from '@/lib/theme/measures';
 import { projectNameSchema } from '@/lib/validations/project-name';
 
 /** Of the window's height. */
@@ -25,9 +26,11 @@ type Props = { step: NamingStep; saving: Saving; onCancel: () => void };
 /** The name comes first and the buttons last, so that the keyboard covers only the preview. */
 export function NamingScreen({ step: { file, plan, before }, saving, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const window = useWindowDimensions();
   const suggestion = suggestedName(file.name) || t('import.naming.untitled');
   const { input, submit } = useTypedValue(projectNameSchema, suggestion, saving.create);
+  const hasPages = before.step === 'pages';
   const facts = { page: plan.pdfPage ?? 1, width: plan.planWidthPx, height: plan.planHeightPx };
   const previewHeight = Math.min(window.height * PREVIEW_MOST, (window.width * facts.height) / facts.width);
 
@@ -37,7 +40,12 @@ export function NamingScreen({ step: { file, plan, before }, saving, onCancel }:
       title={t('import.naming.title')}
       footer={
         <View style={styles.buttons}>
-          <Button kind="plain" label={t('common.cancel')} disabled={saving.isBusy} onPress={onCancel} />
+          <Button
+            kind="plain"
+            label={t(hasPages ? 'import.naming.changePage' : 'common.cancel')}
+            disabled={saving.isBusy}
+            onPress={onCancel}
+          />
           <Button label={t('import.naming.create')} busy={saving.isBusy} onPress={submit} style={styles.create} />
         </View>
       }
@@ -55,25 +63,23 @@ export function NamingScreen({ step: { file, plan, before }, saving, onCancel }:
       <Card style={styles.preview}>
         <Image
           source={plan.scratchImageUri}
-          alt={t('import.naming.preview')}
+          accessibilityLabel={t('import.naming.preview')}
           contentFit="contain"
           cachePolicy="none"
-          style={{ height: previewHeight }}
+          style={[styles.picture, { height: previewHeight }]}
         />
         <Text variant="caption" ink="mutedText" style={styles.facts}>
-          {t(before.step === 'pages' ? 'import.naming.pageAndSize' : 'import.naming.size', facts)}
+          {t(hasPages ? 'import.naming.pageAndSize' : 'import.naming.size', facts)}
         </Text>
-        {before.step === 'pages' && (
-          <Button kind="plain" label={t('import.naming.anotherPage')} disabled={saving.isBusy} onPress={onCancel} />
-        )}
       </Card>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   buttons: { flexDirection: 'row', gap: 10 },
   create: { flex: 1 },
   preview: { gap: SPACE.between },
+  picture: { borderRadius: RADIUS.segment, backgroundColor: palette.fill },
   facts: { textAlign: 'center' },
-});
+}));

@@ -25,7 +25,13 @@ export const PageTile = memo(function PageTile({ pdf, page, width, height, onCho
       <Card flush style={{ width, height }}>
         <View style={styles.picture} aria-hidden>
           {uri ? (
-            <Image source={uri} contentFit="contain" cachePolicy="none" alt="" style={StyleSheet.absoluteFill} />
+            <Image
+              source={uri}
+              contentFit="contain"
+              cachePolicy="none"
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
           ) : hasFailed ? (
             <Icon name="file-outline" size={28} ink="mutedText" />
           ) : (

@@ -9,14 +9,13 @@ const DISK_CACHE = 'image_manager_disk_cache';
 
 type Props = ViewProps & {
   source?: string | { uri?: string } | null;
-  alt?: string;
   onLoad?: (event: { source: { url: string } }) => void;
   onDisplay?: () => void;
   onError?: (event: { error: string }) => void;
 };
 
 /** Draws nothing, but says whether its file is there. */
-export function Image({ source, alt, onLoad, onDisplay, onError, ...view }: Props) {
+export function Image({ source, onLoad, onDisplay, onError, ...view }: Props) {
   const url = typeof source === 'string' ? source : source?.uri;
   useEffect(() => {
     if (!url) return;
@@ -25,7 +24,7 @@ export function Image({ source, alt, onLoad, onDisplay, onError, ...view }: Prop
     onDisplay?.();
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an image loads once for each source
   }, [url]);
-  return <View accessibilityLabel={alt} {...view} {...{ source }} />;
+  return <View {...view} {...{ source }} />;
 }
 
 /** Keeps a copy of the file in its disk cache, even of one that it cannot decode. */

@@ -26,7 +26,7 @@ export const importWords = {
     preview: 'Preview of the plan',
     size: '{{width}} × {{height}} px',
     pageAndSize: 'Page {{page}} · {{width}} × {{height}} px',
-    anotherPage: 'Choose another page',
+    changePage: 'Change page',
     create: 'Create project',
     saveFailed: 'The project could not be saved. The device’s storage may be full: free some space, then try again.',
   },
@@ -43,6 +43,6 @@ export const importWords = {
     heicUnsupported: 'This browser or phone cannot open this HEIC photo. Save it as a JPEG or PNG first.',
     needsFullApp:
       'PDF import needs the full app, and does not work in Expo Go. Import a screenshot of the plan instead.',
-    failed: 'The plan could not be prepared. The device’s storage may be full: free some space, then try again.',
+    failed: 'The plan could not be prepared. Free some storage on this device and try again, or use another copy.',
   },
 } as const;
