@@ -47,7 +47,8 @@ export function PagesScreen({ step: { file, pdf, lastChosen = 1, refusal }, onCh
         renderItem={({ item }) => <PageTile pdf={pdf} page={item} width={width} height={height} onChoose={onChoose} />}
         getItemLayout={(_, row) => ({ length: rowHeight, offset: rowHeight * row, index: row })}
         initialScrollIndex={Math.floor((lastChosen - 1) / columns)}
-        windowSize={5}
+        initialNumToRender={5}
+        windowSize={3}
         columnWrapperStyle={styles.row}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { heicFile } from '@/e2e/support/awkward-files';
 import { drawPlan, pdfFile } from '@/e2e/support/fixtures';
