@@ -7,13 +7,19 @@ import { SPACE } from '@/lib/theme/measures';
 
 type Figure = { name: string; value: string };
 
-/** Named values, two to a row, cut by rules. They go under the head of a flush card. */
-export function Figures({ figures, style }: { figures: Figure[]; style?: ViewStyle }): ReactElement {
+type Props = { figures: Figure[]; columns?: number; style?: ViewStyle };
+
+/** Named values in a grid cut by rules. They go under the head of a flush card. */
+export function Figures({ figures, columns = 2, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.grid, style]}>
       {figures.map(({ name, value }, index) => (
-        <View key={name} accessible style={[styles.cell, index % 2 === 1 && styles.second]}>
+        <View
+          key={name}
+          accessible
+          style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }, index % columns > 0 && styles.ruled]}
+        >
           <Text variant="caption" ink="mutedText">
             {name}
           </Text>
@@ -28,11 +34,10 @@ const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     flexGrow: 1,
-    width: '50%',
     paddingHorizontal: SPACE.card,
     paddingVertical: 8,
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  second: { borderLeftWidth: 1 },
+  ruled: { borderLeftWidth: 1 },
 }));

@@ -37,6 +37,7 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
   const figures = [
     ...(northAngle ? [{ name: words('north'), value: northAngle }] : []),
     ...(floorArea ? [{ name: words('floorArea'), value: floorArea }] : []),
+    { name: words('warnings'), value: String(warnings.length) },
   ];
 
   return (
@@ -46,16 +47,10 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
           {editorButton(t('analysis.setNorth'), 'north')}
         </Notice>
       )}
-      {figures.length > 0 && (
-        <Card flush>
-          <Figures figures={figures} style={styles.withoutHead} />
-        </Card>
-      )}
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
+      <Card flush>
+        <Figures figures={figures} columns={figures.length} style={styles.withoutHead} />
+      </Card>
 
-      <GroupHeading>{words('doors')}</GroupHeading>
       {doors.map((door) => (
         <DoorCard key={door.id} door={door} onPress={() => onSelect(door.pada)} />
       ))}
@@ -68,6 +63,11 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
           {editorButton(t('analysis.addDoor'), 'door')}
         </Notice>
       )}
+
+      {warnings.length > 0 && <GroupHeading>{words('warnings')}</GroupHeading>}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
 
       {details.length > 0 && <GroupHeading>{words('details')}</GroupHeading>}
       {details.map(({ id, direction, label, categoryName, directionName, pada }) => (

@@ -2,16 +2,12 @@ import { useMemo, useRef, type ReactElement } from 'react';
 
 import { PlanViewport } from '@/components/plan/PlanViewport';
 import { Page } from '@/components/ui/Page';
-import type { Size } from '@/lib/geometry/box';
-import { fitCamera, type Camera } from '@/lib/geometry/camera';
+import { editorFrame } from '@/lib/editor/editor-frame';
 import { useBackToDrawing } from '@/lib/hooks/use-back-to-drawing';
 import { usePlanPage } from '@/lib/hooks/use-plan-page';
 import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
-import { frameGrid } from '@/lib/scene/framing';
 import { autoDetect } from '@/lib/stores/auto-detect';
 import { createEditorTouch } from '@/lib/stores/editor-touch';
-import { floorOf } from '@/lib/vastu/floor';
-import { gridOf } from '@/lib/vastu/grid';
 import type { PlanView } from '@/types/plan-touch';
 
 import { EditorFooter } from './EditorFooter';
@@ -20,22 +16,20 @@ import { EditorOverlay } from './EditorOverlay';
 import { EditorQuestion } from './EditorQuestion';
 import { PlanControls } from './PlanControls';
 
-/** Room for a handle on the page's very edge. */
-const PAGE_MARGIN = 14;
-
 export function EditorScreen(): ReactElement {
   const { editor, openProject } = useWorkspace();
   const { page } = usePlanPage();
   const framed = useEditorState((state) => state.framed);
   const northDeg = useOpenProject(({ project }) => project.northDeg);
+  const settingNorth = useEditorState(({ tool }) => tool === 'north');
   const viewRef = useRef<PlanView>(null);
   useBackToDrawing();
 
   const touch = useMemo(() => createEditorTouch(editor), [editor]);
-  const frame = useMemo((): ((viewport: Size) => Camera) => {
-    const grid = framed && gridOf(floorOf(framed, []), northDeg);
-    return (viewport) => (grid ? frameGrid(grid, viewport) : fitCamera({ x: 0, y: 0, ...page }, viewport, PAGE_MARGIN));
-  }, [framed, northDeg, page]);
+  const frame = useMemo(
+    () => editorFrame(page, framed, northDeg, settingNorth),
+    [page, framed, northDeg, settingNorth],
+  );
 
   const detect = (): void => {
     if (viewRef.current) void autoDetect(editor, openProject.getState().project, viewRef.current);

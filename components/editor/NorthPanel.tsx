@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { setNorth } from '@/lib/editor/tools/north';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
+import { parseAngle } from '@/lib/units/parse-angle';
 import { typedAngle } from '@/lib/validations/typed-values';
 
 import { NorthDial } from './NorthDial';
@@ -17,9 +19,17 @@ export function NorthPanel(): ReactElement {
   const { editor } = useWorkspace();
   const { northDeg, northSet, boundary } = useEditorState(({ history }) => history.present.drawing);
   const turningTo = useEditorState(({ live }) => live?.work?.drawing.northDeg);
-  const { input, submit, submitThen, edited } = useTypedValue(typedAngle, String(northDeg), (angle) =>
-    editor.apply((work) => setNorth(work, angle)),
-  );
+  const turnTo = (angle: number): void => editor.apply((work) => setNorth(work, angle));
+  const { input, submitThen, edited } = useTypedValue(typedAngle, String(northDeg), turnTo);
+
+  // Looking at the field confirms nothing, but what is typed there is never dropped. A phone's buttons do not blur it.
+  const keepTyped = (): void => {
+    const angle = edited ? parseAngle(input.value) : null;
+    if (angle !== null) turnTo(angle);
+  };
+  const onLeave = useEffectEvent(keepTyped);
+  const inFront = useIsFocused();
+  useEffect(() => () => onLeave(), [inFront]);
 
   return (
     <View style={styles.row}>
@@ -32,8 +42,7 @@ export function NorthPanel(): ReactElement {
           keyboardType={SIGNED_KEYPAD}
           returnKeyType="done"
           selectTextOnFocus
-          // Looking at the field confirms nothing, but what is typed there is never dropped.
-          onBlur={() => edited && submit()}
+          onBlur={keepTyped}
           beside={
             boundary.closed && (
               <Button

@@ -7,7 +7,9 @@ import { LABEL_RADIUS } from '@/lib/theme/measures';
 import { fontFamilyFor, scriptOf } from '@/lib/theme/typography';
 import type { Label, Scene, Shape } from '@/types/scene';
 
-const ShapePath = memo(function ShapePath({ fill = 'none', ...paint }: Omit<Shape, 'key'>): ReactElement {
+type ShapeProps = Omit<Shape, 'key'> & { testID: string };
+
+const ShapePath = memo(function ShapePath({ fill = 'none', ...paint }: ShapeProps): ReactElement {
   return <Path fill={fill} strokeLinejoin="round" {...paint} />;
 });
 
@@ -48,7 +50,7 @@ export function SceneLayer({
       <View style={[styles.placed, { left: -overdraw, top: -overdraw }]}>
         <Svg width={width} height={height} viewBox={`${-overdraw} ${-overdraw} ${width} ${height}`}>
           {scene.shapes.map(({ key, ...shape }) => (
-            <ShapePath key={key} {...shape} />
+            <ShapePath key={key} testID={key} {...shape} />
           ))}
         </Svg>
       </View>

@@ -25,15 +25,16 @@ export function Overlay({ label, place, onBackdrop, children, ...modal }: Props)
       supportedOrientations={['portrait', 'landscape']}
       {...modal}
     >
-      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
         {children}
+        {/* Last, because a browser focuses the first thing in a modal. */}
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP },
-  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', inset: 0, zIndex: -1 },
+  stage: { flex: 1, alignItems: 'center', backgroundColor: BACKDROP },
 });

@@ -53,7 +53,11 @@ export async function fingers(page: Page) {
         );
       }
     },
-    up: () => send('touchEnd', []),
+    async up() {
+      // A finger that lifts while still moving starts a fling, and Chromium spends the next tap on stopping it.
+      await page.waitForTimeout(120);
+      await send('touchEnd', []);
+    },
   };
 }
 

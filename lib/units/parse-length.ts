@@ -24,6 +24,7 @@ const UNITS = [
 ].map((unit) => ({ ...unit, pattern: new RegExp(`^${NUMBER} ?${unit.names}$`) }));
 
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
+const SPACED_THOUSANDS = /^(\d{1,3}) (\d{3})(?= ?[cm]m$)/;
 const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 
 /** "3,800" is thousands of a small unit. Of metres or feet it might as well be 3.8, so it is refused. */
@@ -50,7 +51,7 @@ function readMetres(text: string): number | 'ambiguous-comma' {
 
 /** Metres. A bare number is in `unit`. */
 export function parseLength(typed: string, unit: LengthUnit): number | LengthFault {
-  const text = plainTyping(typed);
+  const text = plainTyping(typed).replace(SPACED_THOUSANDS, '$1$2');
   const metres = readMetres(BARE_NUMBER.test(text) ? `${text} ${unit}` : text);
   if (typeof metres !== 'number') return metres;
   if (!Number.isFinite(metres)) return 'not-a-length';

@@ -22,7 +22,7 @@ export const editorWords = {
     nextCorner: 'Tap the next corner. Pinch to zoom in.',
     closeBoundary: 'Tap the next corner, or the first point to close the boundary and open Analysis.',
     closeShape: 'Tap the next corner, or the first point to close.',
-    adjust: 'Drag a point to move it, hold it to delete it, or tap + to add one.',
+    adjust: 'Drag a point to move it. Hold it to delete it. Tap + on a wall to add one.',
     releaseToDelete: 'Lift to delete this point, or move to adjust it.',
     needsBoundary: 'Close the boundary first: doors sit on its walls.',
     door: 'Drag along a wall, across the door’s width.',

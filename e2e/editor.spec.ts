@@ -1,0 +1,285 @@
+import { expect, test } from '@playwright/test';
+
+import { about, boxOnPlan, expectStored, near, planLabel, shape } from './support/drawn';
+import {
+  button,
+  dragOnPlan,
+  fingers,
+  hint,
+  holdToDelete,
+  nextFrames,
+  northField,
+  onScreen,
+  openAnalysis,
+  pinch,
+  planArea,
+  planPlace,
+  readyPlan,
+  setNorth,
+  tapPlan,
+  tapRound,
+  toggle,
+} from './support/editor';
+import { planFile, SQUARE_FLAT } from './support/fixtures';
+import { importPlan } from './support/import-plan';
+import { fillStorage } from './support/stored-data';
+
+const [NW, NE, SE, SW] = SQUARE_FLAT;
+const MIDDLE = { x: 600, y: 600 };
+const status = (page, name: string) => page.getByText(name, { exact: true }).filter({ visible: true });
+
+test('acceptance 3: tapping the first of four points makes the project Ready and enables Analysis', async ({
+  page,
+}) => {
+  await importPlan(page);
+  await tapPlan(page, ...SQUARE_FLAT);
+  await expect(status(page, 'Draft')).toBeVisible();
+  await expect(button(page, 'Analysis')).toBeDisabled();
+  await expect(hint(page)).toContainText('close the boundary and open Analysis');
+
+  await tapPlan(page, NW);
+  await expect(status(page, 'Ready')).toBeVisible();
+  await expect(button(page, 'Analysis')).toBeEnabled();
+  await expectStored(page, { points: near(SQUARE_FLAT), boundary: { closed: true, source: 'manual' } });
+});
+
+test('acceptance 4: a boundary that crosses itself is refused, and the project stays Draft', async ({ page }) => {
+  await importPlan(page);
+  await tapRound(page, [NW, SE, NE, SW]);
+  await expect(hint(page)).toHaveText('The outline cannot cross itself.');
+  await expect(status(page, 'Draft')).toBeVisible();
+  await expect(button(page, 'Analysis')).toBeDisabled();
+});
+
+test('acceptance 5: with north at 90 the N sector is centred on the right-hand edge', async ({ page }) => {
+  await readyPlan(page);
+  await setNorth(page, '90');
+  await openAnalysis(page);
+  const north = await boxOnPlan(page, planLabel(page, 'N'));
+  expect(north.x).toBeGreaterThan(1050);
+  expect(north.y).toEqual(about(600, 12));
+  await tapPlan(page, { x: 1040, y: 640 });
+  await expect(page.getByRole('region', { name: 'N5 Soma' })).toBeVisible();
+});
+
+test('acceptance 6: the Brahmasthan of a 900 px square is its central 300 px square', async ({ page }) => {
+  await readyPlan(page);
+  await openAnalysis(page);
+  await toggle(page, 'Brahmasthan').setChecked(false);
+  await expect(shape(page, 'brahmasthan')).toBeHidden();
+  await toggle(page, 'Brahmasthan').setChecked(true);
+  expect(await boxOnPlan(page, shape(page, 'brahmasthanWash'))).toMatchObject({
+    left: about(450),
+    top: about(450),
+    width: about(300),
+    height: about(300),
+  });
+});
+
+test('editor: the boundary, north and the grids are all there after a restart', async ({ page }) => {
+  await readyPlan(page, { name: 'Lake view' });
+  await setNorth(page, '17.5');
+  await page.goto('/');
+  await button(page, /^Lake view, Ready/).tap();
+  await expect(toggle(page, 'North 17.5°')).toBeVisible();
+  await openAnalysis(page);
+  for (const label of ['NNE', 'W8', 'Brahmasthan']) await expect(planLabel(page, label)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('17.5°', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
+test('editor: a pinch or a pan leaves no point, and the handles keep their size', async ({ page }) => {
+  await importPlan(page);
+  await tapPlan(page, MIDDLE);
+  const handle = () => shape(page, 'corners').evaluate((corner) => Math.round(corner.getBoundingClientRect().width));
+  const [fitted, size] = [await planPlace(page), await handle()];
+
+  await pinch(page, MIDDLE, 3);
+  expect((await planPlace(page)).zoom).toBeCloseTo(fitted.zoom * 3, 2);
+  await expect.poll(handle).toBe(size);
+  const [before] = await onScreen(page, MIDDLE);
+  await dragOnPlan(page, { x: 500, y: 500 }, { x: 560, y: 500 });
+  expect((await onScreen(page, MIDDLE))[0].x - before.x).toEqual(about(60 * fitted.zoom * 3, 1));
+
+  await button(page, 'Fit to screen').tap();
+  expect(await planPlace(page)).toEqual(fitted);
+  await button(page, 'Undo').tap();
+  await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('editor: a second finger cancels a drag', async ({ page }) => {
+  await readyPlan(page);
+  const [corner, middle] = await onScreen(page, NE, MIDDLE);
+  const moved = { x: corner.x - 30, y: corner.y + 30 };
+  const touch = await fingers(page);
+  await touch.down(corner);
+  await touch.move([moved]);
+  await touch.down(moved, middle);
+  await touch.move([corner, { x: middle.x - 20, y: middle.y }]);
+  await touch.up();
+  await expect(button(page, 'Fit to screen')).toBeVisible();
+  await expectStored(page, { points: near(SQUARE_FLAT) });
+});
+
+test('editor: points are dragged under a magnifier and inserted, one undo step each', async ({ page }) => {
+  await readyPlan(page);
+  const magnifier = page.getByTestId('magnifier');
+  const moved = { x: 950, y: 250 };
+  await dragOnPlan(page, NE, moved, () => expect(magnifier).toHaveCSS('opacity', '1'));
+  await expect(magnifier).toHaveCSS('opacity', '0');
+  await tapPlan(page, { x: 600, y: 1050 });
+  await expectStored(page, { points: near([NW, moved, SE, { x: 600, y: 1050 }, SW]) });
+
+  await dragOnPlan(page, SE, { x: 20, y: 500 });
+  await expect(hint(page)).toHaveText('The outline cannot cross itself.');
+  await button(page, 'Undo').tap();
+  await button(page, 'Undo').tap();
+  await expectStored(page, { points: near(SQUARE_FLAT) });
+  await button(page, 'Redo').tap();
+  await expectStored(page, { points: near([NW, moved, SE, SW]) });
+});
+
+test('editor: holding a point to aim keeps it; lifting without moving deletes it and offers Undo', async ({ page }) => {
+  await readyPlan(page);
+  const [corner, aimed] = await onScreen(page, NE, { x: 1020, y: 150 });
+  const touch = await fingers(page);
+  await touch.down(corner);
+  await expect(hint(page)).toContainText('Lift to delete');
+  await touch.move([aimed]);
+  await touch.up();
+  await expectStored(page, { points: near([NW, { x: 1020, y: 150 }, SE, SW]) });
+
+  await holdToDelete(page, SE);
+  await expect(status(page, 'Draft')).toBeVisible();
+  await expectStored(page, { points: near([SW, NW, { x: 1020, y: 150 }]) });
+  await page.getByRole('button', { name: 'Undo' }).last().tap();
+  await expect(status(page, 'Ready')).toBeVisible();
+});
+
+test('editor: north takes what people type, and refuses other text in place', async ({ page }) => {
+  await readyPlan(page);
+  for (const [typed, northDeg] of [
+    ['12,5', 12.5],
+    ['-10', 350],
+    ['१२.५', 12.5],
+    ['360', 0],
+    ['12.5°', 12.5],
+  ] as const) {
+    await setNorth(page, typed);
+    await expectStored(page, { northDeg, northSet: true });
+  }
+  await toggle(page, /North/).tap();
+  await northField(page).fill('east');
+  await button(page, 'Done').tap();
+  await expect(page.getByRole('alert')).toHaveText('Type degrees, such as 17.5.');
+  await expectStored(page, { northDeg: 12.5 });
+});
+
+test('editor: a typed north counts however its control is left', async ({ page }) => {
+  await readyPlan(page);
+  // A click that leaves the field focused, as a tap on a phone's button does.
+  for (const [northDeg, way] of [
+    [30, toggle(page, /North/)],
+    [60, button(page, 'Analysis')],
+  ] as const) {
+    await toggle(page, /North/).tap();
+    await northField(page).fill(String(northDeg));
+    await way.dispatchEvent('click');
+    await expectStored(page, { northDeg });
+  }
+});
+
+test('editor: the grid follows the dial live, and the turn is one step', async ({ page }) => {
+  await readyPlan(page);
+  await toggle(page, /North/).tap();
+  const dial = await page.getByRole('slider', { name: 'North dial' }).boundingBox();
+  const [x, y] = [dial.x + dial.width / 2, dial.y + dial.height / 2];
+  const touch = await fingers(page);
+  await touch.down({ x, y: y - 45 });
+  await touch.move([{ x: x + 45, y }]);
+  await expect(northField(page)).toHaveValue('90');
+  expect((await boxOnPlan(page, planLabel(page, 'N'))).x).toBeGreaterThan(1050);
+  await touch.up();
+  await expectStored(page, { northDeg: 90 });
+  await button(page, 'Undo').tap();
+  await expectStored(page, { northDeg: 0, northSet: true });
+});
+
+test('editor: until north is confirmed, Analysis says that it is assumed', async ({ page }) => {
+  await importPlan(page);
+  await tapRound(page, SQUARE_FLAT);
+  await expect(button(page, 'North is up')).toBeVisible();
+  await openAnalysis(page);
+  const assumed = page.getByText('North not set: top of the page assumed');
+  await expect(assumed).toBeVisible();
+  await button(page, 'Set north').tap();
+  await button(page, 'North is up').tap();
+  await openAnalysis(page);
+  await expect(assumed).toBeHidden();
+});
+
+test('editor: a failed save says so, keeps the last good state, and can be tried again', async ({ page }) => {
+  await readyPlan(page);
+  await expectStored(page, { northSet: true });
+  const freeStorage = await fillStorage(page);
+  await toggle(page, /North/).tap();
+  await northField(page).fill('45');
+  await northField(page).press('Enter');
+  await expect(page.getByRole('alert')).toContainText('Not saved');
+  await expectStored(page, { northDeg: 0 });
+  await freeStorage();
+  await button(page, 'Try again').tap();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expectStored(page, { northDeg: 45 });
+});
+
+test('editor: a link to a deleted project leads back to the list, and one to a draft’s Analysis to its Editor', async ({
+  page,
+}) => {
+  await importPlan(page);
+  await page.goto(`${page.url()}/analysis`);
+  await expect(button(page, 'Analysis')).toBeDisabled();
+  await page.goto('/projects/gone/analysis');
+  await expect(page.getByText('This plan has been deleted.')).toBeVisible();
+  await button(page, 'Back to plans').tap();
+  await expect(button(page, /^Square flat, Draft/)).toBeVisible();
+});
+
+test('editor: no control hides any of a tall plan on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await importPlan(page, { file: await planFile({ width: 1256, height: 2760 }) });
+  const [plan, area] = [await planPlace(page), await planArea(page).boundingBox()];
+  expect(plan.y).toBeGreaterThan(area.y);
+  expect(plan.y + plan.height).toBeLessThan(area.y + area.height);
+  for (const control of await page.getByRole('button').or(page.getByRole('radio')).or(page.getByRole('switch')).all()) {
+    const box = await control.boundingBox();
+    expect(box.y + box.height <= area.y || box.y >= area.y + area.height).toBe(true);
+    expect(box.x >= 0 && box.x + box.width <= 320 && box.y + box.height <= 568).toBe(true);
+  }
+});
+
+test.describe('with a mouse', () => {
+  test.use({ isMobile: false, hasTouch: false, viewport: { width: 1100, height: 800 } });
+
+  test('editor: the wheel zooms about the pointer, a drag pans, and the list sits beside the plan', async ({
+    page,
+  }) => {
+    await importPlan(page);
+    for (const { x, y } of await onScreen(page, ...SQUARE_FLAT, NW)) await page.mouse.click(x, y);
+    await button(page, 'North is up').click();
+    const [[middle], fitted] = [await onScreen(page, { x: 500, y: 500 }), await planPlace(page)];
+    await page.mouse.move(middle.x, middle.y);
+    await page.mouse.wheel(0, -900);
+    await expect(button(page, 'Fit to screen')).toBeVisible();
+    await page.mouse.down();
+    await page.mouse.move(middle.x + 50, middle.y, { steps: 4 });
+    await nextFrames(page);
+    await page.mouse.up();
+    expect((await planPlace(page)).zoom).toBeGreaterThan(fitted.zoom * 2);
+    expect(await onScreen(page, { x: 500, y: 500 })).toEqual(near([{ x: middle.x + 50, y: middle.y }]));
+
+    await button(page, 'Analysis').click();
+    const [tabs, area] = [await page.getByRole('tablist').boundingBox(), await planArea(page).boundingBox()];
+    expect(tabs.x).toBeGreaterThanOrEqual(area.x + area.width);
+  });
+});

@@ -1,0 +1,130 @@
+import { expect, test } from '@playwright/test';
+
+import { about, boxOnPlan, expectStored, near, planLabel, shape } from './support/drawn';
+import {
+  addDetail,
+  addExclusion,
+  button,
+  chooseLanguage,
+  chooseTool,
+  dragOnPlan,
+  hint,
+  openAnalysis,
+  openTab,
+  readyPlan,
+  tapPlan,
+  tapRound,
+} from './support/editor';
+import { rectangle, SQUARE_FLAT } from './support/fixtures';
+import { seedProjects } from './support/stored-data';
+
+const notes = (page) => page.getByRole('textbox', { name: 'Notes' });
+
+test('acceptance 8: an exclusion over the centre cell gives a Brahmasthan warning', async ({ page }) => {
+  await readyPlan(page);
+  await addExclusion(page, rectangle(420, 420, 780, 780));
+  await openAnalysis(page);
+  await expect(page.getByText('An exclusion overlaps the Brahmasthan: Exclusion 1')).toBeVisible();
+});
+
+test('workspace: an exclusion is hatched, moves the centre at once, and is labelled, adjusted and deleted', async ({
+  page,
+}) => {
+  await readyPlan(page);
+  await addExclusion(page, rectangle(600, 150, 1050, 600));
+  await expect(shape(page, 'exclusionHatch')).toBeVisible();
+  expect(await boxOnPlan(page, shape(page, 'centre'))).toMatchObject({ x: about(525), y: about(675) });
+
+  await dragOnPlan(page, { x: 600, y: 600 }, { x: 700, y: 500 });
+  await button(page, 'Edit label').tap();
+  await page.getByRole('textbox', { name: 'Label' }).fill('Courtyard');
+  await button(page, 'Save').tap();
+  await expectStored(page, {
+    exclusions: [
+      { label: 'Courtyard', points: near([...rectangle(600, 150, 1050, 600).slice(0, 3), { x: 700, y: 500 }]) },
+    ],
+  });
+  await button(page, 'Delete').tap();
+  await expect(hint(page)).toHaveText('Courtyard deleted.');
+  expect(await boxOnPlan(page, shape(page, 'centre'))).toMatchObject({ x: about(600), y: about(600) });
+});
+
+test('workspace: an exclusion that crosses itself is refused', async ({ page }) => {
+  await readyPlan(page);
+  await chooseTool(page, 'Exclusion');
+  const [a, b, c, d] = rectangle(300, 300, 800, 800);
+  await tapRound(page, [a, c, b, d]);
+  await expect(hint(page)).toHaveText('The outline cannot cross itself.');
+  await expectStored(page, { exclusions: [] });
+});
+
+test('workspace: pins and rooms are placed, moved, edited and listed with their zones and warnings', async ({
+  page,
+}) => {
+  await readyPlan(page);
+  await addDetail(page, rectangle(180, 750, 450, 1020), 'Bedroom', 'Master bedroom');
+  await addDetail(page, [{ x: 900, y: 900 }], 'Kitchen');
+  await dragOnPlan(page, { x: 900, y: 900 }, { x: 600, y: 500 });
+  await button(page, 'Edit label').tap();
+  await page.getByRole('radio', { name: 'Toilet' }).tap();
+  await page.getByRole('textbox', { name: 'Label (optional)' }).pressSequentially('w'.repeat(62));
+  await expect(page.getByText('60/60')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Label (optional)' }).fill('Guest WC');
+  await button(page, 'Save').tap();
+
+  await openAnalysis(page);
+  await expect(page.getByRole('group', { name: /^SW Master bedroom, Bedroom · South-west/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^N Guest WC, Toilet · North/ })).toBeVisible();
+  await expect(page.getByText('A toilet overlaps the Brahmasthan: Guest WC')).toBeVisible();
+
+  await button(page, 'Back').tap();
+  await button(page, 'Delete').tap();
+  await expectStored(page, { details: [{ label: 'Master bedroom' }] });
+  await button(page, 'Undo').tap();
+  await expectStored(page, { details: [{ kind: 'room' }, { kind: 'pin', category: 'toilet' }] });
+});
+
+test('workspace: notes survive leaving mid-word, stop at 5,000 characters, and fit above a keyboard', async ({
+  page,
+}) => {
+  await readyPlan(page);
+  await openAnalysis(page);
+  await openTab(page, 'Notes');
+  await notes(page).pressSequentially('Main door in Bhall');
+  await page.reload();
+  await openTab(page, 'Notes');
+  await expect(notes(page)).toHaveValue('Main door in Bhall');
+
+  await notes(page).fill('x'.repeat(4999));
+  await notes(page).pressSequentially('yz');
+  await expect(page.getByText('5000/5000')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 300 });
+  await expect(notes(page)).toBeInViewport({ ratio: 1 });
+  expect((await notes(page).boundingBox()).height).toBeGreaterThan(60);
+});
+
+test('workspace: Devanagari covers the plan, the lists and the warnings, and is kept with the project', async ({
+  page,
+}) => {
+  await readyPlan(page);
+  await addDetail(page, [{ x: 600, y: 500 }], 'Stairs');
+  await openAnalysis(page);
+  await chooseLanguage(page, 'देवनागरी');
+  await page.reload();
+  await expect(planLabel(page, 'ईशान')).toHaveCSS('font-family', /NotoSansDevanagari/);
+  await expect(page.getByText(/ब्रह्मस्थान.*: सीढ़ियाँ$/)).toBeVisible();
+  await openTab(page, 'Padas');
+  for (const name of [/^S4 गृहक्षत/, /^W8 पापयक्ष्मा/]) await expect(button(page, name)).toBeVisible();
+});
+
+test('workspace: one detail past the limit gets a message', async ({ page }) => {
+  const pin = { kind: 'pin' as const, points: [{ x: 160, y: 160 }], label: '', category: 'other' as const };
+  const details = Array.from({ length: 200 }, (_, i) => ({ ...pin, id: `pin${i}` }));
+  await seedProjects(page, [
+    { points: SQUARE_FLAT, doors: [], exclusions: [], details, planWidthPx: 1200, planHeightPx: 1200 },
+  ]);
+  await page.goto('/projects/plan0');
+  await chooseTool(page, 'Detail');
+  await tapPlan(page, { x: 120, y: 120 });
+  await expect(hint(page)).toHaveText('A plan can have at most 200 details.');
+});
