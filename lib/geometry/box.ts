@@ -34,11 +34,6 @@ export function boxContains<S extends Space>(box: Box<S>, { x, y }: Point<S>): b
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
-/** Touching is not overlapping. */
-export function boxesOverlap<S extends Space>(a: Box<S>, b: Box<S>): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-}
-
 export function boxAround<S extends Space>({ x, y }: Point<S>, { width, height }: Size): Box<S> {
   return { x: x - width / 2, y: y - height / 2, width, height };
 }
@@ -46,4 +41,9 @@ export function boxAround<S extends Space>({ x, y }: Point<S>, { width, height }
 /** How far an upright box reaches from its centre along the unit vector `way`. */
 export function reachOf<S extends Space>({ width, height }: Size, way: Point<S>): number {
   return (width * Math.abs(way.x) + height * Math.abs(way.y)) / 2;
+}
+
+/** Where the centre of something of this size may lie, for all of it to be in the box. */
+export function centresIn<S extends Space>(box: Box<S>, { width, height }: Size): Box<S> {
+  return { x: box.x + width / 2, y: box.y + height / 2, width: box.width - width, height: box.height - height };
 }

@@ -7,6 +7,7 @@ import type { Segment } from './segment';
 export function clipSegment<S extends Space>(segment: Segment<S>, box: Box<S>): Segment<S> | null {
   const a = segment[0];
   const b = segment[1];
+  if (box.width < 0 || box.height < 0) return null;
   if (boxContains(box, a) && boxContains(box, b)) return segment;
   let enter = 0;
   let leave = 1;

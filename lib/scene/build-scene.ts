@@ -1,32 +1,32 @@
 import type { Shape, Scene } from '@/types/scene';
 
+import { placeBrahmasthanLabel } from './brahmasthan';
 import { placeDirectionLabels } from './direction-labels';
 import { centreShapes, layerShapes, veilShapes } from './grid-shapes';
-import { keepMarksClear, placeBrahmasthanLabel, placeItemLabels } from './item-labels';
+import { keepMarksClear, placeItemLabels } from './item-labels';
 import { keepClear } from './label-layout';
 import { northArrowInCorner, northArrowOnRay } from './north-arrow';
 import { placeKeyPadaLabels, placeOtherPadaLabels } from './pada-labels';
-import { linesPath } from './paths';
 import { outlineShapes, regionShapes } from './plan-shapes';
 import { selectionOf, type Selection } from './selection';
 import { gridStageOf, stageOf, type GridStage, type SceneInput } from './stage';
-import { MARK_RADIUS, shapesOf } from './styles';
+import { MARK_RADIUS } from './styles';
 
 export type { SceneInput };
 
 /** Places the grid's labels, the most needed first, and gives the shapes that depend on where they went. */
 function labelGrid(stage: GridStage, selection: Selection | null): Shape[] {
-  const { layers, layout, centre, area } = stage;
-  const leaders = placeKeyPadaLabels(stage);
+  const { layers, layout, centre } = stage;
   const arrowOnRay = northArrowOnRay(stage);
+  const leaders = placeKeyPadaLabels(stage);
   const arrow = arrowOnRay ?? northArrowInCorner(stage);
   keepClear(layout, centre, MARK_RADIUS.centre);
   if (layers.padas) placeOtherPadaLabels(stage);
   keepMarksClear(stage);
   if (layers.directions) placeDirectionLabels(stage, arrowOnRay !== null);
+  if (layers.padas) layout.band = stage.band;
   selection?.placeLabels();
-  if (layers.brahmasthan) placeBrahmasthanLabel(stage);
-  return [...shapesOf({ leader: linesPath(leaders, area) }), ...arrow];
+  return [...leaders, ...(layers.brahmasthan ? placeBrahmasthanLabel(stage) : []), ...arrow];
 }
 
 function shapesWithGrid(stage: GridStage): Shape[] {

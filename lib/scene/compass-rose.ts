@@ -38,10 +38,13 @@ export function pastRim({ rim }: Rose, way: ScreenPoint, size: Size): number {
   return nearest;
 }
 
+export function leastRadius(way: ScreenPoint): number {
+  return 1 / Math.hypot(way.x / LEAST_RADIUS.x, way.y / LEAST_RADIUS.y);
+}
+
 /** The centre of a direction's label. North's leaves room for the arrow that points at it. */
 export function labelSpot(rose: Rose, direction: number, size: Size): ScreenPoint {
   const way = wayOf(rose, direction);
-  const least = 1 / Math.hypot(way.x / LEAST_RADIUS.x, way.y / LEAST_RADIUS.y);
   const clear = pastRim(rose, way, size) + LABEL_GAP + (direction === 0 ? ARROW_LENGTH + LABEL_GAP : 0);
-  return moved(rose.centre, way, Math.max(least, clear));
+  return moved(rose.centre, way, Math.max(leastRadius(way), clear));
 }

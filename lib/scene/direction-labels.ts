@@ -1,32 +1,44 @@
-import { boxContains } from '@/lib/geometry/box';
+import { centresIn } from '@/lib/geometry/box';
 import { distance, moved } from '@/lib/geometry/point';
 import { DIRECTIONS } from '@/lib/vastu/names';
 
+import { coversBand } from './band';
 import { labelSpot, wayOf } from './compass-rose';
-import { place, roomFor, type LabelStyle } from './label-layout';
+import { place, type LabelStyle } from './label-layout';
 import type { GridStage } from './stage';
 import { COLOUR } from './styles';
 import { wedgeSpots } from './wedge-spots';
 
 /** The four quarters come first, then the corners, so that they are the last to lose their room. */
 const BY_RANK = [0, 4, 8, 12, 2, 6, 10, 14, 1, 3, 5, 7, 9, 11, 13, 15];
-const STEPS_OUTWARDS = [0, 6, 12, 20, 28, 40];
+const STEPS_OUTWARDS = [6, 12, 20, 28, 40];
 
 export const DIRECTION_STYLE: LabelStyle = { bold: true, colour: COLOUR.direction, background: COLOUR.paper };
 
 /** Each goes outside the band or, where that is out of view, into its own wedge. */
-export function placeDirectionLabels({ rose, centre, captions, layout }: GridStage, northIsPlaced: boolean): void {
+export function placeDirectionLabels(stage: GridStage, northIsPlaced: boolean): void {
+  const { rose, centre, band, layers, captions, layout } = stage;
   for (const direction of BY_RANK.slice(northIsPlaced ? 1 : 0)) {
     const caption = captions.directions[direction];
     const key = `direction-${DIRECTIONS[direction]}`;
     const style = { ...DIRECTION_STYLE, bold: direction % 2 === 0 };
-    const room = roomFor(layout, caption);
+    const room = centresIn(layout.screen, caption);
     const usual = labelSpot(rose, direction, caption);
     const way = wayOf(rose, direction);
-    const outside = boxContains(room, usual) ? STEPS_OUTWARDS.map((step) => moved(usual, way, step)) : [];
-    if (place(layout, key, caption, style, outside)) continue;
+    if (place(layout, key, caption, style, [usual])) continue;
+    if (
+      place(
+        layout,
+        key,
+        caption,
+        style,
+        STEPS_OUTWARDS.map((step) => moved(usual, way, step)),
+      )
+    )
+      continue;
     const reach = distance(centre, usual);
     const [start, end] = [-0.5, 0.5].map((half) => moved(centre, wayOf(rose, direction + half), reach));
-    place(layout, key, caption, style, wedgeSpots(centre, start, end, room));
+    const spots = wedgeSpots(centre, start, end, room);
+    place(layout, key, caption, style, layers.padas ? spots.filter((spot) => !coversBand(band, spot, caption)) : spots);
   }
 }

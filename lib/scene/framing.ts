@@ -3,7 +3,7 @@ import { fitCamera, toScreen, type Camera } from '@/lib/geometry/camera';
 import type { Grid } from '@/lib/vastu/grid';
 import { DIRECTIONS } from '@/lib/vastu/names';
 
-import { BAND_THICKNESS, DIRECTION_ROOM, outerCorners, plainBand } from './band';
+import { BAND_THICKNESS, cornerArcs, DIRECTION_ROOM, plainBand } from './band';
 import { labelSpot, roseOf } from './compass-rose';
 import type { Area } from './paths';
 
@@ -16,7 +16,7 @@ export const GRID_MARGIN = BAND_THICKNESS + DIRECTION_ROOM.width + 2 * EDGE_MARG
 /** What the band and the labels cover at this zoom, with the plan's origin at the screen's. */
 function extentAt(grid: Grid, zoom: number): Area {
   const camera = { zoom, x: 0, y: 0 };
-  const rim = outerCorners(plainBand(grid, camera));
+  const rim = cornerArcs(plainBand(grid, camera)).flat();
   const rose = roseOf(toScreen(camera, grid.centre), grid.northDeg, rim);
   const labels = DIRECTIONS.map((_, direction) =>
     boxAround(labelSpot(rose, direction, DIRECTION_ROOM), DIRECTION_ROOM),

@@ -1,14 +1,15 @@
 import { cornersOf } from '@/lib/geometry/box';
 import { chordsOf } from '@/lib/geometry/chords';
-import { between, distance, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { between, distance, moved } from '@/lib/geometry/point';
 import { edgesOf } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { DIRECTIONS, PADAS_PER_SIDE, SIDES } from '@/lib/vastu/names';
 import type { Shape } from '@/types/scene';
 
-import { outerCorners } from './band';
-import { pastRim, wayOf } from './compass-rose';
-import { crossPath, discsPath, fillsPath, linesPath } from './paths';
+import { cellsFrom, ROOMY_CELL, sideOfPada } from './band';
+import { brahmasthanShapes } from './brahmasthan';
+import { leastRadius, pastRim, wayOf } from './compass-rose';
+import { discsPath, fillsPath, linesPath } from './paths';
 import { onScreen, type GridStage } from './stage';
 import { MARK_RADIUS, shapesOf, SIDE_TINTS } from './styles';
 
@@ -18,31 +19,17 @@ const PADA_TICK = 4;
 const DIRECTION_TICK = 9;
 const NO_SIZE = { width: 0, height: 0 };
 
-export function brahmasthanCentre({ grid, camera }: GridStage): ScreenPoint {
-  const corners = onScreen(camera, grid.brahmasthan);
-  return between(corners[0], corners[2], 0.5);
-}
-
 /** Fades the rest of the page, so that the band and the labels stand clear of banners and other drawings. */
 export function veilShapes({ band, area, layers }: GridStage): Shape[] {
   if (!layers.padas) return [];
   return shapesOf({ veil: fillsPath([cornersOf(area), band.map(({ edge }) => edge[0])], area) });
 }
 
-function brahmasthanShapes(stage: GridStage): Shape[] {
-  const { grid, camera, area } = stage;
-  const corners = onScreen(camera, grid.brahmasthan);
-  return shapesOf({
-    brahmasthanWash: fillsPath([corners], area),
-    brahmasthan: linesPath(edgesOf(corners), area) + crossPath(brahmasthanCentre(stage), MARK_RADIUS.cross, area),
-  });
-}
-
-function padaRays({ cells, centre, area }: GridStage): string {
-  const rays = cells.map((cell): Segment<'screen'> => {
-    const mark = cell[0];
-    return [between(centre, mark, Math.min(1, HUB_RADIUS / distance(centre, mark))), mark];
-  });
+function padaRays({ marks, centre, area }: GridStage): string {
+  const rays = marks.map((mark): Segment<'screen'> => [
+    between(centre, mark, Math.min(1, HUB_RADIUS / distance(centre, mark))),
+    mark,
+  ]);
   return linesPath(rays, area);
 }
 
@@ -59,31 +46,31 @@ function directionTicks({ centre, rose, area }: GridStage): string {
   const ticks = DIRECTIONS.map((_, i): Segment<'screen'> => {
     const way = wayOf(rose, i - 0.5);
     const start = pastRim(rose, way, NO_SIZE);
-    return [moved(centre, way, start), moved(centre, way, start + DIRECTION_TICK)];
+    return [moved(centre, way, start), moved(centre, way, Math.max(start + DIRECTION_TICK, leastRadius(way)))];
   });
   return linesPath(ticks, area);
 }
 
-function bandShapes({ band, cells, doorPadas, area }: GridStage): Shape[] {
-  const corners = outerCorners(band);
+function bandShapes({ band, arcs, marks, doorPadas, area }: GridStage): Shape[] {
   const tints = SIDES.flatMap((name, side) => {
-    const next = (side + 1) % SIDES.length;
-    const whole = [corners[side], corners[next], band[next].edge[0], band[side].edge[0]];
-    const everyOther = cells.slice(side * PADAS_PER_SIDE, (side + 1) * PADAS_PER_SIDE).filter((_, i) => i % 2);
+    const first = side * PADAS_PER_SIDE;
+    const whole = cellsFrom(band, arcs, first, PADAS_PER_SIDE);
+    const everyOther = [1, 3, 5, 7].map((pada) => cellsFrom(band, arcs, first + pada, 1));
     return [
       { key: `band-${name}`, d: fillsPath([whole], area), fill: SIDE_TINTS[name][0] },
       { key: `cells-${name}`, d: fillsPath(everyOther, area), fill: SIDE_TINTS[name][1] },
     ];
   });
-  const ticks = cells.map((cell): Segment<'screen'> => {
-    return [cell[0], between(cell[0], cell[3], PADA_TICK / distance(cell[0], cell[3]))];
-  });
-  const doorCells = doorPadas.map((pada) => cells[pada]);
+  const ticks = marks.map((mark, pada): Segment<'screen'> => [
+    mark,
+    moved(mark, sideOfPada(band, pada).outwards, PADA_TICK),
+  ]);
+  const doorCells = doorPadas.map((pada) => cellsFrom(band, arcs, pada, 1));
   return [
     ...tints.filter(({ d }) => d),
     ...shapesOf({
       doorCell: fillsPath(doorCells, area),
-      bandEdge: linesPath(edgesOf(corners), area),
+      bandEdge: linesPath(edgesOf(arcs.flat()), area),
       rectangle: linesPath([...band.map(({ edge }) => edge), ...ticks], area),
     }),
   ];
@@ -95,9 +82,17 @@ export function layerShapes(stage: GridStage): Shape[] {
   const padaRay = padas ? padaRays(stage) : '';
   const rays = directions ? directionRays(stage) : '';
   const ticks = directions && padas ? directionTicks(stage) : '';
+  // Close together the rays must be faint, to leave the plan in sight; far apart they must be bold, to be found.
+  const farApart = stage.band.every(({ cellLength }) => cellLength >= ROOMY_CELL);
   return [
-    ...(brahmasthan ? brahmasthanShapes(stage) : []),
-    ...shapesOf({ rayCasing: padaRay + rays, padaRay, direction: rays + ticks }),
+    ...shapesOf(
+      farApart
+        ? { boldRayCasing: padaRay + rays, boldPadaRay: padaRay, boldDirection: rays + ticks }
+        : { rayCasing: padaRay + rays, padaRay, direction: rays + ticks },
+    ),
+    ...(brahmasthan
+      ? brahmasthanShapes(onScreen(stage.camera, stage.grid.brahmasthan), MARK_RADIUS.cross, stage.area)
+      : []),
     ...(padas ? bandShapes(stage) : []),
   ];
 }

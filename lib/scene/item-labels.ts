@@ -5,21 +5,23 @@ import { chordsOf } from '@/lib/geometry/chords';
 import { clipPolygon } from '@/lib/geometry/clip';
 import { between, distance, heading, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
 import { containsPoint, signedArea, type Polygon } from '@/lib/geometry/polygon';
+import { clamp } from '@/lib/geometry/scalar';
 import { nameOf } from '@/lib/vastu/wording';
 import type { Detail, Exclusion } from '@/types/project';
 
-import { brahmasthanCentre } from './grid-shapes';
 import { beside, keepClear, place, type LabelStyle } from './label-layout';
 import { doorsOnScreen, pinsOnScreen } from './plan-shapes';
-import { onScreen, type GridStage, type Stage } from './stage';
+import { onScreen, type Stage } from './stage';
 import { COLOUR, MARK_RADIUS } from './styles';
 import { captionOf, shortened, type Caption } from './text-size';
 
-const WIDEST_LABEL = 104;
+const WIDEST_LABEL = 96;
+/** A region's label is cut to the region's own width, within these. */
+const REGION_LABEL = { narrowest: 64, widest: 200 };
 const DOOR_ROOM = 6;
 
 const chip = (colour: string): LabelStyle => ({ bold: false, colour, background: COLOUR.paper });
-const userCaption = (text: string): Caption => captionOf(shortened(text, WIDEST_LABEL));
+const userCaption = (text: string, most = WIDEST_LABEL): Caption => captionOf(shortened(text, most));
 
 /** The middle of what shows of a region; for one that bends round its own middle, that of its widest part there. */
 function middleOf(seen: Polygon<'screen'>): ScreenPoint {
@@ -37,14 +39,14 @@ function placeRegionLabel(
 ): void {
   const seen = clipPolygon(onScreen(camera, item.points), layout.screen);
   if (seen.length < 3) return;
-  const caption = userCaption(nameOf(item, words));
   const middle = middleOf(seen);
   const { width, height } = boundingBox(seen);
+  const caption = userCaption(nameOf(item, words), clamp(width, REGION_LABEL.narrowest, REGION_LABEL.widest));
   // A label that would hide a small region goes beside it.
-  const spots =
-    width < caption.width && height < 2 * caption.height
-      ? beside(middle, height / 2, caption)
-      : [middle, ...beside(middle, caption.height / 2, caption).slice(0, 2)];
+  const small = width < caption.width && height < 2 * caption.height;
+  const aside = beside(middle, (small ? height : caption.height) / 2, caption).slice(0, 2);
+  const shifted = [-0.25, 0.25, -0.5, 0.5].map((shift) => ({ x: middle.x + shift * caption.width, y: middle.y }));
+  const spots = small ? [...aside, middle, ...shifted] : [middle, ...aside, ...shifted];
   place(layout, key, caption, chip(colour), spots);
 }
 
@@ -57,7 +59,7 @@ function placeDoorLabels(stage: Stage): void {
     const caption = userCaption(door.label.trim());
     const across = leftOf(heading(segment[0], segment[1]));
     const gap = inside * (reachOf(caption, across) + DOOR_ROOM);
-    const spots = [gap, -gap].map((offset) => moved(middle, across, offset));
+    const spots = [-gap, gap].map((offset) => moved(middle, across, offset));
     place(layout, `door-${door.id}`, caption, chip(COLOUR.door), spots);
   }
 }
@@ -84,16 +86,4 @@ export function placeItemLabels(stage: Stage): void {
   }
   for (const exclusion of plan.exclusions)
     placeRegionLabel(stage, `exclusion-${exclusion.id}`, exclusion, COLOUR.exclusion);
-}
-
-/** Inside the Brahmasthan, as near to its middle as the two centre marks allow. */
-export function placeBrahmasthanLabel(stage: GridStage): void {
-  const { grid, camera, layout, captions } = stage;
-  const seen = clipPolygon(onScreen(camera, grid.brahmasthan), layout.screen);
-  if (seen.length < 3) return;
-  keepClear(layout, brahmasthanCentre(stage), MARK_RADIUS.cross);
-  const { x, y } = centroidOf([seen]);
-  const first = MARK_RADIUS.cross + captions.brahmasthan.height / 2 + 3;
-  const spots = [first, first + 8, first + 16, 0].flatMap((down) => [down, -down].map((dy) => ({ x, y: y + dy })));
-  place(layout, 'brahmasthan', captions.brahmasthan, chip(COLOUR.brahmasthan), spots);
 }

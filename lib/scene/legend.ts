@@ -5,7 +5,8 @@ import { SIDES } from '@/lib/vastu/names';
 import type { Layers, Plan } from '@/types/project';
 import type { Shape } from '@/types/scene';
 
-import { crossPath, discsPath, fillsPath, hatchPath, linesPath, type Area } from './paths';
+import { brahmasthanShapes } from './brahmasthan';
+import { discsPath, fillsPath, hatchPath, linesPath, type Area } from './paths';
 import { MARK_RADIUS, shapesOf, SIDE_TINTS } from './styles';
 
 /** `shapes` fill a box of SWATCH_SIZE from its top left, and need a white ground. */
@@ -28,7 +29,7 @@ const SWATCHES = {
     ...SIDES.map((side, i) => ({ key: side, d: `M${2 + 6 * i} 2h6v8h-6Z`, fill: SIDE_TINTS[side][1] })),
     ...shapesOf({ padaRay: 'M2 10L8 19M8 10L11 19M14 10V19M20 10L17 19M26 10L20 19', rectangle: WALL }),
   ],
-  brahmasthan: shapesOf({ brahmasthanWash: PATCH_FILL, brahmasthan: PATCH_OUTLINE + crossPath(MIDDLE, 4, SWATCH) }),
+  brahmasthan: brahmasthanShapes(PATCH, 4, SWATCH),
   door: shapesOf({ boundary: WALL, door: 'M7 10H21' }),
   exclusion: shapesOf({ exclusionHatch: hatchPath([PATCH], MIDDLE, SWATCH), exclusion: PATCH_OUTLINE }),
   room: shapesOf({ roomWash: PATCH_FILL, room: PATCH_OUTLINE }),

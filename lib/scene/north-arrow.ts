@@ -1,10 +1,10 @@
-import { cornersOf, reachOf } from '@/lib/geometry/box';
-import { distance, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { reachOf } from '@/lib/geometry/box';
+import { leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
 import type { Shape } from '@/types/scene';
 
 import { ARROW_LENGTH, labelSpot, wayOf } from './compass-rose';
 import { DIRECTION_STYLE } from './direction-labels';
-import { isFree, keepClear, place, roomFor } from './label-layout';
+import { freeCorner, isFree, keepClear, place } from './label-layout';
 import { discsPath, fillsPath, type Area } from './paths';
 import type { GridStage } from './stage';
 import { COLOUR, shapesOf } from './styles';
@@ -37,9 +37,7 @@ export function northArrowOnRay({ rose, captions, layout, area }: GridStage): Sh
 /** The arrow on a disc, in the free corner of the screen that is furthest from the centre. */
 export function northArrowInCorner({ rose, centre, layout, area }: GridStage): Shape[] {
   const size = { width: 2 * COMPASS_RADIUS + 4, height: 2 * COMPASS_RADIUS + 4 };
-  const spot = cornersOf(roomFor(layout, size))
-    .sort((a, b) => Math.round(distance(centre, b) - distance(centre, a)))
-    .find((corner) => isFree(layout, corner, size));
+  const spot = freeCorner(layout, size, centre);
   if (!spot) return [];
   const way = wayOf(rose, 0);
   const letter = moved(spot, way, reachOf(COMPASS_LETTER, way));

@@ -1,13 +1,15 @@
-import { boxContains, reachOf } from '@/lib/geometry/box';
+import { centresIn, boxContains, reachOf } from '@/lib/geometry/box';
 import { clipSegment } from '@/lib/geometry/clip';
 import { between, distance, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
 import { PADA_CODES, PADAS_PER_SIDE, sideOf } from '@/lib/vastu/names';
+import type { Shape } from '@/types/scene';
 
-import { cellLine, sideOfPada, type BandSide } from './band';
-import { nearestFree, place, roomFor, type LabelStyle } from './label-layout';
-import type { GridStage } from './stage';
-import { COLOUR, SIDE_TINTS } from './styles';
+import { cellAxis, ROOMY_CELL, sideOfPada, type BandSide } from './band';
+import { nearestFree, place, type LabelStyle } from './label-layout';
+import { linesPath } from './paths';
+import { marksOf, type GridStage } from './stage';
+import { COLOUR, shapesOf, SIDE_TINTS } from './styles';
 import type { Caption } from './text-size';
 import { wedgeSpots } from './wedge-spots';
 
@@ -17,28 +19,29 @@ const SELECTED: LabelStyle = { bold: true, colour: COLOUR.paper, background: COL
 
 /** A label over the plan carries its name once its wedge is this many times as wide as the name. */
 const NAME_ROOM = 1.2;
-/** In the band a code needs no padding of its own. */
-const CODE_SQUEEZE = 3;
 
 type Choice = { caption: Caption; spots: ScreenPoint[]; inBand: boolean };
 
 /** The middle of the pada's cell or, when that is out of view, of the part of the cell that is not. */
 function bandChoice({ band, captions, layout }: GridStage, pada: number): Choice | null {
-  const code = captions.codes[pada];
-  const caption = sideOfPada(band, pada).named ? captions.named[pada] : { ...code, width: code.width - CODE_SQUEEZE };
-  const room = roomFor(layout, caption);
-  const line = cellLine(band, pada, 0.5);
+  const caption = (sideOfPada(band, pada).named ? captions.named : captions.bareCodes)[pada];
+  const room = centresIn(layout.screen, caption);
+  const line = cellAxis(band, pada);
   const seen = clipSegment(line, room);
   if (!seen) return null;
   const middle = between(line[0], line[1], 0.5);
-  return { caption, spots: [boxContains(room, middle) ? middle : between(seen[0], seen[1], 0.5)], inBand: true };
+  const spots = [boxContains(room, middle) ? middle : between(seen[0], seen[1], 0.5)];
+  if (sideOfPada(band, pada).cellLength >= ROOMY_CELL)
+    spots.push(between(seen[0], seen[1], 0.2), between(seen[0], seen[1], 0.8));
+  return { caption, spots, inBand: true };
 }
 
-function wedgeChoices({ cells, centre, captions, layout }: GridStage, pada: number): Choice[] {
-  const [start, end] = cells[pada];
+function wedgeChoices(stage: GridStage, pada: number): Choice[] {
+  const { centre, captions, layout } = stage;
+  const [start, end] = marksOf(stage, pada);
   const choice = (caption: Caption): Choice => ({
     caption,
-    spots: wedgeSpots(centre, start, end, roomFor(layout, caption)),
+    spots: wedgeSpots(centre, start, end, centresIn(layout.screen, caption)),
     inBand: false,
   });
   const plain = choice(captions.codes[pada]);
@@ -74,18 +77,18 @@ function insist(stage: GridStage, pada: number, style: LabelStyle): Segment<'scr
 }
 
 /** The selected pada and those with doors, which come before every other label. Gives their leader lines. */
-export function placeKeyPadaLabels(stage: GridStage): Segment<'screen'>[] {
-  const { selected, doorPadas, layers } = stage;
-  return [
-    ...(selected === null ? [] : insist(stage, selected, SELECTED)),
-    ...(layers.padas ? doorPadas.flatMap((pada) => insist(stage, pada, WITH_DOOR)) : []),
-  ];
+export function placeKeyPadaLabels(stage: GridStage): Shape[] {
+  const { selected, doorPadas, layers, area } = stage;
+  return shapesOf({
+    selectedLeader: linesPath(selected === null ? [] : insist(stage, selected, SELECTED), area),
+    doorLeader: linesPath(layers.padas ? doorPadas.flatMap((pada) => insist(stage, pada, WITH_DOOR)) : [], area),
+  });
 }
 
 /** Every pada is labelled where all fit; else every second, every fourth, or the first alone. */
 function strideOn({ outwards, cellLength, named }: BandSide, code: Caption): number {
   const along = leftOf(outwards);
-  const needed = Math.min((code.width - CODE_SQUEEZE) / Math.abs(along.x), code.height / Math.abs(along.y));
+  const needed = Math.min(code.width / Math.abs(along.x), code.height / Math.abs(along.y));
   let stride = 1;
   while (!named && stride < PADAS_PER_SIDE && stride * cellLength < needed) stride *= 2;
   return stride;
@@ -94,7 +97,7 @@ function strideOn({ outwards, cellLength, named }: BandSide, code: Caption): num
 export function placeOtherPadaLabels(stage: GridStage): void {
   const { band, captions, selected, doorPadas } = stage;
   // The 4 is the widest digit.
-  const strides = band.map((side, i) => strideOn(side, captions.codes[i * PADAS_PER_SIDE + 3]));
+  const strides = band.map((side, i) => strideOn(side, captions.bareCodes[i * PADAS_PER_SIDE + 3]));
   const outOfBand: number[] = [];
   PADA_CODES.forEach((_, pada) => {
     if (pada === selected || doorPadas.includes(pada)) return;

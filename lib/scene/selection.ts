@@ -4,14 +4,15 @@ import { distance, heading, leftOf, moved, type Point } from '@/lib/geometry/poi
 import { stretchesByPada, type Stretch, type Wall } from '@/lib/vastu/walls';
 import type { Shape } from '@/types/scene';
 
+import { cellsFrom } from './band';
 import { beside, keepClear, place, type LabelStyle } from './label-layout';
 import { discsPath, fillsPath, linesPath, segmentsAlong } from './paths';
-import { onScreen, type GridStage } from './stage';
+import { marksOf, onScreen, type GridStage } from './stage';
 import { COLOUR, MARK_RADIUS, shapesOf } from './styles';
 import { captionOf } from './text-size';
 
-const WALL_NUMBER: LabelStyle = { bold: true, colour: COLOUR.selected, background: COLOUR.paper };
-const CORNER_ROOM = MARK_RADIUS.corner + 1;
+const WALL_NUMBER: LabelStyle = { bold: true, colour: COLOUR.paper, background: COLOUR.selected };
+const CORNER_ROOM = MARK_RADIUS.corner + 2.5;
 
 /** The way that a tape goes along the wall, from its corner to the start of the stretch. */
 function tapeOf({ wall, fromPx, path }: Stretch): Point[] {
@@ -20,14 +21,16 @@ function tapeOf({ wall, fromPx, path }: Stretch): Point[] {
   return [...passed, path[0]];
 }
 
-/** Beside the corner's mark, on the inside of its own wall. */
-function placeWallNumber({ camera, layout, words }: GridStage, { number, path }: Wall): void {
-  const caption = captionOf(`${words('wall')} ${number}`);
+/** Beside the corner's mark and by its own wall, outside the boundary where the band leaves room. */
+function placeWallNumber({ camera, layout }: GridStage, { number, path }: Wall): void {
+  const caption = captionOf(String(number));
   const corner = toScreen(camera, path[0]);
   const along = heading(corner, toScreen(camera, path[1]));
   const outwards = leftOf(along);
-  const onWall = moved(corner, along, reachOf(caption, along) + CORNER_ROOM);
-  const spots = [-1, 1].map((side) => moved(onWall, outwards, side * (reachOf(caption, outwards) + CORNER_ROOM)));
+  const gap = reachOf(caption, outwards) + CORNER_ROOM;
+  const spots = [0, reachOf(caption, along) + CORNER_ROOM].flatMap((on) =>
+    [gap, -gap].map((across) => moved(moved(corner, along, on), outwards, across)),
+  );
   place(layout, `wall-${number}`, caption, WALL_NUMBER, [...spots, ...beside(corner, CORNER_ROOM, caption)]);
 }
 
@@ -35,8 +38,8 @@ function placeWallNumber({ camera, layout, words }: GridStage, { number, path }:
 export type Selection = { wedge: Shape[]; walls: Shape[]; corners: Shape[]; placeLabels: () => void };
 
 export function selectionOf(stage: GridStage, pada: number): Selection {
-  const { plan, grid, camera, centre, cells, layers, layout, area } = stage;
-  const [start, end] = cells[pada];
+  const { plan, grid, camera, centre, band, arcs, layers, layout, area } = stage;
+  const [start, end] = marksOf(stage, pada);
   const stretches = stretchesByPada(plan.points, grid)[pada];
   const walls = [...new Set(stretches.map(({ wall }) => wall))];
   const corners = walls.map(({ path }) => toScreen(camera, path[0]));
@@ -45,13 +48,15 @@ export function selectionOf(stage: GridStage, pada: number): Selection {
       paths.flatMap((path) => segmentsAlong(onScreen(camera, path))),
       area,
     );
+  const tape = along(stretches.map(tapeOf));
+  const stretch = along(stretches.map(({ path }) => path));
   return {
     wedge: shapesOf({
       selectedWash: fillsPath([[centre, start, end]], area),
       selectedEdge: linesPath(segmentsAlong([start, centre, end]), area),
-      selectedCell: layers.padas ? fillsPath([cells[pada]], area) : '',
+      selectedCell: layers.padas ? fillsPath([cellsFrom(band, arcs, pada, 1)], area) : '',
     }),
-    walls: shapesOf({ tape: along(stretches.map(tapeOf)), stretch: along(stretches.map(({ path }) => path)) }),
+    walls: shapesOf({ tapeCasing: tape, tape, stretchCasing: stretch, stretch }),
     corners: shapesOf({ corner: discsPath(corners, MARK_RADIUS.corner, area) }),
     placeLabels: () => {
       corners.forEach((corner) => keepClear(layout, corner, MARK_RADIUS.corner));

@@ -8,7 +8,7 @@ import { padaIndexAt, type Grid } from '@/lib/vastu/grid';
 import { PADA_CODES, type PadaCode } from '@/lib/vastu/names';
 import type { Layers, Plan } from '@/types/project';
 
-import { cellsOf, outerCorners, plainBand, widenedForNames, type Band } from './band';
+import { cornerArcs, plainBand, widenedForNames, type Band } from './band';
 import { gridCaptions, type GridCaptions } from './captions';
 import { roseOf, type Rose } from './compass-rose';
 import { emptyLayout, type LabelLayout } from './label-layout';
@@ -38,7 +38,8 @@ export type GridStage = Stage & {
   grid: Grid;
   centre: ScreenPoint;
   band: Band;
-  cells: Polygon<'screen'>[];
+  arcs: ScreenPoint[][];
+  marks: ScreenPoint[];
   rose: Rose;
   captions: GridCaptions;
   selected: number | null;
@@ -50,6 +51,11 @@ const BLEED = 12;
 
 export function onScreen(camera: Camera, points: Polygon): ScreenPoint[] {
   return points.map((point) => toScreen(camera, point));
+}
+
+/** Where the pada starts and ends on the rectangle. */
+export function marksOf({ marks }: GridStage, pada: number): [ScreenPoint, ScreenPoint] {
+  return [marks[pada], marks[(pada + 1) % marks.length]];
 }
 
 export function stageOf(input: SceneInput): Stage {
@@ -68,10 +74,22 @@ export function gridStageOf(stage: Stage, grid: Grid): GridStage {
   const centre = toScreen(camera, grid.centre);
   const plain = plainBand(grid, camera);
   const band = layers.padas ? widenedForNames(plain, captions.largestNamed, layout.screen) : plain;
-  const rim = layers.padas ? outerCorners(band) : onScreen(camera, grid.hull);
+  const arcs = cornerArcs(band);
+  const rim = layers.padas ? arcs.flat() : onScreen(camera, grid.hull);
   const selected = selectedPada ? PADA_CODES.indexOf(selectedPada) : null;
   const withDoors = new Set(plan.doors.map((door) => padaIndexAt(grid.frame, doorMidpoint(plan.points, door))));
   const doorPadas = [...withDoors].filter((pada) => pada !== selected);
   const rose = roseOf(centre, grid.northDeg, rim);
-  return { ...stage, grid, centre, band, cells: cellsOf(band), rose, captions, selected, doorPadas };
+  return {
+    ...stage,
+    grid,
+    centre,
+    band,
+    arcs,
+    marks: onScreen(camera, grid.marks),
+    rose,
+    captions,
+    selected,
+    doorPadas,
+  };
 }

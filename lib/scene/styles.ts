@@ -35,10 +35,10 @@ const casing = (strokeWidth: number, strokeOpacity: number): Paint => ({
 });
 
 export const PAINT = {
-  veil: { fill: COLOUR.paper, fillOpacity: 0.72, fillRule: 'evenodd' },
+  veil: { fill: COLOUR.paper, fillOpacity: 0.82, fillRule: 'evenodd' },
   boundaryCasing: casing(4.5, 0.85),
   boundary: { stroke: COLOUR.boundary, strokeWidth: 2.25, strokeLinecap: 'round' },
-  doorCasing: casing(8.5, 1),
+  doorCasing: { stroke: COLOUR.paper, strokeWidth: 8 },
   door: { stroke: COLOUR.door, strokeWidth: 5 },
   exclusionWash: { fill: COLOUR.paper, fillOpacity: 0.6 },
   exclusionHatch: { stroke: COLOUR.exclusion, strokeWidth: 1, strokeOpacity: 0.75 },
@@ -47,12 +47,16 @@ export const PAINT = {
   room: { stroke: COLOUR.detail, strokeWidth: 1.5, strokeLinecap: 'round' },
   pin: { fill: COLOUR.detail, stroke: COLOUR.paper, strokeWidth: 1.5 },
   rayCasing: casing(2.5, 0.4),
-  direction: { stroke: COLOUR.direction, strokeWidth: 1.2, strokeOpacity: 0.9 },
+  direction: { stroke: COLOUR.direction, strokeWidth: 1.1, strokeOpacity: 0.85 },
   padaRay: { stroke: COLOUR.pada, strokeWidth: 0.6, strokeOpacity: 0.55 },
+  boldRayCasing: casing(3, 0.6),
+  boldDirection: { stroke: COLOUR.direction, strokeWidth: 1.6 },
+  boldPadaRay: { stroke: COLOUR.pada, strokeWidth: 0.9, strokeOpacity: 0.8 },
   rectangle: { stroke: COLOUR.pada, strokeWidth: 1, strokeLinecap: 'round' },
   bandEdge: { stroke: COLOUR.pada, strokeWidth: 0.75, strokeOpacity: 0.3 },
   doorCell: { fill: COLOUR.door },
-  brahmasthanWash: { fill: ACCENT.sand, fillOpacity: 0.5 },
+  brahmasthanWash: { fill: ACCENT.sand, fillOpacity: 0.45 },
+  brahmasthanCasing: casing(3.5, 0.85),
   brahmasthan: { stroke: COLOUR.brahmasthan, strokeWidth: 1.5, strokeLinecap: 'round' },
   centre: { fill: COLOUR.ink, stroke: COLOUR.paper, strokeWidth: 1.5 },
   compass: { fill: COLOUR.paper, stroke: LIGHT.border, strokeWidth: 1 },
@@ -60,10 +64,13 @@ export const PAINT = {
   selectedWash: { fill: COLOUR.selected, fillOpacity: 0.2 },
   selectedCell: { fill: COLOUR.selected },
   selectedEdge: { stroke: COLOUR.selected, strokeWidth: 1.25 },
-  tape: { stroke: COLOUR.selected, strokeWidth: 2.5, strokeLinecap: 'round' },
-  stretch: { stroke: COLOUR.selected, strokeWidth: 9 },
+  tapeCasing: casing(4.5, 1),
+  tape: { stroke: COLOUR.selected, strokeWidth: 2.25, strokeDasharray: '3 2.5' },
+  stretchCasing: { stroke: COLOUR.paper, strokeWidth: 11.5 },
+  stretch: { stroke: COLOUR.selected, strokeWidth: 8.5 },
   corner: { fill: COLOUR.paper, stroke: COLOUR.selected, strokeWidth: 2.5 },
-  leader: { stroke: COLOUR.ink, strokeWidth: 1 },
+  doorLeader: { stroke: COLOUR.door, strokeWidth: 1 },
+  selectedLeader: { stroke: COLOUR.selected, strokeWidth: 1 },
 } satisfies Record<string, Paint>;
 
 export const MARK_RADIUS = { centre: 4, cross: 7, pin: 5, corner: 5 } as const;

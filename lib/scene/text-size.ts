@@ -1,5 +1,5 @@
 import type { Size } from '@/lib/geometry/box';
-import { lineHeightFor, scriptOf, TEXT_STYLES } from '@/lib/theme/typography';
+import { lineHeightFor, scriptOf, TEXT_STYLES, type Script } from '@/lib/theme/typography';
 
 export const LABEL_FONT_SIZE = TEXT_STYLES.caption.size;
 
@@ -12,9 +12,9 @@ const ADVANCES: [number, string][] = [
   [0.45, 'r{}'],
   [0.5, '-/\\_इईरऱऽ'],
   [0.55, '"?s|'],
-  [0.6, '17FJL^acekvxyzउऍऎएऐगटठडढतदनपबवषह०१२३४५६७८९'],
+  [0.6, '17FJL^acekvxyzउऍऎएऐगटठडढतदनपबवह०१२३४५६७८९'],
   [0.65, '$*235689EPRSZbdghnopqu'],
-  [0.7, '#+04<=>BKT~घङचथधमय॥'],
+  [0.7, '#+04<=>BKT~घङचथधमयष॥'],
   [0.75, 'ACDGHUVXY'],
   [0.8, '&NOQकछजझञणफभलळशस'],
   [0.9, 'wअऊऋख'],
@@ -23,13 +23,26 @@ const ADVANCES: [number, string][] = [
 ];
 const ADVANCE = new Map(ADVANCES.flatMap(([ems, characters]) => [...characters].map((each) => [each, ems] as const)));
 
+/** Devanagari letters that join are narrower or wider than their sum. Each change errs on the wide side. */
+const JOINS: [number, RegExp][] = [
+  [-0.2, /[खगघचजञणतथधनपबभमयलवशषस]\u094d(?=[क-यल-ह])/g],
+  [-0.15, /क\u094dष|ह\u094d[मय]/g],
+  [-0.45, /[क-यल-ह]\u094dर/g],
+  [0.4, /र[\u0941-\u0943]/g],
+];
+
 /** Enough for an emoji or a letter of any other script. */
 const UNKNOWN_ADVANCE = 1.4;
-const PADDING = 2;
+export const PADDING = 2;
+/** Inter's lines are as close as its letters allow, since every label hides some of the plan. */
+const LINE_HEIGHT: Record<Script, number> = { latin: 15, devanagari: lineHeightFor('devanagari', LABEL_FONT_SIZE) };
 
 function textWidth(text: string): number {
   let ems = 0;
   for (const character of text) ems += ADVANCE.get(character) ?? UNKNOWN_ADVANCE;
+  if (scriptOf(text) === 'devanagari') {
+    for (const [change, join] of JOINS) ems += change * (text.match(join)?.length ?? 0);
+  }
   return ems * LABEL_FONT_SIZE;
 }
 
@@ -40,7 +53,7 @@ export function captionOf(...lines: string[]): Caption {
   return {
     lines,
     width: Math.ceil(Math.max(...lines.map(textWidth))) + 2 * PADDING,
-    height: lines.length * lineHeightFor(scriptOf(lines.join('')), LABEL_FONT_SIZE),
+    height: lines.length * LINE_HEIGHT[scriptOf(lines.join(''))],
   };
 }
 

@@ -1,4 +1,3 @@
-import { boxContains } from '@/lib/geometry/box';
 import { centroidOf } from '@/lib/geometry/centroid';
 import { clipPolygon, clipSegment } from '@/lib/geometry/clip';
 import { between, distance, type ScreenPoint } from '@/lib/geometry/point';
@@ -6,7 +5,9 @@ import { between, distance, type ScreenPoint } from '@/lib/geometry/point';
 import type { Area } from './paths';
 
 const STEP = 12;
-const MOST_STEPS = 8;
+const MOST_STEPS = 12;
+/** Nearer to the centre than this, a label would lie across many wedges and hide the centre. */
+const HUB_RADIUS = 40;
 
 /**
  * Places inside the wedge from `centre` to `start` and `end`, for a label whose usual place is out of view: along the
@@ -20,9 +21,8 @@ export function wedgeSpots(centre: ScreenPoint, start: ScreenPoint, end: ScreenP
     for (let step = 0; step < MOST_STEPS && step * STEP < length; step++) {
       spots.push(between(middle[1], middle[0], (step * STEP) / length));
     }
-    if (spots.length === MOST_STEPS) return spots;
   }
-  const seen = clipPolygon([centre, start, end], room);
-  const last = seen.length > 2 ? centroidOf([seen]) : null;
-  return last && boxContains(room, last) ? [...spots, last] : spots;
+  const seen = spots.length < MOST_STEPS ? clipPolygon([centre, start, end], room) : [];
+  if (seen.length > 2) spots.push(centroidOf([seen]));
+  return spots.filter((spot) => distance(centre, spot) >= HUB_RADIUS);
 }

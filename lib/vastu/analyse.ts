@@ -5,8 +5,19 @@ import type { Detail, Door, Plan } from '@/types/project';
 import { detailPoint } from './detail';
 import { doorMidpoint, doorSegment } from './door';
 import { floorOf, type Floor } from './floor';
-import { bearingAt, chakraPadaAt, DIRECTION_DEG, directionAt, directionFan, gridOf } from './grid';
-import { isCentre, isOnPadaLine, padaAt, padaFan, type Grid } from './grid';
+import {
+  bearingAt,
+  chakraPadaAt,
+  DIRECTION_DEG,
+  directionAt,
+  directionFan,
+  gridOf,
+  isCentre,
+  isOnPadaLine,
+  padaAt,
+  padaFan,
+  type Grid,
+} from './grid';
 import { DIRECTIONS, PADA_CODES, type Direction, type PadaCode } from './names';
 import { northSlackFinder, type NorthSlack } from './north-slack';
 import { stretchesByPada, type Stretch } from './walls';

@@ -2,6 +2,7 @@ import { centroidOf } from '@/lib/geometry/centroid';
 import { convexHull } from '@/lib/geometry/frame';
 import type { Point } from '@/lib/geometry/point';
 import { clockwise, signedArea, type Polygon } from '@/lib/geometry/polygon';
+import { TOLERANCE } from '@/lib/geometry/scalar';
 import { subtract } from '@/lib/geometry/subtract';
 
 /** All that depends on the boundary and the exclusions, but not on north. */
@@ -16,8 +17,7 @@ export type Floor = {
   covered: boolean;
 };
 
-/** 95%, less what rounding the corners for the subtraction can lose. */
-const COVERED_FROM = 0.95 - 1e-6;
+const COVERED_FROM = 0.95 - TOLERANCE;
 
 const areaOf = (rings: Polygon[]): number => rings.reduce((sum, ring) => sum + signedArea(ring), 0);
 

@@ -1,5 +1,11 @@
-import { bearingOf, imageAngle, pointAtAngle, RADIANS_PER_DEGREE } from '@/lib/geometry/angle';
-import type { Bearing, ImageAngle } from '@/lib/geometry/angle';
+import {
+  bearingOf,
+  imageAngle,
+  pointAtAngle,
+  RADIANS_PER_DEGREE,
+  type Bearing,
+  type ImageAngle,
+} from '@/lib/geometry/angle';
 import { cornersOf, type Box } from '@/lib/geometry/box';
 import type { Fan } from '@/lib/geometry/fan';
 import { frameFitter, outOfFrame, type Frame } from '@/lib/geometry/frame';

@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { analysePlan } from './analyse';
+import { analysisJson } from './analysis-json';
+import { DIRECTIONS, PADA_CODES } from './names';
+
+// The expected values were computed independently, with GEOS.
+const cases = readFileSync(join(__dirname, 'fixtures/reference-plans.jsonl'), 'utf8')
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line));
+
+const worstGap = (got, wanted) => Math.max(...wanted.map((value, i) => Math.abs(got[i] - value)));
+const worstTurn = (got, wanted) =>
+  Math.max(...wanted.map((value, i) => Math.abs(((got[i] - value + 900) % 360) - 180)));
+const pluck = (items, field) => items.map((item) => item[field]);
+const coordinates = (points) => points.flatMap(({ x, y }) => [x, y]);
+const codeOf = ({ side, index }) => side + index;
+
+test.each(cases)('$name', ({ plan, expected }) => {
+  const got = analysisJson(analysePlan(plan));
+  const areaSlack = pluck(expected.padas, 'area').reduce((sum, area) => sum + area) * 1e-4;
+
+  expect(worstGap(coordinates([got.centre]), expected.centre)).toBeLessThan(0.01);
+  expect(worstGap(coordinates(got.brahmasthan), expected.brahmasthan.flat())).toBeLessThan(0.01);
+  expect([...got.warningCodes].sort()).toEqual(expected.warnings);
+  expect(got.warnings).toHaveLength(expected.warnings.length);
+
+  const edges = (offset) => DIRECTIONS.map((_, i) => plan.northDeg + 22.5 * i + offset);
+  expect(pluck(got.sectors16, 'name')).toEqual(DIRECTIONS);
+  expect(worstTurn(pluck(got.sectors16, 'startDeg'), edges(-11.25))).toBeLessThan(0.01);
+  expect(worstTurn(pluck(got.sectors16, 'endDeg'), edges(11.25))).toBeLessThan(0.01);
+  expect(worstGap(pluck(got.sectors16, 'areaPx'), expected.sectorAreas)).toBeLessThan(areaSlack);
+
+  const wedges = expected.marks.flatMap((mark, i) => [...expected.centre, ...mark, ...expected.marks[(i + 1) % 32]]);
+  expect(got.padas32.map(codeOf)).toEqual(PADA_CODES);
+  expect(worstGap(coordinates(pluck(got.padas32, 'polygon').flat()), wedges)).toBeLessThan(0.01);
+  expect(worstTurn(pluck(got.padas32, 'startBearingDeg'), pluck(expected.padas, 'start'))).toBeLessThan(0.01);
+  expect(worstGap(pluck(got.padas32, 'areaPx'), pluck(expected.padas, 'area'))).toBeLessThan(areaSlack);
+  expect(worstGap(pluck(got.padas32, 'wallPx'), pluck(expected.padas, 'wall'))).toBeLessThan(0.5);
+
+  expect(Object.fromEntries(got.detailHits.map((hit) => [hit.detailId, hit.direction]))).toEqual(expected.details);
+  expected.doors.forEach(({ id, direction, pada, chakra, slack, shares }, i) => {
+    const hit = got.doorHits[i];
+    expect([hit.doorId, hit.direction, hit.padaSide + hit.padaIndex]).toEqual([id, direction, pada]);
+    expect(codeOf(hit.chakraPada)).toBe(chakra);
+    expect([hit.northSlackDeg.anticlockwise, hit.northSlackDeg.clockwise]).toEqual(slack);
+    const gotShares = PADA_CODES.map((code) => hit.shares.find((part) => codeOf(part) === code)?.share ?? 0);
+    const wanted = PADA_CODES.map((code) => shares[code] ?? 0);
+    expect(worstGap(gotShares, wanted)).toBeLessThan(0.001);
+  });
+});
