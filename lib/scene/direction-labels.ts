@@ -11,6 +11,8 @@ import { wedgeSpots } from './wedge-spots';
 
 /** The four quarters come first, then the corners, so that they are the last to lose their room. */
 const BY_RANK = [0, 4, 8, 12, 2, 6, 10, 14, 1, 3, 5, 7, 9, 11, 13, 15];
+/** A crowded label first slides sideways by these fractions of its own direction, then outwards by these px. */
+const NUDGES = [0.12, -0.12, 0.25, -0.25];
 const STEPS_OUTWARDS = [6, 12, 20, 28, 40];
 
 export const DIRECTION_STYLE: LabelStyle = { bold: true, colour: COLOUR.direction, background: COLOUR.paper };
@@ -26,19 +28,14 @@ export function placeDirectionLabels(stage: GridStage, northIsPlaced: boolean): 
     const usual = labelSpot(rose, direction, caption);
     const way = wayOf(rose, direction);
     if (place(layout, key, caption, style, [usual])) continue;
-    if (
-      place(
-        layout,
-        key,
-        caption,
-        style,
-        STEPS_OUTWARDS.map((step) => moved(usual, way, step)),
-      )
-    )
-      continue;
+    const nudged = NUDGES.map((nudge) => labelSpot(rose, direction + nudge, caption));
+    const further = STEPS_OUTWARDS.map((step) => moved(usual, way, step));
+    if (place(layout, key, caption, style, [...nudged, ...further])) continue;
     const reach = distance(centre, usual);
     const [start, end] = [-0.5, 0.5].map((half) => moved(centre, wayOf(rose, direction + half), reach));
-    const spots = wedgeSpots(centre, start, end, room);
-    place(layout, key, caption, style, layers.padas ? spots.filter((spot) => !coversBand(band, spot, caption)) : spots);
+    const spots = wedgeSpots(centre, start, end, room).filter(
+      (spot) => !layers.padas || !coversBand(band, spot, caption),
+    );
+    place(layout, key, caption, style, spots);
   }
 }

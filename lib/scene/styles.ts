@@ -2,7 +2,7 @@ import { ACCENT, LIGHT } from '@/lib/theme/palette';
 import type { Side } from '@/lib/vastu/names';
 import type { Shape } from '@/types/scene';
 
-export type Paint = Omit<Shape, 'key' | 'd'>;
+type Paint = Omit<Shape, 'key' | 'd'>;
 
 /** Plans are white paper, so these hold in both themes. None of them means good or bad. */
 export const COLOUR = {
@@ -34,7 +34,7 @@ const casing = (strokeWidth: number, strokeOpacity: number): Paint => ({
   strokeLinecap: 'round',
 });
 
-export const PAINT = {
+const PAINT = {
   veil: { fill: COLOUR.paper, fillOpacity: 0.82, fillRule: 'evenodd' },
   boundaryCasing: casing(4.5, 0.85),
   boundary: { stroke: COLOUR.boundary, strokeWidth: 2.25, strokeLinecap: 'round' },
