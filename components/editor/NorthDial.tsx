@@ -67,7 +67,8 @@ export function NorthDial(): ReactElement {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS does not know the role "slider", and VoiceOver could not turn the dial.
+        accessibilityRole="adjustable"
         aria-label={t('editor.north.dial')}
         aria-valuemin={0}
         aria-valuemax={360}

@@ -1,4 +1,4 @@
-import { Gesture, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
+import { Gesture, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,6 +6,7 @@ import { followFingers, type CameraLimits } from '@/lib/editor/camera-moves';
 import { TAP_SLOP } from '@/lib/editor/stroke';
 import { toPlan, type Camera } from '@/lib/geometry/camera';
 import type { Point } from '@/lib/geometry/point';
+import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/touches';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 type Finger = { id: number; x: number; y: number };
@@ -20,9 +21,9 @@ type Wiring = {
   onSettle: (camera: Camera) => void;
 };
 
-function fingersOf({ changedTouches }: GestureTouchEvent): Finger[] {
+function fingersOf(touches: TouchData[]): Finger[] {
   'worklet';
-  return changedTouches.map(({ id, x, y }) => ({ id, x, y }));
+  return touches.map(({ id, x, y }) => ({ id, x, y }));
 }
 
 /**
@@ -59,9 +60,8 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
     .withTestId('plan')
     .onTouchesDown((event) => {
       'worklet';
-      const before = touches.get();
-      const fingers = [...before.fingers, ...fingersOf(event)];
-      const serial = before.serial + 1;
+      const fingers = fingersOf(event.allTouches);
+      const serial = touches.get().serial + 1;
       touches.set({ serial, fingers, origin: fingers[0], strayed: false, movingCamera: fingers.length > 1 });
       if (fingers.length > 1) scheduleOnRN(cancel);
       else scheduleOnRN(press, toPlan(camera.get(), fingers[0]), camera.get().zoom, serial);
@@ -70,7 +70,7 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
       'worklet';
       const before = touches.get();
       if (!before.fingers.length) return;
-      const moved = fingersOf(event);
+      const moved = fingersOf(event.changedTouches);
       const fingers = before.fingers.map((finger) => moved.find(({ id }) => id === finger.id) ?? finger);
       const strayed =
         before.strayed || Math.hypot(fingers[0].x - before.origin.x, fingers[0].y - before.origin.y) > TAP_SLOP;
@@ -88,7 +88,7 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
     .onTouchesUp((event, gesture) => {
       'worklet';
       const before = touches.get();
-      const lifted = fingersOf(event);
+      const lifted = fingersOf(event.changedTouches);
       const fingers = before.fingers.filter((finger) => !lifted.some(({ id }) => id === finger.id));
       touches.set({ ...before, fingers });
       if (fingers.length) return;
@@ -99,7 +99,7 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
     })
     .onTouchesCancelled((_event, gesture) => {
       'worklet';
-      gesture.fail();
+      if (GESTURE_OUTLIVES_CANCEL) gesture.fail();
     })
     .onFinalize(() => {
       'worklet';
