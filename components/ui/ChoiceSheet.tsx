@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/lib/hooks/use-palette';
@@ -26,6 +26,8 @@ export function ChoiceSheet({ title, choices, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [leavingFor, setLeavingFor] = useState<Choice>();
+  // A keyboard that is already open may stay, and would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const finish = (choice?: Choice): void => {
     onClose();

@@ -31,10 +31,10 @@ export function Dialog({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} place="center" onRequestClose={onCancel}>
-      <Card style={[styles.dialog, { marginTop: top + 8 }]}>
+      <Card style={[styles.dialog, { marginTop: top + 8, marginBottom: bottom + 8 }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading">
             {title}
@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: 380,
     flexShrink: 1,
-    marginBottom: 8,
     padding: SPACE.gutter,
     gap: SPACE.between,
     borderRadius: RADIUS.dialog,

@@ -25,7 +25,8 @@ export function Overlay({ label, place, onBackdrop, children, ...modal }: Props)
       supportedOrientations={['portrait', 'landscape']}
       {...modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
+      {/* Collapsed, a phone would make this view a sibling of the backdrop, and it would take the backdrop's taps. */}
+      <KeyboardAvoidingView behavior="padding" collapsable={false} style={[styles.stage, { justifyContent: place }]}>
         {children}
         {/* Last, because a browser focuses the first thing in a modal. */}
         <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />

@@ -9,8 +9,9 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const clearOfBars = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  // The keyboard covers the bottom bar, so the room kept for that is given back.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       <View style={[styles.page, clearOfBars]}>{children}</View>
     </KeyboardAvoidingView>
   );
