@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BACKDROP } from '@/lib/theme/palette';
 
@@ -16,6 +17,7 @@ type Props = {
 };
 
 export function Overlay({ label, place, onBackdrop, children, ...modal }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -26,7 +28,12 @@ export function Overlay({ label, place, onBackdrop, children, ...modal }: Props)
       {...modal}
     >
       {/* Collapsed, a phone would make this view a sibling of the backdrop, and it would take the backdrop's taps. */}
-      <KeyboardAvoidingView behavior="padding" collapsable={false} style={[styles.stage, { justifyContent: place }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        collapsable={false}
+        style={[styles.stage, { justifyContent: place }]}
+      >
         {children}
         {/* Last, because a browser focuses the first thing in a modal. */}
         <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />
