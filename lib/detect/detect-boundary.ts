@@ -1,34 +1,35 @@
 import type { Point } from '@/lib/geometry/point';
-import { polygonFault } from '@/lib/geometry/polygon';
 import type { Pixels } from '@/types/pixels';
+
+import { fillDoorways } from './doorways';
+import { findDrawing } from './drawings';
+import { trimMargins } from './margins';
+import { findMarks } from './marks';
+import { outlineOf } from './outline';
+import { readTones } from './tones';
+import { viewEdgeOf } from './view-edge';
 
 /** Which sides of the pixels are the edge of a zoomed view, rather than the edge of the page. */
 export type CutSides = { top: boolean; right: boolean; bottom: boolean; left: boolean };
 
 const WHOLE_PAGE: CutSides = { top: false, right: false, bottom: false, left: false };
 
+/** Runs a stage, turning each of its pauses into progress that creeps from `from` towards `to`. */
+function* during<Result>(from: number, to: number, stage: Generator<void, Result>): Generator<number, Result> {
+  for (let progress = from; ; progress += (to - progress) / 10) {
+    yield progress;
+    const step = stage.next();
+    if (step.done) return step.value;
+  }
+}
+
 /** Yields its progress from 0 to 1, then returns the plan's outline in the pixels' coordinates, or null. */
 export function* detectBoundary(pixels: Pixels, cut: CutSides = WHOLE_PAGE): Generator<number, Point[] | null> {
-  const { width, height, data } = pixels;
-  let [left, top, right, bottom] = [width, height, 0, 0];
-  for (let y = 0; y < height; y++) {
-    if (y % 128 === 0) yield y / height;
-    for (let x = 0; x < width; x++) {
-      const at = (y * width + x) * 4;
-      if (data[at + 1] > 128 || data[at + 3] < 128) continue;
-      [left, top, right, bottom] = [Math.min(left, x), Math.min(top, y), Math.max(right, x + 1), y + 1];
-    }
-  }
-  const isCut =
-    (cut.left && left === 0) ||
-    (cut.top && top === 0) ||
-    (cut.right && right === width) ||
-    (cut.bottom && bottom === height);
-  const box = [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
-  return isCut || right <= left || polygonFault(box) ? null : box;
+  const tones = yield* during(0, 0.15, readTones(pixels));
+  const marks = yield* during(0.15, 0.45, findMarks(tones));
+  const drawing = yield* during(0.45, 0.7, findDrawing(marks, tones, viewEdgeOf(pixels, cut)));
+  if (!drawing) return null;
+  const trimmed = yield* during(0.7, 0.9, trimMargins(drawing, tones, marks));
+  const floor = yield* during(0.9, 0.95, fillDoorways(trimmed, marks.ink, drawing.axis));
+  return yield* during(0.95, 1, outlineOf(floor, drawing.axis, pixels));
 }
