@@ -24,6 +24,7 @@ export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest
     <View aria-hidden style={styles.stage}>
       <View
         ref={view}
+        testID="report-picture"
         collapsable={false}
         onLayout={() => setLaidOut(true)}
         style={[styles.paper, scaledSize(sheet.size, scale)]}

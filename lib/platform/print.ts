@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
@@ -6,7 +6,7 @@ import { PAGE_MARGIN, PAPER } from '@/lib/report/paper';
 import { withinTime } from '@/lib/utils/within-time';
 
 import type { Printer } from './print.types';
-import { newScratchFile } from './scratch-folder';
+import { scratch } from './scratch';
 
 /** A web view that dies while printing never answers. */
 const PRINT_TIMEOUT_MS = 60_000;
@@ -16,21 +16,19 @@ const marginsInCss = Platform.OS !== 'ios';
 
 let lastJob: Promise<unknown> = Promise.resolve();
 
-/** A failed print leaves its part of a file there. */
-function clearPrintFolder(): void {
+/** A failed print leaves its part of a file behind, and does not say where. */
+function removeUnfinished(): void {
   const folder = new Directory(Paths.cache, 'Print');
-  if (folder.exists) folder.delete();
+  if (folder.exists) folder.list().forEach(({ uri }) => scratch.remove(uri));
 }
 
 const printNow: Printer['print'] = async (html, size) => {
+  const options = { html, ...PAPER[size], textZoom: 100, ...(marginsInCss ? {} : { margins: MARGINS }) };
   try {
-    const options = { html, ...PAPER[size], textZoom: 100, ...(marginsInCss ? {} : { margins: MARGINS }) };
-    const { uri } = await withinTime(printToFileAsync(options), PRINT_TIMEOUT_MS);
-    const pdf = newScratchFile();
-    await new File(uri).move(pdf);
-    return pdf.uri;
-  } finally {
-    clearPrintFolder();
+    return (await withinTime(printToFileAsync(options), PRINT_TIMEOUT_MS)).uri;
+  } catch (error) {
+    removeUnfinished();
+    throw error;
   }
 };
 

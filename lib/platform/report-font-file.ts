@@ -4,8 +4,6 @@ import type { ReadFontFile } from './report-font-file.types';
 
 // In a release build this uses no network: Android copies the font from its resources, and iOS has it as a file.
 export const readFontFile: ReadFontFile = async (font) => {
-  // Android may have emptied the cache since start-up, which the asset would not notice by itself.
-  if (font.localUri?.startsWith('file:') !== true || !new File(font.localUri).exists) font.downloaded = false;
   const { localUri } = await font.downloadAsync();
   if (!localUri) throw new Error('The font is not on the device.');
   return new File(localUri).base64();

@@ -15,7 +15,7 @@ export function printStyle(language: LabelLanguage, { size, marginsInCss }: Page
 @page { size: ${CSS_PAGE_SIZE[size]}; ${marginsInCss ? margins : ''} }
 * { margin: 0; padding: 0; box-sizing: border-box; }
 html { color-scheme: only light; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 9.5pt/${language === 'hi' ? 1.55 : 1.4} ${fontStack(language)}; color: ${INK.text}; overflow-wrap: anywhere; }
+body { font: 9.5pt/${language === 'hi' ? 1.55 : 1.4} ${fontStack(language)}; color: ${INK.text}; overflow-wrap: anywhere; padding: 0 1pt; }
 h1, h2, b, th { font-weight: 600; }
 h1 { font-size: 19pt; }
 h2 { font-size: 11pt; color: ${INK.accent}; padding: 14pt 0 3pt; break-after: avoid; }
@@ -33,13 +33,14 @@ header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${INK.accent}; }
 .together { break-inside: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
 tr { break-inside: avoid; }
-th, td { padding: 3pt 6pt 3pt 0; text-align: left; vertical-align: baseline; border-bottom: 0.5pt solid ${INK.rule}; }
+th, td { padding: 3pt 4pt 3pt 0; text-align: left; vertical-align: baseline; border-bottom: 0.5pt solid ${INK.rule}; }
 th { font-size: 8pt; color: ${INK.muted}; border-bottom-color: ${INK.muted}; }
 .pada { display: inline-block; width: 21pt; margin-right: 2pt; border-radius: 3pt; text-align: center; }
-.pair { display: flex; gap: 18pt; align-items: flex-start; }
+.area { display: inline-block; min-width: 48pt; }
+.pair { display: flex; gap: 10pt; align-items: flex-start; }
 .key { font-size: 8.5pt; color: ${INK.muted}; }
 .key p { padding-bottom: 5pt; }
-.key svg { flex: none; width: 52%; height: auto; }
+.key svg { flex: none; width: 60%; height: auto; }
 footer { padding-top: 10pt; font-size: 8pt; color: ${INK.muted}; break-inside: avoid; }
 footer p + p { padding-top: 3pt; }
 `;

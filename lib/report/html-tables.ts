@@ -31,10 +31,10 @@ function table(columns: Column[], rows: string[][]): string {
 }
 
 export function listingHtml({ words }: Report, { heading, subject, measures, rows }: Listing): string {
-  const shares = measures.length > 0 ? [18, 19, 18, 17, 28] : [40, 30, 30];
+  const shares = measures.length > 0 ? [17, 18, 18, 22, 25] : [35, 30, 35];
   const columns = [subject, words('direction'), words('pada'), ...measures].map((text, i): Column => [text, shares[i]]);
   const cellsOf = ({ label, kind, directionName, pada, sideName, measures }: Row): string[] => [
-    `${element('b', label)} ${kind ? element('span', kind, 'muted') : ''}`,
+    `${element('b', label)} ${kind ? element('span', `(${kind})`, 'muted') : ''}`,
     escapeMarkup(directionName),
     pada ? padaCell(pada.code, pada.name) + muted(sideName) : '',
     ...measures.map(firstStressed),
@@ -48,15 +48,16 @@ const SHORT_TABLE = 8;
 const section = (rows: number, markup: string): string =>
   `<section${rows <= SHORT_TABLE ? ' class="together"' : ''}>${markup}</section>`;
 
+/** Without a scale there is no area, only its share. */
 const areaCell = ({ area, share }: PadaReading | DirectionReading): string =>
-  area ? `${escapeMarkup(area)} ${element('span', share, 'muted')}` : escapeMarkup(share);
+  area ? `${element('span', area, 'area')} ${element('span', share, 'muted')}` : escapeMarkup(share);
 
 export function padasHtml({ readings, walls, words, reportWords }: Report): string {
   const columns: Column[] = [
-    [words('pada'), 19],
-    [words('bearings'), 16],
-    [words('floorArea'), 17],
-    [reportWords('stretches'), 48],
+    [words('pada'), 18],
+    [words('bearings'), 15],
+    [words('floorArea'), 18],
+    [reportWords('stretches'), 49],
   ];
   const cellsOf = (pada: PadaReading): string[] => {
     const stretches = pada.stretches.map(({ wall, span }) => element('div', `${wall}: ${span}`)).join('');
@@ -79,9 +80,9 @@ ${table(columns, readings.padas.map(cellsOf))}`;
 /** In two halves, side by side. */
 export function directionsHtml({ readings, words, reportWords }: Report): string {
   const columns: Column[] = [
-    [words('direction'), 33],
-    [words('bearings'), 35],
-    [words('floorArea'), 32],
+    [words('direction'), 32],
+    [words('bearings'), 33],
+    [words('floorArea'), 35],
   ];
   const rows = readings.directions.map((zone) => [
     escapeMarkup(zone.name),

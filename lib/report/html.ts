@@ -13,7 +13,7 @@ import { sceneSvg } from './scene-svg';
 /** The scene's labels come out at 8.4 pt. */
 const UNITS_PER_POINT = 1 / 0.7;
 /** Points of the first page that are kept for the title above the plan, and the legend and disclaimer below it. */
-const ROOM_FOR_TEXT = 215;
+const ROOM_FOR_TEXT = 200;
 
 export function pageFigure(report: Report, size: PageSize): Figure {
   const { width, height } = PAPER[size];
@@ -57,8 +57,8 @@ ${legendHtml(report.legend)}
 ${warningsHtml(report)}
 ${report.listings.map((listing) => listingHtml(report, listing)).join('\n')}
 ${notes && element('h2', words('notes')) + element('p', notes, 'notes')}
-${padasHtml(report)}
 ${directionsHtml(report)}
+${padasHtml(report)}
 </body>
 </html>
 `;

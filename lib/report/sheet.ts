@@ -27,7 +27,7 @@ export type Sheet = {
 const WIDTH = 580;
 const MARGIN = 20;
 const TEXT_WIDTH = WIDTH - 2 * MARGIN;
-const FIGURE_ROOM = { width: TEXT_WIDTH, height: 560 };
+const FIGURE_ROOM = { ample: { width: TEXT_WIDTH, height: 680 }, tight: { width: TEXT_WIDTH, height: 560 } };
 const FONT_SIZES = [13, 12, 11];
 
 /** A phone's proportions, so that the whole picture can be read on one. */
@@ -35,11 +35,14 @@ const PICTURE_HEIGHT = 1290;
 /** iOS may return a blank image above this. The little that is spare allows for a layout's rounding. */
 const PICTURE_PIXELS = { width: 2000 - 8, height: 3000 - 8 };
 
+/** A heading, two lines and the words that end it. */
+const ROOM_TO_BEGIN = 92;
+
 const sectionHeight = ({ heading, blocks }: Section): number => heading.height + heightOf(blocks);
 
-/** Each section in turn takes what it needs, but leaves the later ones up to an even share of the room. */
+/** Each section in turn, the doors first, takes what it needs, but leaves each later one enough to begin. */
 function cutToFit(sections: Section[], room: number, continued: Block): Block[] {
-  const share = room / sections.length;
+  const share = Math.min(room / sections.length, ROOM_TO_BEGIN);
   let left = room;
   return sections.map((section, index) => {
     const owed = sections.slice(index + 1).reduce((sum, later) => sum + Math.min(share, sectionHeight(later)), 0);
@@ -77,12 +80,14 @@ function layOut(report: Report, figure: Figure, fontSize: number, tallest: numbe
 
 /** As tall as the report needs. */
 export function wholeSheet(report: Report): Sheet {
-  return layOut(report, figureOf(report, FIGURE_ROOM), FONT_SIZES[0], Infinity);
+  return layOut(report, figureOf(report, FIGURE_ROOM.ample), FONT_SIZES[0], Infinity);
 }
 
-/** In the largest type at which all of it fits a picture; failing that, cut short in the smallest. */
+/** To fit a picture, first a tall plan gives up some height, then the type shrinks, and only then is anything cut. */
 export function pictureSheet(report: Report): Sheet {
-  const figure = figureOf(report, FIGURE_ROOM);
+  const whole = wholeSheet(report);
+  if (whole.size.height <= PICTURE_HEIGHT) return whole;
+  const figure = figureOf(report, FIGURE_ROOM.tight);
   const [largest, ...smaller] = FONT_SIZES;
   return smaller.reduce(
     (sheet, fontSize) => (sheet.isCutShort ? layOut(report, figure, fontSize, PICTURE_HEIGHT) : sheet),

@@ -11,7 +11,7 @@ import type { Scene } from '@/types/scene';
 
 import { INK } from './look';
 
-export const WALL_KEY_SIZE: Size = { width: 400, height: 280 };
+export const WALL_KEY_SIZE: Size = { width: 460, height: 360 };
 
 const MARGIN = 26;
 const CORNER_RADIUS = 3;

@@ -1,0 +1,232 @@
+import '@/testing/mock-exports';
+import '@/testing/mock-media';
+
+import { readFileSync } from 'node:fs';
+
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
+import sharp from 'sharp';
+
+import { drawPlan, rectangle } from '@/e2e/support/fixtures';
+import { WorkspaceContext } from '@/lib/hooks/use-workspace';
+import { i18n, wordsFor } from '@/lib/i18n';
+import { files } from '@/lib/platform/files';
+import { projects } from '@/lib/storage/projects';
+import { createEditor } from '@/lib/stores/editor';
+import { createOpenProject } from '@/lib/stores/open-project';
+import { File } from '@/testing/doubles/file-system';
+import { disk, trapWrite, wipeDisk } from '@/testing/doubles/phone-disk';
+import { exportLog, leftoversBesideFonts, resetExportLog } from '@/testing/doubles/phone-exports';
+import { media, resetMedia } from '@/testing/doubles/phone-media';
+import { layOutPicture } from '@/testing/doubles/view-shot';
+import formatOne from '@/testing/fixtures/stored-format-1.json';
+import { newPlan, storedFiles, storedValues } from '@/testing/phone-storage';
+
+import { ExportScreen } from './ExportScreen';
+
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('@/testing/doubles/async-storage'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
+jest.setTimeout(60_000);
+
+const PATIENCE = { timeout: 20_000 };
+const STEM = 'शर्मा निवास Flat 402 - वास्तु रिपोर्ट';
+const DISCLAIMER = wordsFor('hi')('disclaimer');
+const SMALL_FLAT = {
+  planWidthPx: 240,
+  planHeightPx: 240,
+  points: rectangle(30, 30, 210, 210),
+  exclusions: [],
+  details: [],
+};
+
+async function openExport() {
+  const plan = newPlan('Flat');
+  new File(plan.scratchImageUri).write(await drawPlan({ width: 240, height: 240 }).jpeg().toBuffer());
+  const { id, planFileUri, thumbnailUri } = await projects.create(plan);
+  [plan.scratchImageUri, plan.scratchThumbnailUri].forEach((uri) => new File(uri).delete());
+  const project = { ...formatOne.project, id, planFileUri, thumbnailUri, ...SMALL_FLAT };
+  await projects.save(project);
+  const openProject = createOpenProject(project);
+  render(
+    <I18nextProvider i18n={i18n}>
+      <WorkspaceContext value={{ openProject, editor: createEditor(openProject) }}>
+        <ExportScreen />
+      </WorkspaceContext>
+    </I18nextProvider>,
+  );
+  return project;
+}
+
+const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+const shown = (text) => screen.findByText(text, {}, PATIENCE);
+
+function startExport(format) {
+  choose(format);
+  fireEvent.press(screen.getByRole('button', { name: `Export ${format}` }));
+}
+
+async function exportAs(format, outcome = /^Exported/) {
+  startExport(format);
+  if (format === 'PNG') await layOutPicture();
+  await shown(outcome);
+}
+
+async function exportRecords({ id }) {
+  return JSON.parse((await storedValues()).get(`vastu:project:${id}`)).exports;
+}
+
+const exportedFiles = () => [...storedFiles().keys()].filter((path) => path.startsWith('exports/'));
+
+function holdUp(call) {
+  const held = { reached: false, release: () => {} };
+  media.onCall = (name) => {
+    if (name !== call) return undefined;
+    held.reached = true;
+    return new Promise((release) => (held.release = release));
+  };
+  return held;
+}
+
+beforeEach(() => {
+  wipeDisk();
+  resetMedia();
+  resetExportLog();
+});
+
+afterEach(() => {
+  expect(leftoversBesideFonts()).toEqual([]);
+  expect(media.unreleased.size).toBe(0);
+});
+
+test('each format is stored under the project’s name, recorded and shared', async () => {
+  const project = await openExport();
+  for (const format of ['PNG', 'PDF', 'SVG', 'JSON']) await exportAs(format);
+
+  expect(exportLog.shared.map(({ name, mimeType }) => [name, mimeType])).toEqual([
+    [`${STEM}.png`, 'image/png'],
+    [`${STEM}.pdf`, 'application/pdf'],
+    [`${STEM}.svg`, 'image/svg+xml'],
+    [`${STEM}.json`, 'application/json'],
+  ]);
+  const records = await exportRecords(project);
+  expect(records.map(({ format }) => format)).toEqual(['png', 'pdf', 'svg', 'json']);
+  expect(records.map(({ fileUri }) => fileUri)).toEqual(exportedFiles());
+
+  const [png, pdf, svg, json] = exportLog.shared.map(({ bytes }) => bytes);
+  const { width, height } = await sharp(png).metadata();
+  expect([width > 1200, width <= 2000, height <= 3000]).toEqual([true, true, true]);
+  expect((await sharp(png).stats()).isOpaque).toBe(true);
+  expect(exportLog.captured[0].texts.join(' ')).toContain(DISCLAIMER);
+  const font = 'node_modules/@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf';
+  for (const text of [String(pdf), String(svg)]) {
+    expect(text.includes(readFileSync(font, 'base64'))).toBe(true);
+    expect(text.includes('data:image/jpeg;base64,/9j/')).toBe(true);
+  }
+  expect(JSON.parse(String(json)).northDeg).toBe(17.5);
+});
+
+test('acceptance 9: expo-print is given the chosen size, and its margins in one way only', async () => {
+  await openExport();
+  await exportAs('PDF');
+  choose('Letter');
+  await exportAs('PDF');
+
+  const margins = Platform.OS === 'ios' ? { top: 40, right: 40, bottom: 40, left: 40 } : undefined;
+  expect(exportLog.printed.map(({ html, ...options }) => options)).toEqual([
+    { width: 595, height: 842, textZoom: 100, margins },
+    { width: 612, height: 792, textZoom: 100, margins },
+  ]);
+  const margin = margins ? '}' : 'margin: 40pt;';
+  expect(exportLog.printed.map(({ html }) => /@page \{ size: (\w+); +(\}|margin: \w+;)/.exec(html).slice(1))).toEqual([
+    ['A4', margin],
+    ['letter', margin],
+  ]);
+});
+
+test('the picture is captured only once it is laid out and its plan is shown', async () => {
+  const { Image } = jest.requireMock('expo-image');
+  let display;
+  const slowImage = jest.spyOn(jest.requireMock('expo-image'), 'Image').mockImplementation((props) => {
+    display = props.onDisplay;
+    return <Image {...props} onDisplay={undefined} />;
+  });
+  await openExport();
+  startExport('PNG');
+  await layOutPicture();
+  await act(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  expect(exportLog.captured).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Drawing the report…' })).toBeDisabled();
+
+  act(() => display());
+  await shown(/^Exported/);
+  expect(exportLog.captured).toHaveLength(1);
+  slowImage.mockRestore();
+});
+
+test('a double tap exports once, and nothing more starts while the share sheet is open', async () => {
+  const project = await openExport();
+  const sheet = holdUp('shareAsync');
+  choose('JSON');
+  const button = screen.getByRole('button', { name: 'Export JSON' });
+  act(() => [1, 2].forEach(() => fireEvent.press(button)));
+  await waitFor(() => expect(sheet.reached).toBe(true), PATIENCE);
+  fireEvent.press(screen.getByRole('button', { name: 'Sharing…' }));
+  sheet.release();
+  await shown(/^Exported/);
+  expect(exportLog.shared).toHaveLength(1);
+  expect(await exportRecords(project)).toHaveLength(1);
+});
+
+test.each([
+  ['PDF', 'printToFileAsync'],
+  ['PNG', 'captureRef'],
+])('a %s that the phone fails to draw is reported, leaves nothing, and can be tried again', async (format, call) => {
+  const project = await openExport();
+  media.onCall = (name) => name === call && Promise.reject(new Error('Failed.'));
+  await exportAs(format, /could not be made/);
+  expect([exportedFiles(), await exportRecords(project), leftoversBesideFonts()]).toEqual([[], [], []]);
+
+  media.onCall = () => undefined;
+  await exportAs(format);
+  expect(exportedFiles()).toHaveLength(1);
+});
+
+test('a disk that fills while the file is copied is reported, and leaves no part of it', async () => {
+  const project = await openExport();
+  await exportAs('PDF');
+  const lastPrint = disk.writes.findLastIndex((write) => /^write .*Print/.test(write));
+  const copy = disk.writes.findIndex((write) => /^write .*exports/.test(write));
+  // The second time, the folder of all exports is there already.
+  media.onCall = (name) => name === 'printToFileAsync' && trapWrite(copy - lastPrint - 1, 'fail');
+  await exportAs('PDF', /storage may be full/);
+  expect(disk.writes[disk.trap.at]).toMatch(/^write .*exports.*\.pdf$/);
+  expect([exportedFiles().length, (await exportRecords(project)).length, exportLog.shared.length]).toEqual([1, 1, 1]);
+});
+
+test('without its image, a plan says so and still exports JSON', async () => {
+  const { planFileUri } = await openExport();
+  new File(await files.uriOf(planFileUri)).delete();
+  await exportAs('PDF', /image is missing/);
+  await exportAs('JSON');
+  expect(exportLog.shared).toHaveLength(1);
+});
+
+test('no share sheet opens after the screen has been left', async () => {
+  await openExport();
+  const printing = holdUp('printToFileAsync');
+  startExport('PDF');
+  await waitFor(() => expect(printing.reached).toBe(true), PATIENCE);
+  screen.unmount();
+  printing.release();
+  await waitFor(() => expect([exportedFiles().length, leftoversBesideFonts()]).toEqual([1, []]), PATIENCE);
+  await projects.list();
+  expect(exportLog.shared).toEqual([]);
+});
