@@ -7,9 +7,23 @@ import { COLOUR } from '@/lib/scene/styles';
 
 import { addDoor, button, chooseLanguage, openAnalysis, readyPlan, setNorth, toggle } from './support/editor';
 import { drawPlan, rectangle } from './support/fixtures';
-import { choose, exportFile, exportHtml, exportPdf, exportPicture, openExport, printPdf } from './support/reports';
-import { pdfFirstPage, pdfFonts, pdfInfo, pdfPageTexts } from './support/reports';
-import { seedExport, squeezed, svgPicture, svgText } from './support/reports';
+import {
+  choose,
+  exportFile,
+  exportHtml,
+  exportPdf,
+  exportPicture,
+  openExport,
+  printPdf,
+  pdfFirstPage,
+  pdfFonts,
+  pdfInfo,
+  pdfPageTexts,
+  seedExport,
+  squeezed,
+  svgPicture,
+  svgText,
+} from './support/reports';
 import { fillStorage, seedProjects, storedFileSizes, storedValues } from './support/stored-data';
 
 const AWKWARD = '</text><script>alert(1)</script> & "x" ../../a';

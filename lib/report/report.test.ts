@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { wordsFor } from '@/lib/i18n';
 import formatOne from '@/testing/fixtures/stored-format-1.json';
