@@ -70,12 +70,15 @@ export function kindOf(cell: Cell, cells: readonly Cell[], setting: Setting): Ce
   if (place === 'spill') return length > 0.6 * size && length > 8 * width && !isTinted(mask) ? 'strip' : 'floor';
 
   const middle = shrink(body, Math.max(2, Math.min(width * 0.3, size * 0.05)), axis);
-  const isEmpty = shareIn(middle, marks) < 0.04;
+  const content = shareIn(middle, marks);
+  const isEmpty = content < 0.04;
   const alike = cells.filter((other) => Math.abs(other.area - area) < 0.15 * area).length;
   if (isEmpty && alike < 4 && isQuarterCircle(cell, setting)) return 'outside';
   const isTile = alike > 4 && sidesOf(mask, axis)[0] < size * 0.25;
   if (isTile || isTinted(mask)) return 'floor';
-  if (shareIn(mask, drawn) < 0.5 && area < 0.3 * floorArea) return 'outside';
+  // A small, clearly labelled cell with a break in its line is a balcony whose railing is faint.
+  const mayBeGround = area < 0.3 * floorArea && (content < 0.12 || area > 0.1 * floorArea);
+  if (mayBeGround && shareIn(mask, drawn) < 0.5) return 'outside';
 
   // A label suggests a balcony, so a labelled cell must be longer and thinner to be a strip.
   const emptyAspect = length > 0.6 * size ? 4 : 6;

@@ -1,4 +1,4 @@
-import { intersect, shareIn, sizeOf, subtract, unionOf, type Mask } from './mask';
+import { EMPTY, intersect, shareIn, sizeOf, subtract, unionOf, type Mask } from './mask';
 import { grow, shedThinParts, shrink } from './morphology';
 import { fillHoles, largestPiece, piecesOf } from './regions';
 
@@ -33,11 +33,15 @@ export function* enclose(lines: Mask, size: number, axis: number): Generator<voi
     yield;
     solid = closeGaps(solid, share, size, axis);
   }
+  let floor = EMPTY;
+  let checked = EMPTY;
   for (const share of GATE_RADII) {
     yield;
-    const floor = withoutSpurs(solid, axis);
-    if (shareIn(lines, grow(floor, 3)) > ENCLOSED) return floor;
+    if (solid !== checked) {
+      [checked, floor] = [solid, withoutSpurs(solid, axis)];
+      if (shareIn(lines, grow(floor, 3)) > ENCLOSED) return floor;
+    }
     solid = closeGaps(solid, share, size, axis);
   }
-  return withoutSpurs(solid, axis);
+  return solid === checked ? floor : withoutSpurs(solid, axis);
 }

@@ -46,8 +46,22 @@ function combine(first: Mask, second: Mask, dx: number, dy: number, table: numbe
     bottom = lower(bottom, secondTop + second.rows.length);
   }
   const rows: Runs[] = [];
+  const { rows: firstRows, top: firstTop } = first;
+  const secondRows = second.rows;
+  let [lastOne, lastOther, last] = [NO_RUNS, NO_RUNS, NO_RUNS];
   for (let y = top; y < bottom; y++) {
-    rows.push(combineRuns(first.rows[y - first.top] ?? NO_RUNS, second.rows[y - secondTop] ?? NO_RUNS, dx, table));
+    const one = y < firstTop ? NO_RUNS : (firstRows[y - firstTop] ?? NO_RUNS);
+    const other = y < secondTop ? NO_RUNS : (secondRows[y - secondTop] ?? NO_RUNS);
+    // Along a straight wall rows repeat. Equal rows share one array, so that later work sees this at a glance.
+    if (one !== lastOne || other !== lastOther) {
+      const runs = combineRuns(one, other, dx, table);
+      let same = runs.length === last.length ? runs.length : -1;
+      while (same > 0 && runs[same - 1] === last[same - 1]) same--;
+      if (same !== 0) last = runs;
+      lastOne = one;
+      lastOther = other;
+    }
+    rows[y - top] = last;
   }
   return { top, rows };
 }

@@ -4,7 +4,7 @@ import { polygonFault } from '@/lib/geometry/polygon';
 import { clamp } from '@/lib/geometry/scalar';
 
 import { mainAxis, traceContour } from './contour';
-import { sizeOf, type Mask } from './mask';
+import { intersect, sizeOf, type Mask } from './mask';
 import { fillNarrowGaps, shrink } from './morphology';
 import { fillHoles, largestPiece } from './regions';
 import { fitWalls, type Wall } from './walls';
@@ -41,8 +41,9 @@ const SLOT_RADIUS = 0.012;
 /** The corners that a person would tap round a floor. Detail is given up until the polygon is simple. */
 export function* outlineOf(floor: Mask, roughAxis: number, page: Size): Generator<void, Point[] | null> {
   const size = sizeOf(floor);
-  // Marks reach about a pixel past the ink.
-  const shape = largestPiece(shrink(fillHoles(fillNarrowGaps(floor, size * SLOT_RADIUS, roughAxis)), 1));
+  // Marks reach a pixel past the ink, and one more to the right and below.
+  const inked = shrink(fillHoles(fillNarrowGaps(floor, size * SLOT_RADIUS, roughAxis)), 1);
+  const shape = largestPiece(intersect(inked, inked, -1, -1));
   const contour = traceContour(shape);
   if (!contour.length) return null;
   const axis = mainAxis(contour);
