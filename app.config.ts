@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   version,
   scheme: 'vastufloorplan',
   icon: './assets/icon.png',
+  // On its side, a phone has no room for a field above the keyboard.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,

@@ -23,7 +23,13 @@ const DEVICE_SERVICES = [
   'pdfjs-dist',
 ];
 
-const LAYERS = [['app'], ['components'], ['lib/hooks', 'lib/stores'], ['lib/storage', 'lib/import'], ['lib/platform']];
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['lib/hooks', 'lib/stores'],
+  ['lib/storage', 'lib/import', 'lib/export'],
+  ['lib/platform'],
+];
 const foldersAbove = (depth) => LAYERS.slice(0, depth).flatMap((layer) => layer.map((folder) => `@/${folder}/*`));
 
 function forbid(folders, group, paths = []) {

@@ -48,11 +48,12 @@ export function AnalysisScreen(): ReactElement {
     <Page>
       <AnalysisHeader />
       <View style={[styles.fill, wide && styles.sideBySide]}>
-        <View
-          style={[wide ? styles.fill : { height: Math.min(width, height * PLAN_SHARE) }, !planShown && styles.hidden]}
-        >
-          <AnalysisPlan plan={plan} grid={grid} selectedPada={tab === 'padas' ? selected : null} onSelect={select} />
-        </View>
+        {/* Not hidden with `display`: iOS would rebuild the view without its gesture. */}
+        {planShown && (
+          <View style={wide ? styles.fill : { height: Math.min(width, height * PLAN_SHARE) }}>
+            <AnalysisPlan plan={plan} grid={grid} selectedPada={tab === 'padas' ? selected : null} onSelect={select} />
+          </View>
+        )}
         <View style={wide ? styles.sideList : styles.fill}>
           <View style={styles.controls}>
             {planShown && <LayerToggles />}
@@ -76,7 +77,6 @@ export function AnalysisScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   sideBySide: { flexDirection: 'row' },
   sideList: { width: 350 },
   controls: { gap: 6, paddingHorizontal: SPACE.between, paddingVertical: 8 },

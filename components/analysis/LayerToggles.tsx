@@ -32,6 +32,6 @@ export function LayerToggles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: { flexGrow: 1, paddingHorizontal: 4 },
 });

@@ -38,12 +38,14 @@ export function EditorOverlay({
     grid: shownGrid(state),
     layers: state.gridShown ? { ...layers, padas: true } : NO_LAYERS,
   });
+  // The page's own north arrow usually lies outside the grid, where the veil would fade it.
+  const shown = state.tool === 'north' ? shapes.filter(({ key }) => key !== 'veil') : shapes;
   const handles = handleShapes(state, editor.contextFor(work, view.camera.zoom), view);
 
   return (
     <>
       <SceneLayer
-        scene={{ shapes: [...shapes, ...handles], labels }}
+        scene={{ shapes: [...shown, ...handles], labels }}
         viewport={view.viewport}
         overdraw={view.overdraw}
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
 import { setNorth } from '@/lib/editor/tools/north';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
@@ -40,7 +41,7 @@ export function FacingPanel(): ReactElement {
         returnKeyType="done"
         beside={
           <>
-            <Button kind="plain" label={t('common.cancel')} onPress={() => editor.chooseTool('north')} />
+            <IconButton icon="close" label={t('common.cancel')} onPress={() => editor.chooseTool('north')} />
             <Button label={t('editor.north.set')} disabled={wall === null} onPress={submit} />
           </>
         }

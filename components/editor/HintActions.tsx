@@ -41,7 +41,7 @@ export function HintActions(): ReactElement | null {
       );
     return (
       <>
-        <Button kind="plain" label={t('editor.discard')} onPress={leave} />
+        <IconButton icon="close" label={t('editor.discard')} onPress={leave} />
         <Button label={t('editor.accept')} onPress={accept} />
       </>
     );
@@ -75,7 +75,9 @@ export function HintActions(): ReactElement | null {
   }
   if (tool === 'pin' || tool === 'room') {
     const kinds = (['pin', 'room'] as const).map((value) => ({ value, label: t(`editor.tools.${value}`) }));
-    return <Segmented label={t('editor.tools.detail')} options={kinds} value={tool} onChange={editor.chooseTool} />;
+    return (
+      <Segmented compact label={t('editor.tools.detail')} options={kinds} value={tool} onChange={editor.chooseTool} />
+    );
   }
   if (tool === 'scale' && work.drawing.scaleMetresPerPx) {
     const remove = (): void => editor.apply({ work: redraw(work, { scaleMetresPerPx: null }) });

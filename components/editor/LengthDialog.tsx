@@ -26,6 +26,7 @@ export function LengthDialog({ onSave, onCancel }: Props): ReactElement {
         autoCorrect: false,
         beside: (
           <Segmented
+            compact
             label={t('editor.scale.unit')}
             options={units}
             value={unit}

@@ -11,7 +11,7 @@ export const PlanImage = memo(function PlanImage({ uri, width, height, label = '
   return (
     <Image
       source={uri}
-      alt={label}
+      accessibilityLabel={label}
       contentFit="fill"
       allowDownscaling={false}
       cachePolicy="memory"

@@ -43,8 +43,9 @@ export function SceneLayer({
   viewport: Size;
   overdraw?: number;
 }): ReactElement {
-  const width = viewport.width + 2 * overdraw;
-  const height = viewport.height + 2 * overdraw;
+  // On a phone, Svg cuts its size down to whole units, which would shrink the drawing against the plan.
+  const width = Math.ceil(viewport.width + 2 * overdraw);
+  const height = Math.ceil(viewport.height + 2 * overdraw);
   return (
     <View aria-hidden style={styles.layer}>
       <View style={[styles.placed, { left: -overdraw, top: -overdraw }]}>

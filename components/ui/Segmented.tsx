@@ -15,9 +15,18 @@ type Props<Value> = {
   onChange: (value: Value) => void;
   /** Tabs switch what is shown below; otherwise it is a choice of one. */
   tabs?: boolean;
+  /** For use in a row. On a phone, segments that grow would take the whole row from their neighbours. */
+  compact?: boolean;
 };
 
-export function Segmented<Value extends string>({ label, options, value, onChange, tabs }: Props<Value>): ReactElement {
+export function Segmented<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  compact,
+}: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -32,7 +41,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
               haptics.tick();
               onChange(option.value);
             }}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, !compact && styles.growing, chosen && styles.chosen]}
           >
             <Text variant="strong" ink={chosen ? 'text' : 'mutedText'} style={styles.label}>
               {option.label}
@@ -47,7 +56,6 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.input, backgroundColor: palette.fill },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -56,6 +64,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  growing: { flexGrow: 1 },
   chosen: { backgroundColor: palette.card, borderColor: palette.border },
   label: { textAlign: 'center' },
 }));

@@ -93,7 +93,7 @@ function toolShapes(pen: Pen, state: EditorState, context: ToolContext): Shape[]
   const { drawing } = context.work;
   const selection = state.live?.selection ?? state.selection;
   const detail = selectedIn(drawing, 'details', selection);
-  const pinRing = pen.discs('pin', detail?.kind === 'pin' ? detail.points : [], 13, {
+  const pinRing = pen.discs('pin-ring', detail?.kind === 'pin' ? detail.points : [], 13, {
     stroke: COLOUR.detail,
     strokeWidth: 2,
   });

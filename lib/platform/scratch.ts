@@ -5,7 +5,7 @@ import { SCRATCH_FOLDER } from './scratch-folder';
 import type { Scratch } from './scratch.types';
 
 // Where each library puts its output in the cache. PDF pages lie loose, named after their source.
-const FOLDERS = [SCRATCH_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator'];
+const FOLDERS = [SCRATCH_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
 const PDF_PAGE = /-thumbnail-\d+-\d+\.jpg$/;
 
 /** What cannot be removed now is left for the next sweep, and must not fail the work that is done. */

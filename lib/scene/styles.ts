@@ -2,7 +2,7 @@ import { ACCENT, LIGHT } from '@/lib/theme/palette';
 import type { Side } from '@/lib/vastu/names';
 import type { Shape } from '@/types/scene';
 
-type Paint = Omit<Shape, 'key' | 'd'>;
+export type Paint = Omit<Shape, 'key' | 'd'>;
 
 /** Plans are white paper, so these hold in both themes. None of them means good or bad. */
 export const COLOUR = {

@@ -52,7 +52,7 @@ export const editorWords = {
     'detect-failed': 'The plan’s image could not be read. Mark points manually.',
   },
 
-  zoomToDetect: 'Or zoom to the plan and tap Auto-detect again.',
+  zoomToDetect: 'Or zoom to the whole plan and try again.',
   'point-deleted': 'Point deleted.',
   deleted: '{{label}} deleted.',
   doorsDropped_one: '{{count}} door was dropped with its wall.',
