@@ -13,7 +13,7 @@ import { Magnifier } from './Magnifier';
 
 const NO_LAYERS = { directions: false, padas: false, brahmasthan: false };
 
-/** The only part of the Editor that is drawn again in every frame of a drag. */
+/** Drawn again in every frame of a drag. */
 export function EditorOverlay({
   view,
   viewRef,

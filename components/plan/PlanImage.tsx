@@ -4,14 +4,14 @@ import { memo, type ReactElement } from 'react';
 import type { Size } from '@/lib/geometry/box';
 import { LIGHT } from '@/lib/theme/palette';
 
-type Props = Size & { uri: string | undefined; label?: string };
+type Props = Size & { uri: string | undefined };
 
 /** The page at one layout unit a pixel. Android would otherwise shrink the bitmap to the view, and zooming would blur. */
-export const PlanImage = memo(function PlanImage({ uri, width, height, label = '' }: Props): ReactElement {
+export const PlanImage = memo(function PlanImage({ uri, width, height }: Props): ReactElement {
   return (
     <Image
       source={uri}
-      accessibilityLabel={label}
+      accessibilityLabel=""
       contentFit="fill"
       allowDownscaling={false}
       cachePolicy="memory"

@@ -1,7 +1,7 @@
 import type { Words } from '@/lib/i18n';
 import type { LengthUnit } from '@/types/project';
 
-const METRES_PER_INCH = 0.0254;
+export const METRES_PER_INCH = 0.0254;
 const INCHES_PER_FOOT = 12;
 const SQUARE_METRES_PER_SQUARE_FOOT = (METRES_PER_INCH * INCHES_PER_FOOT) ** 2;
 

@@ -1,11 +1,11 @@
 import type { LengthUnit } from '@/types/project';
 
+import { METRES_PER_INCH } from './format';
 import { plainTyping } from './typed-text';
 
 export type LengthFault = 'not-a-length' | 'zero' | 'ambiguous-comma';
 
-const INCH = 0.0254;
-const FOOT = 12 * INCH;
+const FOOT = 12 * METRES_PER_INCH;
 
 const NUMBER = String.raw`(\d[\d.,]*|[.,]\d+)`;
 const FEET = String.raw`(?:'|ft\.?|feet|foot)`;
@@ -17,7 +17,7 @@ const VULGAR_FRACTIONS: Record<string, number> = { '¼': 0.25, '½': 0.5, '¾': 
 
 const UNITS = [
   { names: FEET, metres: FOOT, small: false },
-  { names: INCHES, metres: INCH, small: true },
+  { names: INCHES, metres: METRES_PER_INCH, small: true },
   { names: String.raw`(?:m|mtrs?|met(?:re|er)s?)\.?`, metres: 1, small: false },
   { names: 'cms?', metres: 0.01, small: true },
   { names: 'mm', metres: 0.001, small: true },
@@ -38,7 +38,7 @@ function readMetres(text: string): number | 'ambiguous-comma' {
   if (mixed) {
     const [, feet, wholeInches, vulgar, above = 0, below = 1] = mixed;
     const inches = Number(wholeInches.replace(',', '.')) + (VULGAR_FRACTIONS[vulgar] ?? Number(above) / Number(below));
-    return inches < 12 ? Number(feet) * FOOT + inches * INCH : NaN;
+    return inches < 12 ? Number(feet) * FOOT + inches * METRES_PER_INCH : NaN;
   }
   for (const { pattern, metres, small } of UNITS) {
     const digits = pattern.exec(text)?.[1];

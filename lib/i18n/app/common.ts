@@ -4,7 +4,6 @@ export const commonWords = {
   backToPlans: 'Back to plans',
   crash: { title: 'This screen stopped working', caption: 'Your saved plans are unchanged.' },
   cancel: 'Cancel',
-  close: 'Close',
   delete: 'Delete',
   save: 'Save',
   tryAgain: 'Try again',
