@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    // An app built with the iOS 27 SDK is stopped at launch unless it has scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join, parse, resolve } from 'node:path';
 
 import { Platform } from 'react-native';
 
@@ -69,6 +69,24 @@ function describeAndroid() {
     }
   });
 
+  it('links each library by a class that exists', () => {
+    const command = ['node_modules/expo/bin/autolinking', 'react-native-config', '--platform', 'android', '--json'];
+    const linked: Record<string, { platforms: { android: { sourceDir: string; packageImportPath: string } } }> =
+      JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' })).dependencies;
+    const unfound = Object.values(linked).flatMap(({ platforms: { android } }) => {
+      const [, javaPackage, name] = /import (.+)\.(\w+);/.exec(android.packageImportPath)!;
+      const sources = join(android.sourceDir, 'src');
+      const declares = (path: string) =>
+        parse(path).name === name &&
+        /^package ([\w.]+)/m.exec(readFileSync(join(sources, path), 'utf8'))![1] === javaPackage;
+      return readdirSync(sources, { recursive: true, encoding: 'utf8' }).some(declares)
+        ? []
+        : android.packageImportPath;
+    });
+    expect(linked).toHaveProperty('react-native-pdf-thumbnail');
+    expect(unfound).toEqual([]);
+  });
+
   it('looks for no updates', () => {
     expect(release(MANIFEST)).toContain('"expo.modules.updates.ENABLED" android:value="false"');
   });
@@ -96,9 +114,21 @@ function describeIos() {
   it('excludes the records and the plan files from backup before the app starts, in either variant', () => {
     for (const read of [release, development]) {
       expect(flag(read(INFO), 'RCTAsyncStorageExcludeFromBackup')).toBe('true');
-      const steps = ['didFinishLaunching', `"${APP_FOLDER}"`, 'isExcludedFromBackup = true', 'startReactNative'];
+      const steps = [
+        'didFinishLaunching',
+        `"${APP_FOLDER}"`,
+        'isExcludedFromBackup = true',
+        'ExpoReactNativeFactory\\(',
+      ];
       expect(read('VastuFloorPlan/AppDelegate.swift')).toMatch(new RegExp(steps.join('.+'), 's'));
     }
+  });
+
+  it('starts from a scene, as the iOS 27 SDK demands', () => {
+    expect(release(INFO)).toMatch(/<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+    const appDelegate = release('VastuFloorPlan/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
   });
 
   it('runs on tablets', () => {
