@@ -1,3 +1,4 @@
+import type { File } from 'expo-file-system';
 import type { ImageRef } from 'expo-image-manipulator';
 
 import type { Size } from '@/lib/geometry/box';
@@ -56,18 +57,29 @@ export async function hasTransparency(bitmap: ImageRef): Promise<boolean> {
   return false;
 }
 
-export async function saveOnWhite(bitmap: ImageRef, signal: AbortSignal): Promise<ScratchImage> {
+async function writeBmp(file: File, bitmap: ImageRef, signal: AbortSignal): Promise<void> {
   const { width, height } = bitmap;
   const stripRows = Math.ceil(STRIP_PIXELS / width);
-  const bmp = newScratchFile();
+  // Through a handle, because appending with `write` crashes iOS when the disk is full.
+  file.create();
+  const handle = file.open();
   try {
-    bmp.write(bmpHeader({ width, height }));
+    handle.writeBytes(bmpHeader({ width, height }));
     for (let bottom = height; bottom > 0; bottom -= stripRows) {
       if (signal.aborted) throw new Error('Cancelled');
       const y = Math.max(0, bottom - stripRows);
       const strip = await withBitmap(bitmap, { region: { x: 0, y, width, height: bottom - y } }, pixelsOf);
-      bmp.write(bmpRowsOnWhite(strip), { append: true });
+      handle.writeBytes(bmpRowsOnWhite(strip));
     }
+  } finally {
+    handle.close();
+  }
+}
+
+export async function saveOnWhite(bitmap: ImageRef, signal: AbortSignal): Promise<ScratchImage> {
+  const bmp = newScratchFile();
+  try {
+    await writeBmp(bmp, bitmap, signal);
     return await withBitmap(bmp.uri, {}, (opaque) => saveBitmap(opaque, 'png'));
   } finally {
     scratch.remove(bmp.uri);

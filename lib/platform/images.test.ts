@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { colourAt, colourNameAt } from '@/e2e/support/awkward-files';
 import { File, Paths } from '@/testing/doubles/file-system';
-import { wipeDisk } from '@/testing/doubles/phone-disk';
+import { disk, trapWrite, wipeDisk } from '@/testing/doubles/phone-disk';
 import { leftoverFiles, media, resetMedia } from '@/testing/doubles/phone-media';
 
 import { normaliseImage, reportImage } from './images';
@@ -135,6 +135,18 @@ describe('normaliseImage', () => {
       .toBuffer();
     expect(result.length).toBe(expected.length);
     expect(result.findIndex((level, at) => Math.abs(level - expected[at]) > 1)).toBe(-1);
+  });
+
+  it('fails, and does not crash, if the disk fills while a transparent plan is laid on white', async () => {
+    const uri = await storedPng(60, 40, '');
+    const start = disk.writes.length;
+    await normalise(uri);
+    const lastStrip = disk.writes.slice(start).findLastIndex((write) => /^write .*\/import\//.test(write));
+    wipeDisk();
+    await storedPng(60, 40, '');
+    trapWrite(lastStrip, 'fail');
+    await expect(normalise(uri)).rejects.toThrow(/^Could not write .*\/import\//);
+    expect(disk.isStopped).toBe(false);
   });
 
   it('finds a transparent border of one pixel', async () => {

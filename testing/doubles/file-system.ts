@@ -66,26 +66,32 @@ export class File extends Entry {
     return Buffer.from(this.bytesSync()).toString('base64');
   }
 
+  create() {
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    this.store('');
+  }
+
   open() {
-    const bytes = this.bytesSync();
-    return {
-      offset: 0,
-      size: bytes.length,
-      readBytes(length: number) {
-        const read = bytes.slice(this.offset, this.offset + length);
-        this.offset += read.length;
-        return read;
-      },
-      close() {},
-    };
+    this.assertExists();
+    return { writeBytes: (bytes: Uint8Array) => this.store(bytes, this.bytesSync()), close() {} };
+  }
+
+  /** iOS appends with a call whose failure is an exception that nothing catches. */
+  write(content: string | Uint8Array, { append = false } = {}) {
+    const kept = append ? disk.files.get(this.path) : undefined;
+    try {
+      this.store(content, kept);
+    } catch (error) {
+      disk.isStopped ||= Platform.OS === 'ios' && kept !== undefined;
+      throw error;
+    }
   }
 
   /** Not atomic: a write that does not go through leaves half of the file. */
-  write(content: string | Uint8Array, { append = false } = {}) {
+  private store(content: string | Uint8Array, kept: Uint8Array = new Uint8Array()) {
     const { path } = this;
     if (!this.parentDirectory.exists) throw new Error(`No folder for ${this.uri}`);
     if (Buffer.byteLength(this.name) > 255) throw new Error('File name too long');
-    const kept = (append && disk.files.get(path)) || new Uint8Array();
     const bytes = new Uint8Array(Buffer.concat([kept, Buffer.from(content)]));
     writeToDisk(`write ${path}`, {
       whole: () => disk.files.set(path, bytes),
