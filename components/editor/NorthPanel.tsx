@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,30 +14,40 @@ import { typedAngle } from '@/lib/validations/typed-values';
 
 import { NorthDial } from './NorthDial';
 
+/** Follows the dial by itself, so that a turn does not redraw the whole panel. */
+function AngleField({ value, ...field }: ComponentProps<typeof Field>): ReactElement {
+  const turningTo = useEditorState(({ live }) => live?.work?.drawing.northDeg);
+  return <Field {...field} value={turningTo === undefined ? value : String(turningTo)} />;
+}
+
 export function NorthPanel(): ReactElement {
   const { t } = useTranslation();
   const { editor } = useWorkspace();
   const { northDeg, northSet, boundary } = useEditorState(({ history }) => history.present.drawing);
-  const turningTo = useEditorState(({ live }) => live?.work?.drawing.northDeg);
   const turnTo = (angle: number): void => editor.apply((work) => setNorth(work, angle));
-  const { input, submitThen, edited } = useTypedValue(typedAngle, String(northDeg), turnTo);
+  const { input, submit, edited } = useTypedValue(typedAngle, String(northDeg), turnTo);
+  const typed = parseAngle(input.value);
 
   // Looking at the field confirms nothing, but what is typed there is never dropped. A phone's buttons do not blur it.
   const keepTyped = (): void => {
-    const angle = edited ? parseAngle(input.value) : null;
-    if (angle !== null) turnTo(angle);
+    if (edited && typed !== null) turnTo(typed);
   };
   const onLeave = useEffectEvent(keepTyped);
   const inFront = useIsFocused();
   useEffect(() => () => onLeave(), [inFront]);
 
+  // Not left to the form: the tap may blur the field, which restarts the form, and that drops a submit under way.
+  const finish = (): void => {
+    if (typed === null) submit();
+    else editor.apply((work) => ({ ...setNorth(work, typed), tool: editor.getState().drawingTool }));
+  };
+
   return (
     <View style={styles.row}>
       <NorthDial />
       <View style={styles.column}>
-        <Field
+        <AngleField
           {...input}
-          value={turningTo === undefined ? input.value : String(turningTo)}
           label={t('editor.north.field')}
           keyboardType={SIGNED_KEYPAD}
           returnKeyType="done"
@@ -54,10 +64,7 @@ export function NorthPanel(): ReactElement {
             )
           }
         />
-        <Button
-          label={t(northSet || edited ? 'editor.done' : 'editor.north.isUp')}
-          onPress={() => submitThen(() => editor.chooseTool(editor.getState().drawingTool))}
-        />
+        <Button label={t(northSet || edited ? 'editor.done' : 'editor.north.isUp')} onPress={finish} />
       </View>
     </View>
   );

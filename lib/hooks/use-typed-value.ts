@@ -8,8 +8,6 @@ type TypedValue = {
   /** The text is no longer `initial`. */
   edited: boolean;
   submit: () => void;
-  /** Submits, and goes on only if the text was accepted. */
-  submitThen: (next: () => void) => void;
 };
 
 /** A form of one text field, which starts again whenever `initial` changes. */
@@ -23,12 +21,7 @@ export function useTypedValue<Value>(
     resolver: zodResolver(z.object({ text: schema })),
   });
   const { field, fieldState } = useController({ name: 'text', control: form.control });
-  const submitThen = (next?: () => void): void =>
-    void form.handleSubmit(({ text }) => {
-      onSubmit(text);
-      next?.();
-    })();
-  const submit = (): void => submitThen();
+  const submit = (): void => void form.handleSubmit(({ text }) => onSubmit(text))();
   return {
     input: {
       value: field.value,
@@ -38,6 +31,5 @@ export function useTypedValue<Value>(
     },
     edited: field.value !== initial,
     submit,
-    submitThen,
   };
 }
