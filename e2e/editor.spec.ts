@@ -189,6 +189,18 @@ test('editor: a typed north counts however its control is left', async ({ page }
   }
 });
 
+test('editor: one tap on Done is enough, though it also takes the focus from the field', async ({ page }) => {
+  await readyPlan(page);
+  await toggle(page, /North/).tap();
+  await northField(page).fill('30');
+  await button(page, 'Done').evaluate((done: HTMLElement) => {
+    done.focus();
+    done.click();
+  });
+  await expect(northField(page)).toBeHidden();
+  await expectStored(page, { northDeg: 30 });
+});
+
 test('editor: the grid follows the dial live, and the turn is one step', async ({ page }) => {
   await readyPlan(page);
   await toggle(page, /North/).tap();
@@ -199,7 +211,9 @@ test('editor: the grid follows the dial live, and the turn is one step', async (
   await touch.move([{ x: x + 45, y }]);
   await expect(northField(page)).toHaveValue('90');
   expect((await boxOnPlan(page, planLabel(page, 'N'))).x).toBeGreaterThan(1050);
+  await expect(planLabel(page, 'E2')).toBeHidden();
   await touch.up();
+  await expect(planLabel(page, 'E2')).toBeVisible();
   await expectStored(page, { northDeg: 90 });
   await button(page, 'Undo').tap();
   await expectStored(page, { northDeg: 0, northSet: true });

@@ -4,7 +4,7 @@ import type { SceneView } from '@/components/plan/PlanViewport';
 import { SceneLayer } from '@/components/plan/SceneLayer';
 import { shownWork } from '@/lib/editor/editor-state';
 import { handleShapes } from '@/lib/editor/handles';
-import { shownGrid } from '@/lib/editor/shown-grid';
+import { gridIsMoving, shownGrid } from '@/lib/editor/shown-grid';
 import { useEditorState, useLabelWords, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
 import { buildScene } from '@/lib/scene/build-scene';
 import type { PlanView } from '@/types/plan-touch';
@@ -36,16 +36,17 @@ export function EditorOverlay({
     plan: work.drawing,
     closed: work.drawing.boundary.closed,
     grid: shownGrid(state),
+    moving: gridIsMoving(state),
     layers: state.gridShown ? { ...layers, padas: true } : NO_LAYERS,
+    // The page's own north arrow usually lies outside the grid.
+    wholePage: state.tool === 'north',
   });
-  // The page's own north arrow usually lies outside the grid, where the veil would fade it.
-  const shown = state.tool === 'north' ? shapes.filter(({ key }) => key !== 'veil') : shapes;
   const handles = handleShapes(state, editor.contextFor(work, view.camera.zoom), view);
 
   return (
     <>
       <SceneLayer
-        scene={{ shapes: [...shown, ...handles], labels }}
+        scene={{ shapes: [...shapes, ...handles], labels }}
         viewport={view.viewport}
         overdraw={view.overdraw}
       />

@@ -10,14 +10,13 @@ import { useEditorState, useLabelWords } from '@/lib/hooks/use-workspace';
 export function HintLine(): ReactElement {
   const { t } = useTranslation();
   const words = useLabelWords();
-  const { text, alarming } = useEditorState(useShallow((state) => hintFor(state, t, words)));
-  const nothingFound = text === t('editor.refusal.no-boundary-found');
+  const { text, alarming, advice } = useEditorState(useShallow((state) => hintFor(state, t, words)));
   return (
     <View role="status" aria-live="polite" style={styles.line}>
       <Text variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>
         {text}
       </Text>
-      {nothingFound && <Text ink="mutedText">{t('editor.zoomToDetect')}</Text>}
+      {advice !== undefined && <Text ink="mutedText">{advice}</Text>}
     </View>
   );
 }

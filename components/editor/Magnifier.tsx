@@ -7,7 +7,6 @@ import { SceneLayer } from '@/components/plan/SceneLayer';
 import type { EditorState } from '@/lib/editor/editor-state';
 import { magnifierShapes } from '@/lib/editor/handles';
 import { toScreen } from '@/lib/geometry/camera';
-import { usePlanPage } from '@/lib/hooks/use-plan-page';
 import { FLOATING_SHADOW } from '@/lib/theme/measures';
 import { LIGHT } from '@/lib/theme/palette';
 import type { PlanView } from '@/types/plan-touch';
@@ -19,7 +18,6 @@ const POWER = 3;
 
 /** Shows what the finger covers, in a top corner that it is not near. It stays mounted, so its image is ready. */
 export function Magnifier({ state, view }: { state: EditorState; view: PlanView }): ReactElement {
-  const { page, uri } = usePlanPage();
   const focus = state.live?.focus;
   const { x, y } = focus ?? { x: 0, y: 0 };
   const zoom = view.camera.zoom * POWER;
@@ -30,8 +28,8 @@ export function Magnifier({ state, view }: { state: EditorState; view: PlanView 
 
   return (
     <View testID="magnifier" aria-hidden style={[styles.lens, { left, opacity: focus ? 1 : 0 }]}>
-      <View style={[styles.page, page, seenThrough(camera, page)]}>
-        <PlanImage uri={uri} {...page} />
+      <View style={[styles.page, seenThrough(camera, LENS)]}>
+        <PlanImage />
       </View>
       {focus && (
         <SceneLayer
@@ -53,5 +51,5 @@ const styles = StyleSheet.create({
     backgroundColor: LIGHT.border,
     boxShadow: FLOATING_SHADOW,
   },
-  page: { position: 'absolute' },
+  page: { ...LENS, position: 'absolute' },
 });

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -32,11 +32,17 @@ const TICKS = Array.from(
 ).join('');
 const needle = (angle: number): string => `M${at(angle, RADIUS - KNOB - 2)}L${at(angle + 90, 6)}L${at(angle - 90, 6)}Z`;
 
+/** Its contents are drawn once, pointing up, and only turned as the finger moves. */
+function Turned({ back = false, style, children }: ViewProps & { back?: boolean }): ReactElement {
+  const northDeg = useEditorState((state) => shownWork(state).drawing.northDeg);
+  return <View style={[style, { transform: [{ rotate: `${back ? -northDeg : northDeg}deg` }] }]}>{children}</View>;
+}
+
 export function NorthDial(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { editor } = useWorkspace();
-  const northDeg = useEditorState((state) => shownWork(state).drawing.northDeg);
+  const northDeg = useEditorState(({ history }) => history.present.drawing.northDeg);
 
   const gesture = useMemo(() => {
     const nextFrame = oncePerFrame();
@@ -61,7 +67,6 @@ export function NorthDial(): ReactElement {
     return Gesture.Exclusive(turn, Gesture.Tap().runOnJS(true).onEnd(keep));
   }, [editor]);
 
-  const knob = pointAtAngle(MIDDLE, northDeg, RADIUS - KNOB / 2 - 1);
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -84,20 +89,18 @@ export function NorthDial(): ReactElement {
         <Svg width={SIZE} height={SIZE} style={styles.inert}>
           <Circle cx={RADIUS} cy={RADIUS} r={RADIUS - 1} fill={palette.fill} stroke={palette.border} />
           <Path d={TICKS} stroke={palette.mutedText} />
-          <Path d={needle(northDeg + 180)} fill={palette.border} />
-          <Path d={needle(northDeg)} fill={palette.primary} />
         </Svg>
-        <View
-          style={[
-            styles.inert,
-            styles.knob,
-            { left: knob.x - KNOB / 2, top: knob.y - KNOB / 2, backgroundColor: palette.primary },
-          ]}
-        >
-          <Text variant="strong" ink="onSolid" allowFontScaling={false}>
-            {t('editor.north.letter')}
-          </Text>
-        </View>
+        <Turned style={[StyleSheet.absoluteFill, styles.inert]}>
+          <Svg width={SIZE} height={SIZE}>
+            <Path d={needle(180)} fill={palette.border} />
+            <Path d={needle(0)} fill={palette.primary} />
+          </Svg>
+          <Turned back style={[styles.knob, { backgroundColor: palette.primary }]}>
+            <Text variant="strong" ink="onSolid" allowFontScaling={false}>
+              {t('editor.north.letter')}
+            </Text>
+          </Turned>
+        </Turned>
       </View>
     </GestureDetector>
   );
@@ -107,6 +110,8 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   knob: {
     position: 'absolute',
+    left: RADIUS - KNOB / 2,
+    top: 1,
     width: KNOB,
     height: KNOB,
     borderRadius: KNOB / 2,

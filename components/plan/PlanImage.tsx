@@ -1,13 +1,12 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 
-import type { Size } from '@/lib/geometry/box';
+import { usePlanPage } from '@/lib/hooks/use-plan-page';
 import { LIGHT } from '@/lib/theme/palette';
 
-type Props = Size & { uri: string | undefined };
-
 /** The page at one layout unit a pixel. Android would otherwise shrink the bitmap to the view, and zooming would blur. */
-export const PlanImage = memo(function PlanImage({ uri, width, height }: Props): ReactElement {
+export const PlanImage = memo(function PlanImage(): ReactElement {
+  const { page, uri } = usePlanPage();
   return (
     <Image
       source={uri}
@@ -16,7 +15,7 @@ export const PlanImage = memo(function PlanImage({ uri, width, height }: Props):
       allowDownscaling={false}
       cachePolicy="memory"
       draggable={false}
-      style={{ width, height, backgroundColor: LIGHT.card }}
+      style={{ ...page, backgroundColor: LIGHT.card }}
     />
   );
 });

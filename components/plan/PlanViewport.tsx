@@ -34,7 +34,7 @@ type Props = {
 
 function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport: Size }): ReactElement {
   const { t } = useTranslation();
-  const { page, uri, missing } = usePlanPage();
+  const { page, missing } = usePlanPage();
   const fitted = useMemo(() => frame(viewport), [frame, viewport]);
   const { live, settled, refit, gesture, wheelTarget } = useCamera(fitted, page, viewport, touch);
   const moved = refit !== null;
@@ -54,7 +54,7 @@ function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport
       <GestureDetector gesture={gesture}>
         <View ref={wheelTarget} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
           <Animated.View style={[styles.layer, viewport, throughLive]}>
-            <PlanImage uri={uri} {...page} />
+            <PlanImage />
             <View style={[styles.layer, viewport, seenThrough(undoSettled, viewport)]}>{children(view)}</View>
           </Animated.View>
         </View>

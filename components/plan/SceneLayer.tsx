@@ -33,6 +33,23 @@ const LabelWords = memo(function LabelWords({ text, fontSize, bold, colour, line
   );
 });
 
+type LabelProps = Omit<WordsProps, 'lineHeight'> & Size & { left: number; top: number; background?: string };
+
+const PlacedLabel = memo(function PlacedLabel({
+  left,
+  top,
+  width,
+  height,
+  background,
+  ...words
+}: LabelProps): ReactElement {
+  return (
+    <View style={[styles.label, { left, top, width, height, backgroundColor: background }]}>
+      <LabelWords lineHeight={height / words.text.split('\n').length} {...words} />
+    </View>
+  );
+});
+
 /** `overdraw` is drawn beyond each side, to hide the layer's edge while it is panned. */
 export function SceneLayer({
   scene,
@@ -55,16 +72,17 @@ export function SceneLayer({
           ))}
         </Svg>
       </View>
-      {scene.labels.map(({ key, lines, box, background, ...words }) => (
-        <View
+      {/* At whole units, so that a drag redraws only the labels that visibly move. */}
+      {scene.labels.map(({ key, lines, box, ...words }) => (
+        <PlacedLabel
           key={key}
-          style={[
-            styles.label,
-            { left: box.x, top: box.y, width: box.width, height: box.height, backgroundColor: background },
-          ]}
-        >
-          <LabelWords text={lines.join('\n')} lineHeight={box.height / lines.length} {...words} />
-        </View>
+          text={lines.join('\n')}
+          left={Math.round(box.x)}
+          top={Math.round(box.y)}
+          width={box.width}
+          height={box.height}
+          {...words}
+        />
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ import { itemName, selectedIn, selectedItem } from './items';
 import { shownGrid } from './shown-grid';
 import { sketchOf, type Message } from './work';
 
-export type Hint = { text: string; alarming: boolean };
+export type Hint = { text: string; alarming: boolean; advice?: string };
 
 function wordMessage(message: Message, t: TFunction): string {
   if (message.kind === 'refused') return t(`editor.refusal.${message.refusal}`, LIMITS);
@@ -66,5 +66,7 @@ export function hintFor(state: EditorState, t: TFunction, words: Words): Hint {
   if (live?.deleting) return { text: t('editor.hint.releaseToDelete'), alarming: true };
   const message = live ? live.message : state.message;
   if (!message) return { text: aboutSelection(state, t, words) ?? nextStep(state, t), alarming: false };
-  return { text: wordMessage(message, t), alarming: message.kind === 'refused' };
+  const refusal = message.kind === 'refused' ? message.refusal : null;
+  const advice = refusal === 'no-boundary-found' ? t('editor.zoomToDetect') : undefined;
+  return { text: wordMessage(message, t), alarming: refusal !== null, advice };
 }

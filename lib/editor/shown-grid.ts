@@ -14,3 +14,8 @@ export function shownGrid(state: EditorState): Grid | null {
   const { drawing } = state.live && isRefused(state.live) ? state.history.present : shownWork(state);
   return drawing.boundary.closed ? gridFor(floorFor(drawing.points, drawing.exclusions), drawing.northDeg) : null;
 }
+
+export function gridIsMoving(state: EditorState): boolean {
+  const [shown, resting] = [shownWork(state).drawing, state.history.present.drawing];
+  return (['points', 'exclusions', 'northDeg'] as const).some((part) => shown[part] !== resting[part]);
+}

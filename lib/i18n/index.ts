@@ -50,7 +50,14 @@ void i18n.init({
 
 export type Words = TFunction<'labels'>;
 
-const WORDS: Record<LabelLanguage, Words> = { en: i18n.getFixedT('en', 'labels'), hi: i18n.getFixedT('hi', 'labels') };
+/** An analysis asks for the same few names hundreds of times, and a look-up in i18next is slow without a JIT. */
+function rememberingNames(language: LabelLanguage): Words {
+  const words = i18n.getFixedT(language, 'labels') as (key: string, values?: object) => string;
+  const names: Partial<Record<string, string>> = {};
+  return ((key: string, values?: object) => (values ? words(key, values) : (names[key] ??= words(key)))) as Words;
+}
+
+const WORDS: Record<LabelLanguage, Words> = { en: rememberingNames('en'), hi: rememberingNames('hi') };
 
 export function wordsFor(language: LabelLanguage): Words {
   return WORDS[language];

@@ -202,3 +202,17 @@ test('the legend explains only what is drawn, and tells the two centres apart', 
   ]);
   expect(legend.every(({ shapes }) => shapes.length > 0)).toBe(true);
 });
+
+test('a grid that is being moved keeps its lines, its four quarters and its doors’ padas', () => {
+  const plan = planOf(SQUARE, { doors: [doorOn(0, 0.28, 0.34)] });
+  const [resting, moving] = [sceneOf(plan), sceneOf(plan, { moving: true })];
+  const keys = (kind) => shown(moving, kind).map(({ key }) => key);
+  expect(keys('pada')).toEqual(['pada-N3']);
+  expect(keys('direction')).toEqual(['direction-N', 'direction-E', 'direction-S', 'direction-W']);
+  expect(moving.shapes).toEqual(resting.shapes);
+});
+
+test('the page beyond the grid is faded, unless the whole page is asked for', () => {
+  expect(sceneOf(planOf(SQUARE)).path('veil')).toBeDefined();
+  expect(sceneOf(planOf(SQUARE), { wholePage: true }).path('veil')).toBeUndefined();
+});

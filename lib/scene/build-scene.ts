@@ -16,12 +16,12 @@ export type { SceneInput };
 
 /** Places the grid's labels, the most needed first, and gives the shapes that depend on where they went. */
 function labelGrid(stage: GridStage, selection: Selection | null): Shape[] {
-  const { layers, layout, centre } = stage;
+  const { layers, layout, centre, moving } = stage;
   const arrowOnRay = northArrowOnRay(stage);
   const leaders = placeKeyPadaLabels(stage);
   const arrow = arrowOnRay ?? northArrowInCorner(stage);
   keepClear(layout, centre, MARK_RADIUS.centre);
-  if (layers.padas) placeOtherPadaLabels(stage);
+  if (layers.padas && !moving) placeOtherPadaLabels(stage);
   keepMarksClear(stage);
   if (layers.directions) placeDirectionLabels(stage, arrowOnRay !== null);
   if (layers.padas) layout.band = stage.band;

@@ -1,6 +1,6 @@
 import { centresIn } from '@/lib/geometry/box';
 import { distance, moved } from '@/lib/geometry/point';
-import { DIRECTIONS } from '@/lib/vastu/names';
+import { DIRECTIONS, SIDES } from '@/lib/vastu/names';
 
 import { coversBand } from './band';
 import { labelSpot, wayOf } from './compass-rose';
@@ -19,8 +19,8 @@ export const DIRECTION_STYLE: LabelStyle = { bold: true, colour: COLOUR.directio
 
 /** Each goes outside the band or, where that is out of view, into its own wedge. */
 export function placeDirectionLabels(stage: GridStage, northIsPlaced: boolean): void {
-  const { rose, centre, band, layers, captions, layout } = stage;
-  for (const direction of BY_RANK.slice(northIsPlaced ? 1 : 0)) {
+  const { rose, centre, band, layers, captions, layout, moving } = stage;
+  for (const direction of BY_RANK.slice(northIsPlaced ? 1 : 0, moving ? SIDES.length : undefined)) {
     const caption = captions.directions[direction];
     const key = `direction-${DIRECTIONS[direction]}`;
     const style = { ...DIRECTION_STYLE, bold: direction % 2 === 0 };

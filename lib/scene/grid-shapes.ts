@@ -20,8 +20,8 @@ const DIRECTION_TICK = 9;
 const NO_SIZE = { width: 0, height: 0 };
 
 /** Fades the rest of the page, so that the band and the labels stand clear of banners and other drawings. */
-export function veilShapes({ band, area, layers }: GridStage): Shape[] {
-  if (!layers.padas) return [];
+export function veilShapes({ band, area, layers, wholePage }: GridStage): Shape[] {
+  if (!layers.padas || wholePage) return [];
   return shapesOf({ veil: fillsPath([cornersOf(area), band.map(({ edge }) => edge[0])], area) });
 }
 
