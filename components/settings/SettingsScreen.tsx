@@ -5,14 +5,12 @@ import { LanguageChoice } from '@/components/ui/LanguageChoice';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { wordsFor } from '@/lib/i18n';
-import { usePreferences, type Preferences } from '@/lib/stores/preferences';
-import { showToast } from '@/lib/stores/toast';
+import { LENGTH_UNITS, THEMES, usePreferences } from '@/lib/stores/preferences';
 
 import { Topic } from './Topic';
 import { TopicGroup } from './TopicGroup';
 
-const THEMES: Preferences['theme'][] = ['system', 'light', 'dark'];
-const LENGTH_UNITS: Preferences['lengthUnit'][] = ['feet', 'metres'];
+const change = usePreferences.setState;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,14 +22,6 @@ export function SettingsScreen(): ReactElement {
     title: t(`settings.${topic}.title`),
     description: t(`settings.${topic}.description`),
   });
-
-  async function change(preference: Partial<Preferences>): Promise<void> {
-    try {
-      await usePreferences.setState(preference);
-    } catch {
-      showToast({ tone: 'danger', message: t('settings.saveFailed') });
-    }
-  }
 
   return (
     <Screen back title={t('settings.title')}>

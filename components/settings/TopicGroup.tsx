@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { themedStyles } from '@/lib/hooks/use-palette';
 
 /** A heading in capitals over one card, with a rule between its children. */
@@ -10,9 +10,7 @@ export function TopicGroup({ title, children }: { title: string; children: React
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      <Text variant="chip" ink="mutedText" role="heading" style={styles.title}>
-        {title}
-      </Text>
+      <GroupHeading>{title}</GroupHeading>
       <Card flush>
         {Children.map(children, (child, index) => (
           <View style={index > 0 && styles.ruled}>{child}</View>
@@ -23,7 +21,6 @@ export function TopicGroup({ title, children }: { title: string; children: React
 }
 
 const useStyles = themedStyles((palette) => ({
-  group: { gap: 8, paddingBottom: 8 },
-  title: { paddingHorizontal: 4, textTransform: 'uppercase', letterSpacing: 0.8 },
+  group: { gap: 8 },
   ruled: { borderTopWidth: 1, borderColor: palette.border },
 }));
