@@ -1,10 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { button, planArea } from './support/editor';
 import { importPlan } from './support/import-plan';
 import { chooseAction, deleteProject, projectCard, projectCards } from './support/project-list';
 import { fillStorage, seedProjects, storedFileSizes, storedProjects, storedValues } from './support/stored-data';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const editedOn = (day: number) => `2027-01-0${day}T12:00:00.000Z`;
 
 const expectCards = (page: Page, names: string[]) =>
@@ -140,6 +140,22 @@ test('workspace: an edit shows in the list on return, and no autosave brings a d
   await expectCards(page, ['Newer']);
   await page.reload();
   await expectCards(page, ['Newer']);
+});
+
+test('workspace: a tab left open on a plan does not undo what another has saved', async ({ page, context }) => {
+  await seedProjects(page, [{ name: 'Villa', boundary: { closed: false, source: 'manual' }, points: [], doors: [] }]);
+  await projectCard(page, 'Villa').click();
+  await expect(planArea(page)).toBeVisible();
+  const otherTab = await context.newPage();
+  await otherTab.goto('/projects/plan0');
+  await planArea(otherTab).tap();
+  await expect.poll(() => storedProjects(page)).toMatchObject([{ points: [{}] }]);
+  const saved = await storedProjects(page);
+
+  await page.bringToFront();
+  await planArea(page).tap();
+  await expect(page.getByRole('alert')).toContainText('Not saved. This plan was changed in another tab');
+  expect(await storedProjects(page)).toEqual(saved);
 });
 
 test('workspace: a delete can be cancelled, and works on full storage where a duplicate does not', async ({ page }) => {

@@ -20,7 +20,7 @@ const FIRST_CHOICES: ExportChoices = { format: 'pdf', notes: true, legend: true,
 
 function OutcomeNotice({ outcome }: { outcome: ExportOutcome }): ReactElement {
   const { t } = useTranslation();
-  if ('failure' in outcome) return <Notice tone="danger" message={t(`export.failed.${outcome.failure}`)} />;
+  if ('failure' in outcome) return <Notice tone="danger" message={outcome.failure} />;
   const { fileName } = outcome;
   return <Notice tone="success" message={fileName ? t('export.saved', { fileName }) : t('export.printed')} />;
 }

@@ -13,14 +13,18 @@ export function SaveFailure(): ReactElement | null {
   const { t } = useTranslation();
   const { page } = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const failed = useOpenProject((open) => open.saveFailed);
+  const fault = useOpenProject((open) => open.saveFailed);
   const flush = useOpenProject((open) => open.flush);
-  if (!failed) return null;
+  if (!fault) return null;
   return (
     <View style={[styles.bar, { backgroundColor: page, paddingBottom: bottom + 8 }]}>
-      <Notice tone="danger" message={t('project.saveFailed')}>
-        <Button kind="plain" label={t('common.tryAgain')} onPress={() => void flush()} />
-      </Notice>
+      {fault === 'write-failed' ? (
+        <Notice tone="danger" message={t('project.saveFailed')}>
+          <Button kind="plain" label={t('common.tryAgain')} onPress={() => void flush()} />
+        </Notice>
+      ) : (
+        <Notice tone="danger" message={t('project.saveRefused', { cause: t(`projects.fault.${fault}`) })} />
+      )}
     </View>
   );
 }

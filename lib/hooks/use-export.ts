@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { exportReport, type ExportChoices, type ExportStep } from '@/lib/export/export-report';
+import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { StoreError } from '@/lib/storage/project-store';
 import { usePreferences } from '@/lib/stores/preferences';
@@ -8,7 +9,7 @@ import { usePreferences } from '@/lib/stores/preferences';
 import { useExportPicture, type PictureRequest } from './use-export-picture';
 import { useWorkspace } from './use-workspace';
 
-export type ExportOutcome = { fileName: string | null } | { failure: ExportStep | 'planMissing' };
+export type ExportOutcome = { fileName: string | null } | { failure: string };
 
 type Exporting = {
   /** Null while idle. */
@@ -23,6 +24,11 @@ type Exporting = {
 const DOUBLE_TAP_MS = 500;
 
 const pause = (ms: number): Promise<void> => new Promise((resume) => setTimeout(resume, ms));
+
+function failureMessage(error: unknown, reached: ExportStep): string {
+  if (!(error instanceof StoreError) || error.fault === 'write-failed') return i18n.t(`export.failed.${reached}`);
+  return i18n.t(error.fault === 'plan-missing' ? 'export.failed.planMissing' : `projects.fault.${error.fault}`);
+}
 
 /** Exports the open project, one report at a time. */
 export function useExport(): Exporting {
@@ -47,9 +53,7 @@ export function useExport(): Exporting {
     const unit = usePreferences.getState().lengthUnit;
     return exportReport({ project, choices, unit, capture, onStep, signal }).then(
       (fileName) => ({ fileName }),
-      (error: unknown) => ({
-        failure: error instanceof StoreError && error.fault === 'plan-missing' ? 'planMissing' : reached,
-      }),
+      (error: unknown) => ({ failure: failureMessage(error, reached) }),
     );
   }
 

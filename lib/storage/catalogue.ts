@@ -26,6 +26,12 @@ export class Catalogue {
     this.entries.delete(id);
   }
 
+  /** A project that was listed has been deleted in another tab. One that was missing all along stays reported. */
+  noteAbsent(id: string): void {
+    const entry = this.entries.get(id);
+    if (entry && 'name' in entry) this.forget(id);
+  }
+
   ids(): string[] {
     return [...this.entries.keys()];
   }

@@ -20,6 +20,8 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
   let catalogue = new Catalogue();
   let isLoaded = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
+  /** For each project that was handed out, the `updatedAt` that it had then and in every save tried since. */
+  const ownVersions = new Map<string, Set<string>>();
 
   /** Runs calls one at a time, in the order made, the first of them after the start-up check. */
   function inTurn<T>(fault: StoreFault, work: () => Promise<T>): Promise<T> {
@@ -38,7 +40,8 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
 
   async function read(id: string): Promise<ProjectRecord> {
     const found = await records.read(id);
-    if (found !== 'not-found') catalogue.note(id, found);
+    if (found === 'not-found') catalogue.noteAbsent(id);
+    else catalogue.note(id, found);
     if (typeof found === 'string') throw new StoreError(found);
     return found;
   }
@@ -46,6 +49,20 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
   async function write(record: ProjectRecord): Promise<void> {
     await records.write(record);
     catalogue.note(record.project.id, record);
+  }
+
+  async function get(id: string): Promise<Project> {
+    const { project } = await read(id);
+    ownVersions.set(id, new Set([project.updatedAt]));
+    return project;
+  }
+
+  async function save(project: Project): Promise<void> {
+    const stored = await read(project.id);
+    const versions = ownVersions.get(project.id);
+    if (versions && !versions.has(stored.project.updatedAt)) throw new StoreError('changed-elsewhere');
+    versions?.add(project.updatedAt);
+    await write({ ...stored, project });
   }
 
   /** Files come before the record that owns them, so stopping in between leaves only an orphan to sweep. */
@@ -106,9 +123,9 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
 
   return {
     list: () => inTurn('read-failed', async () => catalogue.listing()),
-    get: (id) => inTurn('read-failed', async () => (await read(id)).project),
+    get: (id) => inTurn('read-failed', () => get(id)),
     create: (plan) => inTurn('write-failed', () => add(blankProject(plan), plan)),
-    save: (project) => inTurn('write-failed', async () => write({ ...(await read(project.id)), project })),
+    save: (project) => inTurn('write-failed', () => save(project)),
     delete: (id) => inTurn('write-failed', () => remove(id)),
     duplicate: (id, name) => inTurn('write-failed', () => duplicate(id, name)),
     addExport: (projectId, report) => inTurn('write-failed', () => addExport(projectId, report)),

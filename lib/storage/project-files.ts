@@ -15,7 +15,7 @@ export const exportFolder = (projectId: string, exportId: string): string => `${
 
 export function imagePaths(id: string, extension: string): Pick<Project, 'planFileUri' | 'thumbnailUri'> {
   const folder = projectFolder(id);
-  return { planFileUri: `${folder}/plan.${extension}`, thumbnailUri: `${folder}/thumbnail.${extension}` };
+  return { planFileUri: `${folder}/plan.${extension}`, thumbnailUri: `${folder}/thumbnail.jpg` };
 }
 
 export async function idsWithFiles(files: Files): Promise<Set<string>> {

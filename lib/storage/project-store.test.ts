@@ -63,8 +63,8 @@ describe.each([
   });
 
   it.each([
-    ['a north that is not a number', { northDeg: NaN }],
-    ['an empty name', { name: '' }],
+    ['a north that is not a number', { northDeg: NaN }, 'write-failed'],
+    ['an empty name', { name: '' }, 'write-failed'],
     [
       'more than Android could read back',
       {
@@ -74,11 +74,38 @@ describe.each([
           points: Array(250).fill({ x: 1000 / 3, y: 2000 / 3 }),
         })),
       },
+      'too-large',
     ],
-  ])('refuses to save %s, and keeps the last good state', async (_, change) => {
+  ])('refuses to save %s, and keeps the last good state', async (_, change, fault) => {
     const project = await store.create(newPlan('Flat'));
-    await expect(store.save({ ...project, ...change })).rejects.toMatchObject({ fault: 'write-failed' });
+    await expect(store.save({ ...project, ...change })).rejects.toMatchObject({ fault });
     expect(await store.get(project.id)).toEqual(project);
+  });
+
+  it('does not overwrite what a second tab has saved, until the project is opened again', async () => {
+    const { id } = await store.create(newPlan('Flat'));
+    const otherTab = device.start();
+    const [stale, fresh] = [await store.get(id), await otherTab.get(id)];
+    const edit = (notes: string, year: number) => ({ notes, updatedAt: `${year}-01-01T00:00:00.000Z` });
+    await otherTab.addExport(id, report());
+    await store.save(stale);
+    await otherTab.save({ ...fresh, ...edit('An hour of work', 2030) });
+
+    for (const year of [2031, 2032]) {
+      await expect(store.save({ ...stale, ...edit('', year) })).rejects.toMatchObject({ fault: 'changed-elsewhere' });
+    }
+    const reopened = await store.get(id);
+    expect(reopened.notes).toBe('An hour of work');
+    // A clock that is set back is no conflict.
+    for (const year of [2029, 2028]) await store.save({ ...reopened, ...edit('And more', year) });
+    expect((await otherTab.get(id)).notes).toBe('And more');
+  });
+
+  it('stops listing a project that a second tab has deleted, once it is asked for', async () => {
+    const { id } = await store.create(newPlan('Flat'));
+    await device.start().delete(id);
+    await expect(store.get(id)).rejects.toMatchObject({ fault: 'not-found' });
+    expect(await store.list()).toEqual({ projects: [], unreadable: [] });
   });
 
   it('gives a duplicate the drawing and files of its own, but not the exports', async () => {

@@ -13,7 +13,15 @@ export type NewPlan = Pick<
 /** A finished report: its text, or a scratch file that the store copies and the caller removes. */
 export type NewExport = { format: ExportFormat; fileName: string; content: { text: string } | { scratchUri: string } };
 
-export type StoreFault = 'not-found' | 'corrupt' | 'too-new' | 'plan-missing' | 'read-failed' | 'write-failed';
+export type StoreFault =
+  | 'not-found'
+  | 'corrupt'
+  | 'too-new'
+  | 'too-large'
+  | 'changed-elsewhere'
+  | 'plan-missing'
+  | 'read-failed'
+  | 'write-failed';
 
 export class StoreError extends Error {
   constructor(
@@ -29,7 +37,10 @@ export type ProjectStore = {
   list(): Promise<ProjectListing>;
   get(id: string): Promise<Project>;
   create(plan: NewPlan): Promise<Project>;
-  /** Updates only, so a late save cannot bring a deleted project back. */
+  /**
+   * Updates only, so a late save cannot bring a deleted project back.
+   * Refuses to overwrite what another browser tab has saved since this store's last `get`.
+   */
   save(project: Project): Promise<void>;
   delete(id: string): Promise<void>;
   duplicate(id: string, name: string): Promise<Project>;

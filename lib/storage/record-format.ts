@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { exportRecordSchema, projectSchema } from '@/lib/validations/project';
 
+import { StoreError } from './project-store';
+
 const FORMAT_VERSION = 1;
 
 // Android writes a longer row without complaint, and then cannot read it back.
@@ -16,7 +18,7 @@ export type Decoded = ProjectRecord | 'corrupt' | 'too-new';
 /** Throws on anything that could not be read back. */
 export function encodeRecord(record: ProjectRecord): string {
   const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...recordSchema.parse(record) });
-  if (text.length > MOST_RECORD_CHARACTERS) throw new Error('The project is too large to store.');
+  if (text.length > MOST_RECORD_CHARACTERS) throw new StoreError('too-large');
   return text;
 }
 

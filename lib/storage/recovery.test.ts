@@ -53,7 +53,9 @@ it.each([
 
 it('reports a missing record at every start, and keeps its files', async () => {
   await keyValue.removeItem(key);
-  await startApp().create(newPlan('Later'));
+  const store = startApp();
+  await expect(store.get(project.id)).rejects.toMatchObject({ fault: 'not-found' });
+  await store.create(newPlan('Later'));
   expect((await startApp().list()).unreadable).toEqual([{ id: project.id, reason: 'missing' }]);
   expect(storedFiles().size).toBe(7);
 });

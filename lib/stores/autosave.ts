@@ -1,7 +1,11 @@
+import type { StoreError, StoreFault } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
 import type { Project } from '@/types/project';
 
-const waiting = new Set<Promise<boolean>>();
+/** Null if it is stored, or else why not. */
+type Save = Promise<StoreFault | null>;
+
+const waiting = new Set<Save>();
 
 /** Resolves when every autosave so far has ended. Wait for it before reading a project back. */
 export async function autosavesEnded(): Promise<void> {
@@ -10,18 +14,18 @@ export async function autosavesEnded(): Promise<void> {
 
 /**
  * Saves at once, with no timer to lose when the app is put away. Changes made during a save share the next one.
- * Each call resolves to whether that project, or a later one, is stored.
+ * Each call resolves with the save of that project, or of a later one.
  */
-export function createAutosave(): (project: Project) => Promise<boolean> {
+export function createAutosave(): (project: Project) => Save {
   let latest: Project;
-  let running = Promise.resolve(true);
-  let next: Promise<boolean> | null = null;
+  let running: Save = Promise.resolve(null);
+  let next: Save | null = null;
 
-  const saveLatest = (): Promise<boolean> => {
+  const saveLatest = (): Save => {
     next = null;
     return projects.save(latest).then(
-      () => true,
-      () => false,
+      () => null,
+      ({ fault }: StoreError) => fault,
     );
   };
 

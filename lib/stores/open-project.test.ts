@@ -1,3 +1,4 @@
+import { StoreError } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
 
 import { autosavesEnded } from './autosave';
@@ -26,14 +27,14 @@ test('200 edits made during one save share the next', async () => {
 
 test('a failed save is shown, keeps the edit on screen, and is tried again', async () => {
   const store = open();
-  projects.save.mockRejectedValue(new Error('full'));
+  projects.save.mockRejectedValue(new StoreError('write-failed'));
   store.getState().change({ notes: 'kept' });
   await store.getState().flush();
-  expect(store.getState()).toMatchObject({ saveFailed: true, project: { notes: 'kept' } });
+  expect(store.getState()).toMatchObject({ saveFailed: 'write-failed', project: { notes: 'kept' } });
 
   projects.save.mockResolvedValue();
   await store.getState().flush();
-  expect(store.getState().saveFailed).toBe(false);
+  expect(store.getState().saveFailed).toBeNull();
   expect(savedNotes().at(-1)).toBe('kept');
 });
 

@@ -1,13 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { StoreFault } from '@/lib/storage/project-store';
 import type { Project } from '@/types/project';
 
 import { createAutosave } from './autosave';
 
 export type OpenProject = {
   project: Project;
-  /** The project on screen is newer than the stored one, and stays so until a save works. */
-  saveFailed: boolean;
+  /** Why the project on screen is not the stored one. Null again once a save works. */
+  saveFailed: StoreFault | null;
   change(changes: Partial<Project>): void;
   /** Tries again if a save has failed. */
   flush(): Promise<void>;
@@ -17,10 +18,10 @@ export function createOpenProject(stored: Project): StoreApi<OpenProject> {
   const autosave = createAutosave();
   return createStore<OpenProject>((set, get) => {
     let saving = Promise.resolve();
-    const save = (): Promise<void> => (saving = autosave(get().project).then((saved) => set({ saveFailed: !saved })));
+    const save = (): Promise<void> => (saving = autosave(get().project).then((saveFailed) => set({ saveFailed })));
     return {
       project: stored,
-      saveFailed: false,
+      saveFailed: null,
       change(changes) {
         set({ project: { ...get().project, ...changes, updatedAt: new Date().toISOString() } });
         void save();

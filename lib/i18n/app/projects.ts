@@ -41,6 +41,8 @@ export const projectsWords = {
     'not-found': 'This plan has been deleted.',
     corrupt: 'This plan is damaged and cannot be read.',
     'too-new': 'This plan was saved by a newer version of the app.',
+    'too-large': 'This plan has too many points to store. Delete some rooms or exclusions.',
+    'changed-elsewhere': 'This plan was changed in another tab. Reload this one to carry on from there.',
     'plan-missing': 'This plan’s image is missing, so it cannot be duplicated.',
     'read-failed': 'This plan could not be read. Try again.',
     'write-failed': 'Could not save. Free some storage on this device and try again.',
