@@ -91,6 +91,17 @@ function describeAndroid() {
     expect(release(MANIFEST)).toContain('"expo.modules.updates.ENABLED" android:value="false"');
   });
 
+  it('keeps a database that AsyncStorage cannot open', () => {
+    const sources = 'node_modules/@react-native-async-storage/async-storage/android/src/main/java';
+    const supplier = readFileSync(
+      `${sources}/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`,
+      'utf8',
+    );
+    const [opening] = /boolean ensureDatabase\(\).+?\n {2}}/s.exec(supplier)!;
+    expect(opening).toContain('return false');
+    expect(opening).not.toContain('deleteDatabase');
+  });
+
   it('gives AsyncStorage more than its 6 MB', () => {
     expect(release('gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
   });
