@@ -4,9 +4,9 @@ import { Image } from 'expo-image';
 import { SCRATCH_FOLDER } from './scratch-folder';
 import type { Scratch } from './scratch.types';
 
-// Where each library puts its output in the cache. PDF pages lie loose, named after their source.
+// Where each library puts its output in the cache. PDF pages and Android's captured views lie loose.
 const FOLDERS = [SCRATCH_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
-const PDF_PAGE = /-thumbnail-\d+-\d+\.jpg$/;
+const LOOSE_FILE = /-thumbnail-\d+-\d+\.jpg$|^ReactNative-snapshot-image/;
 
 /** What cannot be removed now is left for the next sweep, and must not fail the work that is done. */
 function removeIfPossible(entry: File | Directory): void {
@@ -24,7 +24,7 @@ export const scratch: Scratch = {
 
   async sweep() {
     for (const entry of new Directory(Paths.cache).list()) {
-      if (FOLDERS.includes(entry.name) || PDF_PAGE.test(entry.name)) removeIfPossible(entry);
+      if (FOLDERS.includes(entry.name) || LOOSE_FILE.test(entry.name)) removeIfPossible(entry);
     }
     await Image.clearDiskCache();
   },

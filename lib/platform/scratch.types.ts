@@ -1,4 +1,4 @@
-/** Files that live only while a plan is being imported or read. */
+/** Files that live only while a plan is being imported, read or exported. */
 export type Scratch = {
   sizeOf(uri: string): Promise<number>;
   bytesOf(uri: string): Promise<Uint8Array>;

@@ -99,18 +99,15 @@ export class File extends Entry {
     });
   }
 
-  async copy(destination: File | Directory, { overwrite = false } = {}) {
+  async copy(target: File) {
     await Promise.resolve();
-    const target = destination instanceof File ? destination : new File(destination, this.name);
     const bytes = this.bytesSync();
-    if (target.exists && !overwrite) throw new Error(`${target.uri} already exists`);
-    if (target.exists) target.delete();
+    if (target.exists) throw new Error(`${target.uri} already exists`);
     target.write(bytes);
-    return target;
   }
 
-  async move(destination: File | Directory, options = {}) {
-    const target = await this.copy(destination, options);
+  async move(target: File) {
+    await this.copy(target);
     this.delete();
     this.uri = target.uri;
   }
