@@ -20,8 +20,8 @@ import { useCamera } from './use-camera';
 const INSET = 8;
 const OVERDRAW = 96;
 
-/** A view, with what a scene needs in order to be drawn in it. */
-export type SceneView = PlanView & { overdraw: number; reserved: Box<'screen'>[] };
+/** A view, with what a scene needs in order to be drawn in it. Until it is `moved`, it is the fitted one. */
+export type SceneView = PlanView & { overdraw: number; reserved: Box<'screen'>[]; moved: boolean };
 
 type Props = {
   /** The fitted camera for a viewport. */
@@ -36,13 +36,13 @@ function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport
   const { t } = useTranslation();
   const { page, missing } = usePlanPage();
   const fitted = useMemo(() => frame(viewport), [frame, viewport]);
-  const { live, settled, refit, gesture, wheelTarget } = useCamera(fitted, page, viewport, touch);
+  const { live, settled, refit, gesture, surface } = useCamera(fitted, page, viewport, touch);
   const moved = refit !== null;
 
   const view = useMemo((): SceneView => {
     const side = TOUCH_TARGET + INSET;
     const fitButton = { x: viewport.width - side, y: viewport.height - side, width: side, height: side };
-    return { camera: settled, viewport, overdraw: OVERDRAW, reserved: moved ? [fitButton] : [] };
+    return { camera: settled, viewport, overdraw: OVERDRAW, reserved: moved ? [fitButton] : [], moved };
   }, [settled, viewport, moved]);
 
   // The overlay is drawn for the settled camera. Undoing that inside the live one keeps it on the plan in every frame.
@@ -52,7 +52,7 @@ function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View ref={wheelTarget} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
+        <View ref={surface} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
           <Animated.View style={[styles.layer, viewport, throughLive]}>
             <PlanImage />
             <View style={[styles.layer, viewport, seenThrough(undoSettled, viewport)]}>{children(view)}</View>
@@ -97,7 +97,7 @@ export function PlanViewport({ style, ...stage }: Props & { style?: StyleProp<Vi
 
 const styles = StyleSheet.create({
   // Light in either theme: the grid reaches past the page, and is drawn for paper.
-  viewport: { flex: 1, overflow: 'hidden', backgroundColor: LIGHT.border },
+  viewport: { flex: 1, overflow: 'hidden', backgroundColor: LIGHT.fill },
   fill: { flex: 1 },
   layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   fit: { position: 'absolute', right: INSET, bottom: INSET, boxShadow: FLOATING_SHADOW },

@@ -6,7 +6,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { cameraLimits, moveCamera } from '@/lib/editor/camera-moves';
 import type { Size } from '@/lib/geometry/box';
 import type { Camera } from '@/lib/geometry/camera';
-import { listenForWheel } from '@/lib/platform/wheel';
+import { takePointer } from '@/lib/platform/plan-pointer';
 import type { PlanTouch } from '@/types/plan-touch';
 
 import { createPlanGesture } from './plan-gesture';
@@ -21,7 +21,7 @@ type PlanCamera = {
   /** Null while the view is fitted. */
   refit: (() => void) | null;
   gesture: ManualGesture;
-  wheelTarget: RefObject<View | null>;
+  surface: RefObject<View | null>;
 };
 
 export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: PlanTouch): PlanCamera {
@@ -29,7 +29,7 @@ export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: Pla
   const settled = moved ?? fitted;
   const live = useSharedValue(settled);
   const limits = useSharedValue(cameraLimits(page, viewport, fitted));
-  const wheelTarget = useRef<View>(null);
+  const surface = useRef<View>(null);
 
   useLayoutEffect(() => limits.set(cameraLimits(page, viewport, fitted)), [limits, page, viewport, fitted]);
   useLayoutEffect(() => {
@@ -37,9 +37,9 @@ export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: Pla
   }, [live, moved, fitted]);
 
   useEffect(() => {
-    if (!wheelTarget.current) return;
+    if (!surface.current) return;
     let rest: ReturnType<typeof setTimeout>;
-    return listenForWheel(wheelTarget.current, (factor, at) => {
+    return takePointer(surface.current, (factor, at) => {
       live.set(moveCamera(live.get(), limits.get(), at, at, factor));
       clearTimeout(rest);
       rest = setTimeout(() => setMoved(live.get()), WHEEL_REST_MS);
@@ -50,5 +50,5 @@ export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: Pla
     () => createPlanGesture({ camera: live, limits, touch, onSettle: setMoved }),
     [live, limits, touch],
   );
-  return { live, settled, refit: moved && (() => setMoved(null)), gesture, wheelTarget };
+  return { live, settled, refit: moved && (() => setMoved(null)), gesture, surface };
 }
