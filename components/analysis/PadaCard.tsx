@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/lib/hooks/use-palette';
 import { useLabelWords } from '@/lib/hooks/use-workspace';
@@ -30,9 +31,9 @@ export function PadaCard({ pada, onSelect }: Props): ReactElement {
   return (
     <Card flush role="region" aria-label={title} style={styles.card}>
       <View style={styles.head}>
-        <Text variant="heading" ink="info" role="heading" aria-live="polite" style={styles.title}>
+        <LiveText variant="heading" ink="info" role="heading" style={styles.title}>
           {title}
-        </Text>
+        </LiveText>
         <IconButton
           icon="chevron-left"
           label={t('analysis.previous')}

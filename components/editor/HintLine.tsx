@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { hintFor } from '@/lib/editor/hint';
 import { useEditorState, useLabelWords } from '@/lib/hooks/use-workspace';
@@ -12,10 +13,10 @@ export function HintLine(): ReactElement {
   const words = useLabelWords();
   const { text, alarming, advice } = useEditorState(useShallow((state) => hintFor(state, t, words)));
   return (
-    <View role="status" aria-live="polite" style={styles.line}>
-      <Text variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>
+    <View role="status" style={styles.line}>
+      <LiveText variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>
         {text}
-      </Text>
+      </LiveText>
       {advice !== undefined && <Text ink="mutedText">{advice}</Text>}
     </View>
   );

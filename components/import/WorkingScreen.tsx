@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { LiveText } from '@/components/ui/LiveText';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/lib/hooks/use-palette';
 import type { WorkingStep } from '@/lib/import/import-flow';
 import { SPACE } from '@/lib/theme/measures';
@@ -20,9 +20,7 @@ export function WorkingScreen({ step: { file, task, page = 1 }, onCancel }: Prop
     <Screen back title={t('import.source.title')} caption={file.name}>
       <Card style={styles.card}>
         <ActivityIndicator size="large" color={palette.primary} aria-label={progress} />
-        <Text variant="cardTitle" aria-live="polite">
-          {progress}
-        </Text>
+        <LiveText variant="cardTitle">{progress}</LiveText>
         <Button kind="plain" label={t('common.cancel')} onPress={onCancel} style={styles.cancel} />
       </Card>
     </Screen>

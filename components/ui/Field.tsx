@@ -5,6 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
 import { RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
 
+import { LiveText } from './LiveText';
 import { fontOf, Text } from './Text';
 
 type Props = TextInputProps & {
@@ -23,7 +24,6 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
   const styles = useStyles();
   const palette = usePalette();
   const { fontFamily, fontSize } = fontOf('input', input.value);
-  const note = error ?? help;
   return (
     <View style={[styles.field, input.multiline && styles.filling]}>
       <View style={styles.row}>
@@ -46,15 +46,15 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
         />
         {beside}
       </View>
-      {note !== undefined && (
-        <Text
-          variant="caption"
-          ink={error ? 'danger' : 'mutedText'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
-          {note}
-        </Text>
+      {error !== undefined && (
+        <LiveText variant="caption" ink="danger" role="alert">
+          {error}
+        </LiveText>
+      )}
+      {error === undefined && help !== undefined && (
+        <LiveText variant="caption" ink="mutedText">
+          {help}
+        </LiveText>
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { RADIUS } from '@/lib/theme/measures';
 import type { Tone } from '@/lib/theme/palette';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
@@ -16,7 +17,7 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle-outline',
 };
 
-/** A tinted message, with room for a button at its right. A danger notice is announced. */
+/** A tinted message, with room for a button at its right. How an action ended is announced. */
 export function Notice({
   message,
   tone,
@@ -26,15 +27,16 @@ export function Notice({
   tone: Tone;
   children?: ReactNode;
 }): ReactElement {
+  const Message = tone === 'danger' || tone === 'success' ? LiveText : Text;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: usePalette().tint[tone] }]}
     >
       <Icon name={ICONS[tone]} size={18} ink={tone} />
-      <Text ink={tone} style={styles.message} aria-live={tone === 'danger' ? 'assertive' : undefined}>
+      <Message ink={tone} style={styles.message}>
         {message}
-      </Text>
+      </Message>
       {children}
     </View>
   );

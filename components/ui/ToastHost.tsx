@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToast } from '@/lib/stores/toast';
@@ -15,7 +15,6 @@ export function ToastHost(): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);

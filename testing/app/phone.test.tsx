@@ -1,7 +1,7 @@
-import { control, fire, INSETS, launch, press, shown, WINDOW } from './launch';
+import { control, eventually, fire, INSETS, launch, press, shown, WINDOW } from './launch';
 
 import { screen, within } from '@testing-library/react-native';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
@@ -77,6 +77,16 @@ describe('fingers', () => {
       nativeEvent: { actionName: 'decrement' },
     });
     await control('North 359.0°', 'switch');
+  });
+
+  test('a screen reader is told why a value was refused', async () => {
+    await editFlat();
+    await press(/^North/, 'switch');
+    await fire(screen.getByLabelText('North angle'), 'changeText', 'east');
+    await press('Done');
+    await eventually(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Type degrees, such as 17.5.'),
+    );
   });
 
   onIos('a swipe to the right never leaves a screen that shows the plan', async () => {
