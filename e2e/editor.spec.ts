@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { about, boxOnPlan, expectStored, near, planLabel, shape } from './support/drawn';
 import {
   button,
+  chooseTool,
   dragOnPlan,
   fingers,
   hint,
@@ -217,6 +218,27 @@ test('editor: the grid follows the dial live, and the turn is one step', async (
   await expectStored(page, { northDeg: 90 });
   await button(page, 'Undo').tap();
   await expectStored(page, { northDeg: 0, northSet: true });
+});
+
+test('editor: a tool that marks the floor shows it larger than the whole grid does', async ({ page }) => {
+  await readyPlan(page);
+  const withGrid = await planPlace(page);
+  await chooseTool(page, 'Door');
+  expect((await planPlace(page)).zoom).toBeGreaterThan(withGrid.zoom * 1.3);
+  const walls = await shape(page, 'boundary').boundingBox();
+  expect([walls.x > 20, walls.x + walls.width < page.viewportSize().width - 20]).toEqual([true, true]);
+});
+
+test('editor: a tap on the plan does not also press the dialog that it opens', async ({ page }) => {
+  await readyPlan(page);
+  await chooseTool(page, 'Detail');
+  await tapPlan(page, MIDDLE);
+  const save = await button(page, 'Save').boundingBox();
+  await button(page, 'Cancel').tap();
+  await page.touchscreen.tap(save.x + save.width / 2, save.y + 10);
+  await page.getByRole('radio', { name: 'Kitchen' }).tap();
+  await button(page, 'Save').tap();
+  await expectStored(page, { details: [{ category: 'kitchen' }] });
 });
 
 test('editor: until north is confirmed, Analysis says that it is assumed', async ({ page }) => {

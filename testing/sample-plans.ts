@@ -70,7 +70,7 @@ const side = integer({ min: 1, max: 6 }).map((cells) => cells * 100);
 const patch = tuple(place, place, side, side).map((box) => rectangle(...box));
 const pin = tuple(place, place).map((point) => ring(...point));
 
-export const anyNorth = oneof(
+const anyNorth = oneof(
   constantFrom(0, 45, 90, 180, 315),
   integer({ min: 0, max: 3599 }).map((tenths) => tenths / 10),
 );

@@ -2,12 +2,12 @@ import { useEffect, type ReactElement, type RefObject } from 'react';
 
 import type { SceneView } from '@/components/plan/PlanViewport';
 import { SceneLayer } from '@/components/plan/SceneLayer';
+import { INTEREST } from '@/lib/editor/editor-frame';
 import { shownWork } from '@/lib/editor/editor-state';
-import { handleShapes } from '@/lib/editor/handles';
+import { areaHandleBoxes, handleShapes } from '@/lib/editor/handles';
 import { gridIsMoving, shownGrid } from '@/lib/editor/shown-grid';
 import { useEditorState, useLabelWords, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
 import { buildScene } from '@/lib/scene/build-scene';
-import type { PlanView } from '@/types/plan-touch';
 
 import { Magnifier } from './Magnifier';
 
@@ -19,7 +19,7 @@ export function EditorOverlay({
   viewRef,
 }: {
   view: SceneView;
-  viewRef: RefObject<PlanView | null>;
+  viewRef: RefObject<SceneView | null>;
 }): ReactElement {
   const { editor } = useWorkspace();
   const state = useEditorState((whole) => whole);
@@ -30,18 +30,22 @@ export function EditorOverlay({
   }, [view, viewRef]);
 
   const work = shownWork(state);
+  const context = editor.contextFor(work, view.camera.zoom);
+  // Close up, the directions' names would have to stand on the plan.
+  const gridLayers = { ...layers, padas: true, directions: layers.directions && INTEREST[state.tool] !== 'floor' };
   const { shapes, labels } = buildScene({
     ...view,
     words,
     plan: work.drawing,
     closed: work.drawing.boundary.closed,
     grid: shownGrid(state),
+    layers: state.gridShown ? gridLayers : NO_LAYERS,
     moving: gridIsMoving(state),
-    layers: state.gridShown ? { ...layers, padas: true } : NO_LAYERS,
-    // The page's own north arrow usually lies outside the grid.
-    wholePage: state.tool === 'north',
+    // Both are read off the page, often just outside the walls.
+    wholePage: state.tool === 'north' || state.tool === 'scale',
+    reserved: [...view.reserved, ...areaHandleBoxes(state, context, view)],
   });
-  const handles = handleShapes(state, editor.contextFor(work, view.camera.zoom), view);
+  const handles = handleShapes(state, context, view);
 
   return (
     <>

@@ -1,14 +1,13 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 
-import { PlanViewport } from '@/components/plan/PlanViewport';
+import { PlanViewport, type SceneView } from '@/components/plan/PlanViewport';
 import { Page } from '@/components/ui/Page';
-import { editorFrame } from '@/lib/editor/editor-frame';
+import { editorFrame, framedOutline, INTEREST } from '@/lib/editor/editor-frame';
 import { useBackToDrawing } from '@/lib/hooks/use-back-to-drawing';
 import { usePlanPage } from '@/lib/hooks/use-plan-page';
 import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
 import { autoDetect } from '@/lib/stores/auto-detect';
 import { createEditorTouch } from '@/lib/stores/editor-touch';
-import type { PlanView } from '@/types/plan-touch';
 
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
@@ -19,20 +18,21 @@ import { PlanControls } from './PlanControls';
 export function EditorScreen(): ReactElement {
   const { editor, openProject } = useWorkspace();
   const { page } = usePlanPage();
-  const framed = useEditorState((state) => state.framed);
+  const framed = useEditorState(framedOutline);
   const northDeg = useOpenProject(({ project }) => project.northDeg);
-  const settingNorth = useEditorState(({ tool }) => tool === 'north');
-  const viewRef = useRef<PlanView>(null);
+  const interest = useEditorState(({ tool }) => INTEREST[tool]);
+  const viewRef = useRef<SceneView>(null);
   useBackToDrawing();
 
   const touch = useMemo(() => createEditorTouch(editor), [editor]);
-  const frame = useMemo(
-    () => editorFrame(page, framed, northDeg, settingNorth),
-    [page, framed, northDeg, settingNorth],
-  );
+  const frame = useMemo(() => editorFrame(page, framed, northDeg, interest), [page, framed, northDeg, interest]);
 
   const detect = (): void => {
-    if (viewRef.current) void autoDetect(editor, openProject.getState().project, viewRef.current);
+    if (!viewRef.current) return;
+    const { camera, viewport, moved } = viewRef.current;
+    // A fitted view is about to be fitted again, for this tool.
+    const seen = moved ? camera : editorFrame(page, editor.getState().framed, northDeg, INTEREST.detect)(viewport);
+    void autoDetect(editor, openProject.getState().project, { camera: seen, viewport });
   };
 
   return (

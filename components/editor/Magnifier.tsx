@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     top: INSET,
     borderRadius: SIZE / 2,
     overflow: 'hidden',
-    backgroundColor: LIGHT.border,
+    backgroundColor: LIGHT.fill,
     boxShadow: FLOATING_SHADOW,
   },
   page: { ...LENS, position: 'absolute' },

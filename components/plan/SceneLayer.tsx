@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Size } from '@/lib/geometry/box';
+import type { Box, Size } from '@/lib/geometry/box';
 import { LABEL_RADIUS } from '@/lib/theme/measures';
 import { fontFamilyFor, scriptOf } from '@/lib/theme/typography';
 import type { Label, Scene, Shape } from '@/types/scene';
@@ -33,18 +33,11 @@ const LabelWords = memo(function LabelWords({ text, fontSize, bold, colour, line
   );
 });
 
-type LabelProps = Omit<WordsProps, 'lineHeight'> & Size & { left: number; top: number; background?: string };
+type LabelProps = Omit<WordsProps, 'lineHeight'> & Box<'screen'> & Pick<Label, 'background'>;
 
-const PlacedLabel = memo(function PlacedLabel({
-  left,
-  top,
-  width,
-  height,
-  background,
-  ...words
-}: LabelProps): ReactElement {
+const PlacedLabel = memo(function PlacedLabel({ x, y, width, height, background, ...words }: LabelProps): ReactElement {
   return (
-    <View style={[styles.label, { left, top, width, height, backgroundColor: background }]}>
+    <View style={[styles.label, { left: x, top: y, width, height, backgroundColor: background }]}>
       <LabelWords lineHeight={height / words.text.split('\n').length} {...words} />
     </View>
   );
@@ -72,17 +65,8 @@ export function SceneLayer({
           ))}
         </Svg>
       </View>
-      {/* At whole units, so that a drag redraws only the labels that visibly move. */}
       {scene.labels.map(({ key, lines, box, ...words }) => (
-        <PlacedLabel
-          key={key}
-          text={lines.join('\n')}
-          left={Math.round(box.x)}
-          top={Math.round(box.y)}
-          width={box.width}
-          height={box.height}
-          {...words}
-        />
+        <PlacedLabel key={key} text={lines.join('\n')} {...box} {...words} />
       ))}
     </View>
   );

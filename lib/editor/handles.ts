@@ -1,5 +1,5 @@
 import { pointAtAngle } from '@/lib/geometry/angle';
-import { growBox } from '@/lib/geometry/box';
+import { boxAround, growBox } from '@/lib/geometry/box';
 import { toScreen } from '@/lib/geometry/camera';
 import { between, type Point, type ScreenPoint } from '@/lib/geometry/point';
 import { edgeAt, edgesOf } from '@/lib/geometry/polygon';
@@ -136,6 +136,13 @@ function toolShapes(pen: Pen, state: EditorState, context: ToolContext): Shape[]
 
 export function handleShapes(state: EditorState, context: ToolContext, view: PlanView & { overdraw: number }): Shape[] {
   return toolShapes(penFor(view, view.overdraw), state, context).filter(({ d }) => d);
+}
+
+/** Labels lie over the handles, so they must keep off these: the corners of the exclusion or room in hand. */
+export function areaHandleBoxes({ tool }: EditorState, context: ToolContext, { camera }: PlanView): Area[] {
+  if (tool !== 'exclusion' && tool !== 'room') return [];
+  const size = { width: 2 * CORNER_RADIUS, height: 2 * CORNER_RADIUS };
+  return areaOutline(context, tool).points.map((corner) => boxAround(toScreen(camera, corner), size));
 }
 
 /** Hairlines only, so that the plan's own lines show: the boundary, a crosshair and the rim. */

@@ -54,7 +54,7 @@ export function reshaped(outline: Outline, points: Point[], splitEdge?: InsertHa
   return { work: outline.reshape(points, splitEdge), ...(fault && refuse(fault)) };
 }
 
-export function closeOutline(outline: Outline): Outcome {
+function closeOutline(outline: Outline): Outcome {
   const fault = polygonFault(outline.points);
   return fault ? refuse(fault) : (outline.close?.() ?? {});
 }

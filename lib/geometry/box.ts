@@ -34,6 +34,10 @@ export function boxContains<S extends Space>(box: Box<S>, { x, y }: Point<S>): b
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
+export function boxesMeet<S extends Space>(a: Box<S>, b: Box<S>): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
 export function boxAround<S extends Space>({ x, y }: Point<S>, { width, height }: Size): Box<S> {
   return { x: x - width / 2, y: y - height / 2, width, height };
 }

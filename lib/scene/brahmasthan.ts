@@ -1,4 +1,4 @@
-import { boundingBox, boxAround, cornersOf, reachOf } from '@/lib/geometry/box';
+import { boundingBox, boxAround, boxesMeet, cornersOf, reachOf } from '@/lib/geometry/box';
 import { centroidOf } from '@/lib/geometry/centroid';
 import { clipPolygon } from '@/lib/geometry/clip';
 import { between, moved, type ScreenPoint } from '@/lib/geometry/point';
@@ -40,7 +40,7 @@ function placeAsKey({ layout, captions, centre, area }: GridStage, stacked: bool
 
 /** Inside the Brahmasthan, as near to its middle as the centre marks allow, or as a key where that will not do. */
 export function placeBrahmasthanLabel(stage: GridStage): Shape[] {
-  const { grid, camera, layout, captions, outline } = stage;
+  const { plan, grid, camera, layout, captions, outline } = stage;
   const caption = captions.brahmasthan;
   const corners = onScreen(camera, grid.brahmasthan);
   const seen = clipPolygon(corners, layout.screen);
@@ -55,5 +55,8 @@ export function placeBrahmasthanLabel(stage: GridStage): Shape[] {
   const { x, y } = centroidOf([seen]);
   const first = MARK_RADIUS.cross + caption.height / 2 + 2;
   const spots = [first, first + 6, first + 12, 0].flatMap((down) => [down, -down].map((dy) => ({ x, y: y + dy })));
-  return place(layout, 'brahmasthan', caption, STYLE, spots) ? [] : (asKey() ?? []);
+  const regions = [...plan.exclusions, ...plan.details].map(({ points }) => boundingBox(onScreen(camera, points)));
+  const hidesNone = (spot: ScreenPoint): boolean =>
+    !regions.some((region) => boxesMeet(region, boxAround(spot, caption)));
+  return place(layout, 'brahmasthan', caption, STYLE, [...spots.filter(hidesNone), ...spots]) ? [] : (asKey() ?? []);
 }

@@ -216,3 +216,9 @@ test('the page beyond the grid is faded, unless the whole page is asked for', ()
   expect(sceneOf(planOf(SQUARE)).path('veil')).toBeDefined();
   expect(sceneOf(planOf(SQUARE), { wholePage: true }).path('veil')).toBeUndefined();
 });
+
+test('the Brahmasthan’s label keeps off a room where it can', () => {
+  const middleOfLabel = (...details) => centreOf(sceneOf(planOf(SQUARE, { details }), PAGE).label('brahmasthan').box).y;
+  expect(middleOfLabel()).toBeGreaterThan(450);
+  expect(middleOfLabel(detailOf('toilet', rectangle(400, 460, 100, 120), 'WC'))).toBeLessThan(450);
+});

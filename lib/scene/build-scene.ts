@@ -12,8 +12,6 @@ import { selectionOf, type Selection } from './selection';
 import { gridStageOf, stageOf, type GridStage, type SceneInput } from './stage';
 import { MARK_RADIUS } from './styles';
 
-export type { SceneInput };
-
 /** Places the grid's labels, the most needed first, and gives the shapes that depend on where they went. */
 function labelGrid(stage: GridStage, selection: Selection | null): Shape[] {
   const { layers, layout, centre, moving } = stage;

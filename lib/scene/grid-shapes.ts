@@ -17,6 +17,7 @@ import { MARK_RADIUS, shapesOf, SIDE_TINTS } from './styles';
 const HUB_RADIUS = 14;
 const PADA_TICK = 4;
 const DIRECTION_TICK = 9;
+const SEE_THROUGH = 0.3;
 const NO_SIZE = { width: 0, height: 0 };
 
 /** Fades the rest of the page, so that the band and the labels stand clear of banners and other drawings. */
@@ -51,14 +52,15 @@ function directionTicks({ centre, rose, area }: GridStage): string {
   return linesPath(ticks, area);
 }
 
-function bandShapes({ band, arcs, marks, doorPadas, area }: GridStage): Shape[] {
+function bandShapes({ band, arcs, marks, doorPadas, area, wholePage }: GridStage): Shape[] {
+  const fillOpacity = wholePage ? SEE_THROUGH : 1;
   const tints = SIDES.flatMap((name, side) => {
     const first = side * PADAS_PER_SIDE;
     const whole = cellsFrom(band, arcs, first, PADAS_PER_SIDE);
     const everyOther = [1, 3, 5, 7].map((pada) => cellsFrom(band, arcs, first + pada, 1));
     return [
-      { key: `band-${name}`, d: fillsPath([whole], area), fill: SIDE_TINTS[name][0] },
-      { key: `cells-${name}`, d: fillsPath(everyOther, area), fill: SIDE_TINTS[name][1] },
+      { key: `band-${name}`, d: fillsPath([whole], area), fill: SIDE_TINTS[name][0], fillOpacity },
+      { key: `cells-${name}`, d: fillsPath(everyOther, area), fill: SIDE_TINTS[name][1], fillOpacity },
     ];
   });
   const ticks = marks.map((mark, pada): Segment<'screen'> => [

@@ -26,7 +26,7 @@ export type SceneInput = {
   /** Shapes reach this far beyond the viewport, so that a pan shows no edge before the next redraw. */
   overdraw?: number;
   selectedPada?: PadaCode | null;
-  /** The page beyond the grid is not faded. */
+  /** The page beyond the grid is not faded, and shows through the band. */
   wholePage?: boolean;
   /** A finger is moving the grid. Only the four quarters and the doors' padas are labelled, which halves a frame's work. */
   moving?: boolean;
