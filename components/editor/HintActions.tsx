@@ -5,10 +5,11 @@ import { useShallow } from 'zustand/shallow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
-import { deleteItem, itemName, selectedIn, selectedItem } from '@/lib/editor/items';
+import { deleteItem, selectedIn, selectedItem } from '@/lib/editor/items';
 import { acceptBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
 import { redraw, sketchOf } from '@/lib/editor/work';
 import { useEditorState, useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
+import { nameOf } from '@/lib/vastu/wording';
 
 /** The buttons beside the hint: whatever can be done about what it says. */
 export function HintActions(): ReactElement | null {
@@ -64,7 +65,7 @@ export function HintActions(): ReactElement | null {
     const detail = selectedIn(work.drawing, 'details', selection);
     const edit = (): void =>
       editor.apply({ question: detail ? { about: 'detail', detail } : { about: 'label', list: selection.list, item } });
-    const remove = (): void => editor.apply(deleteItem(work, selection, itemName(item, words)));
+    const remove = (): void => editor.apply(deleteItem(work, selection, nameOf(item, words)));
     return (
       <>
         <IconButton icon="pencil-outline" label={t('editor.edit')} onPress={edit} />

@@ -4,9 +4,10 @@ import { LIMITS } from '@/lib/constants/limits';
 import type { Words } from '@/lib/i18n';
 import { doorMidpoint } from '@/lib/vastu/door';
 import { padaAt } from '@/lib/vastu/grid';
+import { nameOf } from '@/lib/vastu/wording';
 
 import { shownWork, type EditorState } from './editor-state';
-import { itemName, selectedIn, selectedItem } from './items';
+import { selectedIn, selectedItem } from './items';
 import { shownGrid } from './shown-grid';
 import { sketchOf, type Message } from './work';
 
@@ -26,10 +27,10 @@ function aboutSelection(state: EditorState, t: TFunction, words: Words): string 
   const grid = shownGrid(state);
   if (door && grid) {
     const pada = padaAt(grid, doorMidpoint(drawing.points, door));
-    return t('editor.hint.doorAt', { label: door.label, pada, name: words(`devata.${pada}`) });
+    return t('editor.hint.doorAt', { label: nameOf(door, words), pada, name: words(`devata.${pada}`) });
   }
   const item = selectedItem(drawing, selection);
-  return item && t('editor.hint.selected', { label: itemName(item, words) });
+  return item && t('editor.hint.selected', { label: nameOf(item, words) });
 }
 
 function nextStep(state: EditorState, t: TFunction): string {

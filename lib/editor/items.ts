@@ -1,9 +1,8 @@
 import { LIMITS } from '@/lib/constants/limits';
-import type { Words } from '@/lib/i18n';
-import { nameOf } from '@/lib/vastu/wording';
+import { STOCK_LABEL } from '@/lib/vastu/wording';
 import type { Drawing } from '@/types/project';
 
-import { redraw, refuse, type ItemList, type Outcome, type Selection, type ToolContext, type Work } from './work';
+import { redraw, refuse, type ItemList, type Outcome, type Selection, type Work } from './work';
 
 export type Item<List extends ItemList = ItemList> = Drawing[List][number];
 
@@ -18,10 +17,6 @@ export function selectedIn<List extends ItemList>(
 
 export function selectedItem(drawing: Drawing, selection: Selection | null): Item | undefined {
   return selection ? selectedIn(drawing, selection.list, selection) : undefined;
-}
-
-export function itemName(item: Item, words: Words): string {
-  return 'points' in item ? nameOf(item, words) : item.label;
 }
 
 export function refuseIfFull({ drawing }: Work, list: ItemList): Outcome | null {
@@ -50,9 +45,9 @@ export function deleteItem(work: Work, { list, id }: Selection, label: string): 
 }
 
 /** "Door 3", or the next number that no other has. */
-export function freshLabel({ work, numbered }: ToolContext, list: 'doors' | 'exclusions'): string {
-  const taken = new Set(work.drawing[list].map(({ label }) => label));
-  let n = work.drawing[list].length + 1;
-  while (taken.has(numbered(list, n))) n++;
-  return numbered(list, n);
+export function freshLabel({ drawing }: Work, kind: keyof typeof STOCK_LABEL): string {
+  const labels = drawing[`${kind}s`].map(({ label }) => label);
+  let n = labels.length + 1;
+  while (labels.includes(`${STOCK_LABEL[kind]} ${n}`)) n++;
+  return `${STOCK_LABEL[kind]} ${n}`;
 }

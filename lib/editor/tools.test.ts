@@ -50,7 +50,6 @@ function open(drawing = {}, tool = 'boundary') {
         page: { width: 1000, height: 1000 },
         zoom: 1,
         newId: () => `id${ids++}`,
-        numbered: (list, n) => `${list} ${n}`,
       };
       const current = TOOLS[editor.state.tool];
       const grip = current.grip(context, path[0]);
@@ -158,7 +157,7 @@ describe('a door', () => {
   ])('dragged from %d to %d lies on the wall with t0 < t1', (from, to) => {
     const editor = open(READY, 'door');
     editor.drag(at(from, 112), at(to, 260));
-    expect(editor.drawing.doors).toMatchObject([{ edgeIndex: 0, t0: 0.25, t1: 0.5, label: 'doors 1' }]);
+    expect(editor.drawing.doors).toMatchObject([{ edgeIndex: 0, t0: 0.25, t1: 0.5, label: 'Door 1' }]);
   });
 
   test('begun at a corner goes on the wall that the drag follows', () => {

@@ -53,8 +53,6 @@ export type ToolContext = {
   /** Screen units to a plan pixel. Reach is set in screen units, so it shrinks on the plan as the zoom grows. */
   zoom: number;
   newId: () => string;
-  /** The label of the nth door or exclusion. */
-  numbered: (list: 'doors' | 'exclusions', n: number) => string;
 };
 
 /** Something held by a finger. It remembers the work as it was, so a drag can be cancelled. */

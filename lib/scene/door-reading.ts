@@ -3,6 +3,7 @@ import type { Words } from '@/lib/i18n';
 import { formatDegrees, wholePercents } from '@/lib/units/format';
 import type { DoorHit } from '@/lib/vastu/analyse';
 import { padaAfter, sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
+import { nameOf } from '@/lib/vastu/wording';
 
 export type DoorReading = {
   id: string;
@@ -55,7 +56,7 @@ export function doorReading(hit: DoorHit, northDeg: ImageAngle, words: Words): D
   const to = formatDegrees(northDeg + northSlack.clockwise.degrees);
   return {
     id: door.id,
-    label: door.label.trim() || words('door'),
+    label: nameOf(door, words),
     direction,
     directionName: words(`directionName.${direction}`),
     side: sideOf(pada),

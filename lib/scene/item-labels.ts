@@ -51,12 +51,12 @@ function placeRegionLabel(
 }
 
 function placeDoorLabels(stage: Stage): void {
-  const { layout, outline } = stage;
+  const { layout, outline, words } = stage;
   const inside = signedArea(outline) < 0 ? 1 : -1;
   for (const { door, segment } of doorsOnScreen(stage)) {
     const middle = between(segment[0], segment[1], 0.5);
-    if (!door.label.trim() || !boxContains(layout.screen, middle)) continue;
-    const caption = userCaption(door.label.trim());
+    if (!boxContains(layout.screen, middle)) continue;
+    const caption = userCaption(nameOf(door, words));
     const across = leftOf(heading(segment[0], segment[1]));
     const gap = inside * (reachOf(caption, across) + DOOR_ROOM);
     const spots = [-gap, gap].map((offset) => moved(middle, across, offset));

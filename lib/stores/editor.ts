@@ -11,7 +11,6 @@ import {
 } from '@/lib/editor/editor-state';
 import { redo, undo } from '@/lib/editor/history';
 import { isRefused, type Outcome, type ToolContext, type ToolName, type Work } from '@/lib/editor/work';
-import { wordsFor } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { newId } from '@/lib/utils/new-id';
 import type { Drawing, Project } from '@/types/project';
@@ -55,8 +54,6 @@ export function createEditor(openProject: StoreApi<OpenProject>): Editor {
       selection: store.getState().selection,
       page: { width: project.planWidthPx, height: project.planHeightPx },
       newId,
-      numbered: (list, n) =>
-        `${wordsFor(openProject.getState().project.labelLang)(list === 'doors' ? 'door' : 'exclusion')} ${n}`,
     }),
     apply(action) {
       const { present } = store.getState().history;

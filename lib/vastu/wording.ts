@@ -1,13 +1,21 @@
 import type { Words } from '@/lib/i18n';
-import type { Detail, Exclusion } from '@/types/project';
+import type { Detail, Door, Exclusion } from '@/types/project';
 
 import type { Warning } from './warnings';
 
 const MOST_NAMED = 5;
 
+/** A new door or exclusion is stored as this and a number, and shown in the label language until it is renamed. */
+export const STOCK_LABEL = { door: 'Door', exclusion: 'Exclusion' } as const;
+const NUMBERED = /^(\w+) (\d+)$/;
+
 /** Its label or, without one, what it is. */
-export function nameOf(item: Exclusion | Detail, words: Words): string {
-  return item.label.trim() || ('category' in item ? words(`category.${item.category}`) : words('exclusion'));
+export function nameOf(item: Door | Exclusion | Detail, words: Words): string {
+  const label = item.label.trim();
+  if ('category' in item) return label || words(`category.${item.category}`);
+  const kind = 'points' in item ? 'exclusion' : 'door';
+  const [, word, number] = NUMBERED.exec(label) ?? [];
+  return word === STOCK_LABEL[kind] ? `${words(kind)} ${number}` : label || words(kind);
 }
 
 export function warningSentence({ code, causes }: Warning, words: Words): string {

@@ -43,7 +43,11 @@ function sketchOutline(context: ToolContext, tool: AreaTool): Outline {
     close: () =>
       tool === 'room'
         ? askAboutDetail(context, 'room', points)
-        : putItem(reshape([]), 'exclusions', { id: context.newId(), points, label: freshLabel(context, 'exclusions') }),
+        : putItem(reshape([]), 'exclusions', {
+            id: context.newId(),
+            points,
+            label: freshLabel(context.work, 'exclusion'),
+          }),
   };
 }
 

@@ -49,7 +49,7 @@ function gripDoor(context: ToolContext, door: Door, at: Point): Grip {
 
 function gripWall(context: ToolContext, walls: number[], at: Point): Grip {
   const { points } = context.work.drawing;
-  const named = { id: context.newId(), label: freshLabel(context, 'doors') };
+  const named = { id: context.newId(), label: freshLabel(context.work, 'door') };
   return {
     anchor: at,
     tap: () => ({ selection: null }),
