@@ -14,13 +14,13 @@ import {
   REFUSED_FILES,
   turnedPhoto,
 } from './support/awkward-files';
+import { button } from './support/editor';
 import { asFile, drawPlan, pdfFile, planFile } from './support/fixtures';
 import { createProject, importPlan, nameField, openImport, pageButton, pickFile } from './support/import-plan';
 import { projectCard } from './support/project-list';
 import { holdImages, watchScratchFiles } from './support/scratch-files';
 import { fillStorage, storedFileSizes, storedProjects } from './support/stored-data';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const pageButtons = (page: Page) => page.getByRole('button', { name: /^Page \d+$/ });
 
 /** The file behind the preview, which is the one that will be stored. */
@@ -43,6 +43,15 @@ async function colourShown(view: Locator) {
   const shot = await view.screenshot();
   const { width, height } = await sharp(shot).metadata();
   return colourNameAt(shot, width * 0.55, height * 0.45);
+}
+
+/** From the top of the pages to the last of them. */
+async function scrollToPage(page: Page, last: number) {
+  await pageButton(page, 4).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    await expect(pageButton(page, last)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 async function expectNothingStored(page: Page) {
@@ -155,16 +164,23 @@ test('import: a 200-page PDF draws only the pages in view, and any can be chosen
   await slow.release();
   await button(page, 'Change page').click();
 
-  await pageButton(page, 4).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 30_000);
-    await expect(pageButton(page, 200)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToPage(page, 200);
   expect(await pageButtons(page).count()).toBeLessThan(70);
   await pageButton(page, 200).click();
   await expect(page.getByText('Page 200 · 1684 × 1190 px')).toBeVisible();
   await button(page, 'Change page').click();
   await expect(pageButton(page, 200)).toBeInViewport();
+});
+
+test('import: the thumbnails of pages scrolled to do not wait behind earlier ones', async ({ page }) => {
+  await openImport(page);
+  const slow = await holdImages(page);
+  await pickFile(page, pdfFile(Array(40).fill({})));
+  await scrollToPage(page, 40);
+  await slow.release();
+  await expect(pageButton(page, 40).locator('img')).toBeVisible();
+  await expect(pageButton(page, 10)).toBeAttached();
+  await expect(pageButton(page, 10).locator('img')).toHaveCount(0);
 });
 
 test('import: each refusal names its cause and leaves nothing behind', async ({ page }, testInfo) => {

@@ -11,14 +11,21 @@ import { usePageThumbnail } from '@/lib/hooks/use-import-thumbnail';
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
 import type { PdfPages } from '@/lib/platform/pdf-pages.types';
 
-type Props = { pdf: PdfPages; page: number; width: number; height: number; onChoose: (page: number) => void };
+type Props = {
+  pdf: PdfPages;
+  page: number;
+  width: number;
+  height: number;
+  isInView: boolean;
+  onChoose: (page: number) => void;
+};
 
 /** It can be chosen before its picture has come. */
-export const PageTile = memo(function PageTile({ pdf, page, width, height, onChoose }: Props): ReactElement {
+export const PageTile = memo(function PageTile({ pdf, page, width, height, isInView, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { uri, hasFailed } = usePageThumbnail(pdf, page);
+  const { uri, hasFailed } = usePageThumbnail(pdf, page, isInView);
   const label = t('import.pages.page', { page });
   return (
     <Touchable label={label} onPress={() => onChoose(page)}>

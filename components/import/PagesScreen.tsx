@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, type ViewToken } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -25,6 +25,12 @@ export function PagesScreen({ step: { file, pdf, lastChosen = 1, refusal }, onCh
   const height = Math.round(width * TILE_SHAPE);
   const rowHeight = height + SPACE.between;
   const pages = useMemo(() => Array.from({ length: pdf.pageCount }, (_, index) => index + 1), [pdf]);
+  const [inView, setInView] = useState<number[]>();
+  // A FlatList must keep the one that it was first given.
+  const noteInView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => setInView(viewableItems.map(({ item }) => item)),
+    [],
+  );
 
   return (
     <Screen
@@ -44,7 +50,17 @@ export function PagesScreen({ step: { file, pdf, lastChosen = 1, refusal }, onCh
         data={pages}
         numColumns={columns}
         keyExtractor={String}
-        renderItem={({ item }) => <PageTile pdf={pdf} page={item} width={width} height={height} onChoose={onChoose} />}
+        renderItem={({ item }) => (
+          <PageTile
+            pdf={pdf}
+            page={item}
+            width={width}
+            height={height}
+            isInView={inView?.includes(item) ?? true}
+            onChoose={onChoose}
+          />
+        )}
+        onViewableItemsChanged={noteInView}
         getItemLayout={(_, row) => ({ length: rowHeight, offset: rowHeight * row, index: row })}
         initialScrollIndex={Math.floor((lastChosen - 1) / columns)}
         initialNumToRender={5}

@@ -78,6 +78,7 @@ export const REFUSED_FILES = {
   'cut.heic': ['damaged', async () => firstHalf((await heicFile()).buffer)],
   'cut.pdf': ['damaged', async () => firstHalf(pdfFile([{}, {}]).buffer)],
   'garbled.pdf': ['damaged', async () => Buffer.from('%PDF-1.7\nnothing here\nstartxref\n9\n%%EOF')],
+  'no pages.pdf': ['damaged', async () => pdfFile([]).buffer],
   'garbled.jpg': ['damaged', () => jpegClaiming(0, 0)],
   'locked.pdf': ['encrypted', async () => pdfFile([{}], { locked: true }).buffer],
   'vast.png': ['tooManyPixels', () => pngClaiming(20_000, 12_501)],

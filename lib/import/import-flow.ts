@@ -78,6 +78,7 @@ export function createImportFlow(): ImportFlow {
       return show({ ...underway, step: 'naming', plan }, signal);
     }
     const pdf = holdUntil(signal, await openPdf(file.uri), ({ close }) => close());
+    if (pdf.pageCount === 0) throw new Refusal('damaged');
     return pdf.pageCount === 1 ? readPage(pdf, 1, underway, signal) : show({ step: 'pages', file, pdf });
   }
 

@@ -5,6 +5,8 @@ it.each([
   ['शर्मा जी का घर.jpeg', 'शर्मा जी का घर'],
   ['Flat 2.5', 'Flat 2.5'],
   ['plan.v2', 'plan.v2'],
+  ['Mr.Shah', 'Mr.Shah'],
+  ['plan.pdf.pdf', 'plan'],
   ['plan.final.png', 'plan.final'],
   [' .png', ''],
   [`${'a'.repeat(200)}.png`, 'a'.repeat(80)],
