@@ -7,6 +7,7 @@ import type { Picture } from '@/lib/export/export-report';
 import type { Box, Size } from '@/lib/geometry/box';
 import type { PlacedShape, TextLine } from '@/lib/report/blocks';
 import { INK } from '@/lib/report/look';
+import { FIGURE_SCALE } from '@/lib/report/sheet';
 import { fontFamilyFor, scriptOf } from '@/lib/theme/typography';
 import type { Label, Scene, Shape } from '@/types/scene';
 
@@ -52,8 +53,9 @@ function Line({ line, width, scale }: { line: TextLine; width: number; scale: nu
 
 /** A report's sheet as views, `scale` layout units to each of its own. */
 export function SheetView({ sheet, image, scale, onImageShown, onImageFailed }: Props): ReactElement {
-  const { size, figure, figureAt, marks } = sheet;
-  const figurePlace = placeOf({ ...figureAt, ...figure.size }, scale);
+  const { size, figure, figureBox, marks } = sheet;
+  const figurePlace = placeOf(figureBox, scale);
+  const figureScale = scale * FIGURE_SCALE;
   return (
     <>
       <View style={[styles.placed, styles.clipped, figurePlace]}>
@@ -66,10 +68,10 @@ export function SheetView({ sheet, image, scale, onImageShown, onImageFailed }: 
             loading="eager"
             onDisplay={onImageShown}
             onError={onImageFailed}
-            style={[styles.placed, placeOf(figure.crop.box, scale)]}
+            style={[styles.placed, placeOf(figure.crop.box, figureScale)]}
           />
         )}
-        <SceneLayer scene={scaledScene(figure.scene, scale)} viewport={scaledSize(figure.size, scale)} />
+        <SceneLayer scene={scaledScene(figure.scene, figureScale)} viewport={scaledSize(figureBox, scale)} />
       </View>
       <View style={[styles.placed, figurePlace, { borderWidth: scale, borderColor: INK.rule }]} />
       <SceneLayer scene={scaledScene(marks, scale)} viewport={scaledSize(size, scale)} />

@@ -11,7 +11,7 @@ import type { Project } from '@/types/project';
 import { button } from './editor';
 import { seedProjects } from './stored-data';
 
-export type FileFormat = 'PNG' | 'SVG' | 'JSON';
+type FileFormat = 'PNG' | 'SVG' | 'JSON';
 
 /** Stores the format-1 project, changed, over this image, and opens its Export screen. */
 export async function seedExport(page: Page, image: Buffer, change: Partial<Project> = {}) {

@@ -21,7 +21,7 @@ export type ExportChoices = Inclusions & { format: ExportFormat; pageSize: PageS
 export type ExportStep = 'drawing' | 'saving' | 'sharing';
 export type Picture = { sheet: Sheet; image: string | null };
 
-export type ExportJob = {
+type ExportJob = {
   project: Project;
   choices: ExportChoices;
   unit: LengthUnit;

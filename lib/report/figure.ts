@@ -8,7 +8,7 @@ import type { Scene } from '@/types/scene';
 import type { Report } from './content';
 
 /** The part of the plan's image that shows, on whole pixels, and where it lies in the figure. */
-export type Crop = { region: Box; box: Box<'screen'> };
+type Crop = { region: Box; box: Box<'screen'> };
 
 /** The plan under its scene. It has no crop when the boundary was drawn clear of the image. */
 export type Figure = { size: Size; scene: Scene; crop: Crop | null };

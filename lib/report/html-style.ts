@@ -35,8 +35,10 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 
 tr { break-inside: avoid; }
 th, td { padding: 3pt 4pt 3pt 0; text-align: left; vertical-align: baseline; border-bottom: 0.5pt solid ${INK.rule}; }
 th { font-size: 8pt; color: ${INK.muted}; border-bottom-color: ${INK.muted}; }
-.pada { display: inline-block; width: 21pt; margin-right: 2pt; border-radius: 3pt; text-align: center; }
-.area { display: inline-block; min-width: 48pt; }
+.pada { display: flex; align-items: baseline; }
+.pada b { flex: none; width: 21pt; margin-right: 4pt; border-radius: 3pt; text-align: center; }
+.area { display: flex; flex-wrap: wrap; justify-content: space-between; max-width: 81pt; }
+.area span:first-child { padding-right: 3pt; }
 .pair { display: flex; gap: 10pt; align-items: flex-start; }
 .key { font-size: 8.5pt; color: ${INK.muted}; }
 .key p { padding-bottom: 5pt; }

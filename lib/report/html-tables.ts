@@ -18,10 +18,13 @@ const muted = (...texts: (string | null)[]): string =>
     .map((text) => element('div', text, 'muted'))
     .join('');
 
-const firstStressed = ([first, ...rest]: string[]): string => element('div', first) + muted(...rest);
+/** A line must not break between a pada and its share, or the share would seem to be the next pada's. */
+const unparted = (text: string): string => text.replace(/ (?=\S+%)/g, '\u00a0');
 
-const padaCell = (code: PadaCode, name: string): string =>
-  `<b class="pada" style="background:${padaTint(code)}">${code}</b> ${escapeMarkup(name)}`;
+const firstStressed = ([first, ...rest]: string[]): string => element('div', unparted(first)) + muted(...rest);
+
+const padaCell = (code: PadaCode, name: string, remark: string | null = null): string =>
+  `<div class="pada"><b style="background:${padaTint(code)}">${code}</b><div>${escapeMarkup(name)}${muted(remark)}</div></div>`;
 
 /** Each cell is markup already. */
 function table(columns: Column[], rows: string[][]): string {
@@ -31,12 +34,13 @@ function table(columns: Column[], rows: string[][]): string {
 }
 
 export function listingHtml({ words }: Report, { heading, subject, measures, rows }: Listing): string {
-  const shares = measures.length > 0 ? [17, 18, 18, 22, 25] : [35, 30, 35];
+  // Direction and pada stand at the same place in each listing.
+  const shares = measures.length > 0 ? [21, 17, 19, 18, 25] : [21, 17, 62];
   const columns = [subject, words('direction'), words('pada'), ...measures].map((text, i): Column => [text, shares[i]]);
   const cellsOf = ({ label, kind, directionName, pada, sideName, measures }: Row): string[] => [
     `${element('b', label)} ${kind ? element('span', `(${kind})`, 'muted') : ''}`,
     escapeMarkup(directionName),
-    pada ? padaCell(pada.code, pada.name) + muted(sideName) : '',
+    pada ? padaCell(pada.code, pada.name, sideName) : '',
     ...measures.map(firstStressed),
   ];
   return section(rows.length, element('h2', heading) + table(columns, rows.map(cellsOf)));
@@ -50,23 +54,23 @@ const section = (rows: number, markup: string): string =>
 
 /** Without a scale there is no area, only its share. */
 const areaCell = ({ area, share }: PadaReading | DirectionReading): string =>
-  area ? `${element('span', area, 'area')} ${element('span', share, 'muted')}` : escapeMarkup(share);
+  `<div class="area">${area ? element('span', area) + element('span', share, 'muted') : element('span', share)}</div>`;
 
 export function padasHtml({ readings, walls, words, reportWords }: Report): string {
   const columns: Column[] = [
-    [words('pada'), 18],
+    [words('pada'), 19],
     [words('bearings'), 15],
     [words('floorArea'), 18],
-    [reportWords('stretches'), 49],
+    [reportWords('stretches'), 48],
   ];
   const cellsOf = (pada: PadaReading): string[] => {
     const stretches = pada.stretches.map(({ wall, span }) => element('div', `${wall}: ${span}`)).join('');
     const contents = [...pada.doors, ...pada.details].join(', ');
     return [
-      padaCell(pada.code, pada.name) + muted(contents),
+      padaCell(pada.code, pada.name),
       escapeMarkup(pada.bearings),
       areaCell(pada),
-      stretches || muted(words('reading.noWall')),
+      (stretches || muted(words('reading.noWall'))) + (contents && element('b', contents)),
     ];
   };
   const notes = [readings.method, reportWords('bearingsNote'), reportWords('wallsNote')];

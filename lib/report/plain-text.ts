@@ -1,12 +1,13 @@
 import type { Project } from '@/types/project';
 
-/** Control characters, half a surrogate pair, and the marks that would reverse the text after them. */
-const UNPRINTABLE = /[^\n\u0020-\u007e\u00a0-\u2029\u202f-\u2065\u206a-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+import { withoutIllegal } from './escape';
+
+/** What is legal but not for printing: the other control characters, and marks that reverse the text after them. */
+const UNPRINTABLE = /[\u007f-\u009f\u202a-\u202e\u2066-\u2069]/g;
 
 /** A long run of empty lines is shortened, since it could fill a page. */
 function paragraphs(text: string): string {
-  return text
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+  return withoutIllegal(text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n'))
     .replace(/\t/g, '    ')
     .replace(UNPRINTABLE, '')
     .split('\n')

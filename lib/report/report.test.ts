@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 
+import { boundingBox, centreOf } from '@/lib/geometry/box';
+import { fitCamera } from '@/lib/geometry/camera';
+import { distanceToSegment } from '@/lib/geometry/segment';
 import { wordsFor } from '@/lib/i18n';
+import { segmentsAlong } from '@/lib/scene/paths';
+import { onScreen } from '@/lib/scene/stage';
 import formatOne from '@/testing/fixtures/stored-format-1.json';
+import { ring } from '@/testing/sample-plans';
 
 import { reportOf } from './content';
 import { figureOf } from './figure';
@@ -9,7 +15,7 @@ import { fileStem } from './file-name';
 import { pageFigure, reportHtml } from './html';
 import { reportJson } from './json';
 import { pictureScale, pictureSheet, wholeSheet } from './sheet';
-import { wallKey } from './wall-key';
+import { WALL_KEY_SIZE, wallKey } from './wall-key';
 import { widthOf, wrapText } from './wrap';
 
 const RUNS = { seed: 5, numRuns: 200 };
@@ -45,21 +51,41 @@ describe('the content', () => {
     expect([first.onLine, first.closeTo, second.chakra]).not.toContain(null);
 
     const sheet = pictureSheet(report);
-    for (const text of [textOf(sheet), htmlOf(report)]) {
+    for (const text of [textOf(sheet), htmlOf(report).replaceAll('\u00a0', ' ')]) {
       expect(said.filter((statement) => statement && !text.includes(statement))).toEqual([]);
     }
+    expect(htmlOf(report)).toContain('N4\u00a050%, N5\u00a050%');
   });
 
   test('the page lists all 32 padas with their bearings, areas and stretches, and numbers every wall', () => {
     const report = reportWith();
     const html = htmlOf(report).replaceAll('&#39;', "'").replaceAll('&quot;', '"');
     const rows = html.split('<tr>').slice(-32);
-    report.readings.padas.forEach(({ code, name, bearings, area, share, stretches }, i) => {
-      const said = [code, name, bearings, area, share, ...stretches.map(({ wall, span }) => `${wall}: ${span}`)];
+    report.readings.padas.forEach(({ code, name, bearings, area, share, stretches, doors, details }, i) => {
+      const said = [
+        code,
+        name,
+        bearings,
+        area,
+        share,
+        ...doors,
+        ...details,
+        ...stretches.map(({ wall, span }) => `${wall}: ${span}`),
+      ];
       expect(said.filter((statement) => !rows[i].includes(statement))).toEqual([]);
     });
     const numbers = wallKey(report.walls).labels.map(({ lines }) => lines[0]);
     expect(numbers.sort()).toEqual(['1', '2', '3', '4', '5', '6']);
+  });
+
+  test('no wall’s number lies on a wall, even beside a step shorter than the number', () => {
+    const points = ring(0, 0, 900, 0, 900, 600, 500, 600, 500, 612, 0, 612);
+    const { walls } = reportWith({ points, doors: [], exclusions: [] });
+    const { labels } = wallKey(walls);
+    const camera = fitCamera(boundingBox(points), WALL_KEY_SIZE, 26);
+    const lines = walls.flatMap(({ path }) => segmentsAlong(onScreen(camera, path)));
+    const clearances = labels.flatMap(({ box }) => lines.map((line) => distanceToSegment(line, centreOf(box))));
+    expect([labels.length, Math.min(...clearances) > 7]).toEqual([6, true]);
   });
 
   test('an unset north is said in place of the angle, and the date is in the label language', () => {
@@ -142,6 +168,7 @@ describe('a file name', () => {
     ['शर्मा निवास', 'शर्मा निवास - Vastu report'],
     ['../../a', 'a - Vastu report'],
     ['🏠\u0000', 'Vastu report'],
+    ['Flat\udfe0 🏠𝔸\ud83c 4\u202e2', 'Flat 𝔸 42 - Vastu report'],
   ])('is made from %j', (name, stem) => expect(fileStem({ name, labelLang: 'en' })).toBe(stem));
 
   test('is plain and short enough, whatever the project is called', () => {

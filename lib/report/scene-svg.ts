@@ -4,7 +4,6 @@ import type { Label, Scene, Shape } from '@/types/scene';
 
 import { escapeMarkup } from './escape';
 
-/** Each names the other as its fallback, so a document may embed Noto Sans Devanagari alone. */
 const FONT_FAMILY: Record<Script, string> = {
   latin: "Inter, 'Noto Sans Devanagari', sans-serif",
   devanagari: "'Noto Sans Devanagari', Inter, sans-serif",
@@ -15,7 +14,8 @@ const BASELINE_DROP: Record<Script, number> = { latin: 0.36, devanagari: 0.28 };
 
 type Attributes = Record<string, string | number | undefined>;
 
-function attributes(values: Attributes): string {
+/** Each after a space, in SVG's spelling. The values are the app's own, and are not escaped. */
+export function attributes(values: Attributes): string {
   return Object.entries(values)
     .map(([name, value]) => {
       if (value === undefined) return '';

@@ -1,5 +1,4 @@
-import type { Size } from '@/lib/geometry/box';
-import type { ScreenPoint } from '@/lib/geometry/point';
+import type { Box, Size } from '@/lib/geometry/box';
 
 import { gap, heightOf, shifted, stacked, type Block } from './blocks';
 import type { Report } from './content';
@@ -18,16 +17,20 @@ import {
 export type Sheet = {
   size: Size;
   figure: Figure;
-  figureAt: ScreenPoint;
+  /** Where the figure lies, drawn at `FIGURE_SCALE`. */
+  figureBox: Box<'screen'>;
   marks: Block;
   /** Some of its lists or notes end with "continued in the PDF". */
   isCutShort: boolean;
 };
 
+/** The sheet's units to one of the figure's. At their size on screen, the labels would hide much of the plan. */
+export const FIGURE_SCALE = 0.8;
+
 const WIDTH = 580;
 const MARGIN = 20;
 const TEXT_WIDTH = WIDTH - 2 * MARGIN;
-const FIGURE_ROOM = { ample: { width: TEXT_WIDTH, height: 680 }, tight: { width: TEXT_WIDTH, height: 560 } };
+const FIGURE_HEIGHT = { ample: 680, tight: 560 };
 const FONT_SIZES = [13, 12, 11];
 
 /** A phone's proportions, so that the whole picture can be read on one. */
@@ -57,10 +60,20 @@ function cutToFit(sections: Section[], room: number, continued: Block): Block[] 
   });
 }
 
+function sheetFigure(report: Report, height: number): Figure {
+  return figureOf(report, { width: TEXT_WIDTH / FIGURE_SCALE, height: height / FIGURE_SCALE });
+}
+
 function layOut(report: Report, figure: Figure, fontSize: number, tallest: number): Sheet {
   const setting = { report, width: TEXT_WIDTH, fontSize };
   const head = headBlock(setting);
-  const top = [head, gap(figure.size.height), legendBlock(setting), warningsBlock(setting)];
+  const figureBox = {
+    x: MARGIN,
+    y: MARGIN + head.height,
+    width: TEXT_WIDTH,
+    height: figure.size.height * FIGURE_SCALE,
+  };
+  const top = [head, gap(Math.ceil(figureBox.height)), legendBlock(setting), warningsBlock(setting)];
   const foot = footBlock(setting);
   const sections = sectionsOf(setting);
   const room = tallest - 2 * MARGIN - heightOf([...top, foot]);
@@ -72,7 +85,7 @@ function layOut(report: Report, figure: Figure, fontSize: number, tallest: numbe
   return {
     size: { width: WIDTH, height: Math.ceil(marks.height) + MARGIN },
     figure,
-    figureAt: { x: MARGIN, y: MARGIN + head.height },
+    figureBox,
     marks,
     isCutShort,
   };
@@ -80,14 +93,14 @@ function layOut(report: Report, figure: Figure, fontSize: number, tallest: numbe
 
 /** As tall as the report needs. */
 export function wholeSheet(report: Report): Sheet {
-  return layOut(report, figureOf(report, FIGURE_ROOM.ample), FONT_SIZES[0], Infinity);
+  return layOut(report, sheetFigure(report, FIGURE_HEIGHT.ample), FONT_SIZES[0], Infinity);
 }
 
 /** To fit a picture, first a tall plan gives up some height, then the type shrinks, and only then is anything cut. */
 export function pictureSheet(report: Report): Sheet {
   const whole = wholeSheet(report);
   if (whole.size.height <= PICTURE_HEIGHT) return whole;
-  const figure = figureOf(report, FIGURE_ROOM.tight);
+  const figure = sheetFigure(report, FIGURE_HEIGHT.tight);
   const [largest, ...smaller] = FONT_SIZES;
   return smaller.reduce(
     (sheet, fontSize) => (sheet.isCutShort ? layOut(report, figure, fontSize, PICTURE_HEIGHT) : sheet),

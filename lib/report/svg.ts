@@ -3,7 +3,7 @@ import type { Report } from './content';
 import { figureSvg, fontFaces, fontStack, type Embedded } from './embedded';
 import { escapeMarkup } from './escape';
 import { INK } from './look';
-import { sceneSvg } from './scene-svg';
+import { attributes, sceneSvg } from './scene-svg';
 import type { Sheet } from './sheet';
 
 /** How far a line's baseline lies below its middle, in ems. */
@@ -21,12 +21,12 @@ function shapeSvg({ x, y, ...shape }: PlacedShape): string {
 
 /** One file that needs no other. */
 export function reportSvg({ project, title }: Report, sheet: Sheet, { fonts, image }: Embedded): string {
-  const { size, figure, figureAt, marks } = sheet;
+  const { size, figure, figureBox, marks } = sheet;
   return `<?xml version="1.0" encoding="UTF-8"?>
 <svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${size.width}" height="${size.height}" viewBox="0 0 ${size.width} ${size.height}" xml:lang="${project.labelLang}" font-family="${fontStack(project.labelLang)}">
 <title>${escapeMarkup(title)}</title>
 <rect width="${size.width}" height="${size.height}" fill="${INK.paper}"/>
-<svg x="${figureAt.x}" y="${figureAt.y}" width="${figure.size.width}" height="${figure.size.height}">
+<svg${attributes(figureBox)} viewBox="0 0 ${figure.size.width} ${figure.size.height}">
 ${figureSvg(figure, image)}
 </svg>
 ${marks.shapes.map(shapeSvg).join('\n')}

@@ -1,7 +1,8 @@
 import { boundingBox, reachOf, type Size } from '@/lib/geometry/box';
 import { fitCamera } from '@/lib/geometry/camera';
-import { between, heading, leftOf, moved } from '@/lib/geometry/point';
-import { emptyLayout, keepClear, place } from '@/lib/scene/label-layout';
+import { between, heading, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { distanceToSegment } from '@/lib/geometry/segment';
+import { emptyLayout, isFree, keepClear, place } from '@/lib/scene/label-layout';
 import { discsPath, linesPath, segmentsAlong } from '@/lib/scene/paths';
 import { onScreen } from '@/lib/scene/stage';
 import { shapesOf } from '@/lib/scene/styles';
@@ -28,19 +29,26 @@ export function wallKey(walls: Wall[]): Scene {
   const drawn = [...walls]
     .sort((a, b) => b.lengthPx - a.lengthPx)
     .map(({ number, path }) => ({ number, path: onScreen(camera, path) }));
+  const outline = drawn.flatMap(({ path }) => segmentsAlong(path));
   const corners = drawn.map(({ path }) => path[0]);
   corners.forEach((corner) => keepClear(layout, corner, CORNER_RADIUS / 2));
+  const isOffWalls = (spot: ScreenPoint, { height }: Size): boolean =>
+    outline.every((line) => distanceToSegment(line, spot) >= height / 2);
 
   for (const { number, path } of drawn) {
     const [from, to] = path.slice(Math.floor(path.length / 2) - 1);
     const caption = captionOf(String(number));
-    const outwards = leftOf(heading(from, to));
+    const along = heading(from, to);
+    const outwards = leftOf(along);
     const gap = reachOf(caption, outwards) + CORNER_RADIUS;
-    const spots = [gap, -gap].map((across) => moved(between(from, to, 0.5), outwards, across));
-    place(layout, `wall-${number}`, caption, NUMBER, spots);
+    const beside = [gap, -gap].map((across) => moved(between(from, to, 0.5), outwards, across));
+    // Beside a short step, the number would lie on the next wall.
+    const clear = [0, gap, -gap]
+      .flatMap((shift) => beside.map((spot) => moved(spot, along, shift)))
+      .find((spot) => isFree(layout, spot, caption) && isOffWalls(spot, caption));
+    if (clear) place(layout, `wall-${number}`, caption, NUMBER, [clear]);
   }
 
-  const outline = drawn.flatMap(({ path }) => segmentsAlong(path));
   const dots = { key: 'corners', d: discsPath(corners, CORNER_RADIUS, area), fill: INK.text };
   return { shapes: [...shapesOf({ boundary: linesPath(outline, area) }), dots], labels: layout.labels };
 }

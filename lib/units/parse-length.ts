@@ -3,7 +3,7 @@ import type { LengthUnit } from '@/types/project';
 import { METRES_PER_INCH } from './format';
 import { plainTyping } from './typed-text';
 
-export type LengthFault = 'not-a-length' | 'zero' | 'ambiguous-comma';
+type LengthFault = 'not-a-length' | 'zero' | 'ambiguous-comma';
 
 const FOOT = 12 * METRES_PER_INCH;
 

@@ -6,7 +6,7 @@ export const englishReport = {
   northRange: 'Range of north',
   allPadas: 'The 32 padas',
   allDirections: 'The 16 directions',
-  stretches: 'Stretches of wall',
+  stretches: 'Stretches of wall, doors and details',
   bearingsNote: 'Bearings run clockwise from north.',
   wallsNote:
     'The walls are numbered as shown. Each stretch is measured from its wall’s left end, looking out from inside.',
