@@ -32,6 +32,7 @@ export function AnalysisScreen(): ReactElement {
   const wide = width >= WIDE_SCREEN;
   // On a phone, notes and the keyboard need the plan's room.
   const planShown = wide || tab !== 'notes';
+  const marked = tab === 'padas' ? readings.padas.find(({ code }) => code === selected) : undefined;
 
   const select = useCallback(
     (pada: PadaCode | null): void => {
@@ -51,7 +52,7 @@ export function AnalysisScreen(): ReactElement {
         {/* Not hidden with `display`: iOS would rebuild the view without its gesture. */}
         {planShown && (
           <View style={wide ? styles.fill : { height: Math.min(width, height * PLAN_SHARE) }}>
-            <AnalysisPlan plan={plan} grid={grid} selectedPada={tab === 'padas' ? selected : null} onSelect={select} />
+            <AnalysisPlan plan={plan} grid={grid} selected={marked} onSelect={select} />
           </View>
         )}
         <View style={wide ? styles.sideList : styles.fill}>

@@ -47,9 +47,11 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
           {editorButton(t('analysis.setNorth'), 'north')}
         </Notice>
       )}
-      <Card flush>
-        <Figures figures={figures} columns={figures.length} style={styles.withoutHead} />
-      </Card>
+      {figures.length > 1 && (
+        <Card flush>
+          <Figures figures={figures} columns={figures.length} style={styles.withoutHead} />
+        </Card>
+      )}
 
       {doors.map((door) => (
         <DoorCard key={door.id} door={door} onPress={() => onSelect(door.pada)} />

@@ -16,8 +16,8 @@ import { COLOUR, MARK_RADIUS } from './styles';
 import { captionOf, shortened, type Caption } from './text-size';
 
 const WIDEST_LABEL = 96;
-/** A region's label is cut to the region's own width, within these. */
-const REGION_LABEL = { narrowest: 64, widest: 200 };
+/** A wide region's label may be as wide as the region, up to this. */
+const WIDEST_IN_REGION = 200;
 const DOOR_ROOM = 6;
 
 const chip = (colour: string): LabelStyle => ({ bold: false, colour, background: COLOUR.paper });
@@ -41,7 +41,7 @@ function placeRegionLabel(
   if (seen.length < 3) return;
   const middle = middleOf(seen);
   const { width, height } = boundingBox(seen);
-  const caption = userCaption(nameOf(item, words), clamp(width, REGION_LABEL.narrowest, REGION_LABEL.widest));
+  const caption = userCaption(nameOf(item, words), clamp(width, WIDEST_LABEL, WIDEST_IN_REGION));
   // A label that would hide a small region goes beside it.
   const small = width < caption.width && height < 2 * caption.height;
   const aside = beside(middle, (small ? height : caption.height) / 2, caption).slice(0, 2);
@@ -64,10 +64,10 @@ function placeDoorLabels(stage: Stage): void {
   }
 }
 
-/** Keeps labels that are placed from now on off the pins and the doors. */
+/** Keeps labels that are placed from now on off the pins, the doors and the handles. */
 export function keepMarksClear(stage: Stage): void {
   const doors = doorsOnScreen(stage).map(({ segment }) => between(segment[0], segment[1], 0.5));
-  for (const mark of [...doors, ...pinsOnScreen(stage)]) {
+  for (const mark of [...doors, ...pinsOnScreen(stage), ...onScreen(stage.camera, stage.inHand ?? [])]) {
     if (boxContains(stage.layout.screen, mark)) keepClear(stage.layout, mark, MARK_RADIUS.pin - 1);
   }
 }

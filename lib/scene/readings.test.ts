@@ -26,6 +26,14 @@ function read(plan, { language = 'en', unit = 'feet', scale = null, northSet = t
 
 const padaOf = (readings, wanted) => readings.padas.find(({ code }) => code === wanted);
 
+test('no stretch of wall is so short that its two ends read the same', () => {
+  const noStretchIsEmpty = property(anyPlan, (plan) => {
+    for (const { span } of read(plan).padas.flatMap(({ stretches }) => stretches))
+      expect(span).not.toMatch(/^(\S+) to \1 /);
+  });
+  assert(noStretchIsEmpty, { seed: 7, numRuns: 100 });
+});
+
 test('a door on a line says so, with its shares and how far north may move', () => {
   expect(read(planOf(SQUARE, { doors: [doorOn(0, 0.45, 0.55)] })).doors[0]).toMatchObject({
     label: 'Door 1',

@@ -6,7 +6,7 @@ import { nameOf, warningSentence } from '@/lib/vastu/wording';
 import type { DetailCategory, LengthUnit, Project } from '@/types/project';
 
 import { doorReading, sideName, type DoorReading } from './door-reading';
-import { areaText, stretchReading, zoneReading, type StretchReading, type ZoneReading } from './zone-reading';
+import { areaText, stretchReadings, zoneReading, type StretchReading, type ZoneReading } from './zone-reading';
 
 export type { DoorReading, StretchReading };
 
@@ -102,7 +102,7 @@ export function readingsOf({ project, analysis, words, unit }: ReadingsInput): R
       name: words(`devata.${zone.code}`),
       doors: doorsIn(zone.code, doors),
       details: details.filter(({ pada }) => pada === zone.code).map(({ label }) => label),
-      stretches: zone.stretches.map((stretch) => stretchReading(stretch, measuring)),
+      stretches: zone.stretches.flatMap((stretch) => stretchReadings(stretch, measuring)),
     })),
     directions: analysis.directions.map((zone) => ({
       // Directions start on quarters of a degree.

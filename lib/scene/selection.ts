@@ -38,9 +38,11 @@ function placeWallNumber({ camera, layout }: GridStage, { number, path }: Wall):
 export type Selection = { wedge: Shape[]; walls: Shape[]; corners: Shape[]; placeLabels: () => void };
 
 export function selectionOf(stage: GridStage, pada: number): Selection {
-  const { plan, grid, camera, centre, band, arcs, layers, layout, area } = stage;
+  const { plan, grid, camera, centre, band, arcs, layers, layout, area, selectedWalls } = stage;
   const [start, end] = marksOf(stage, pada);
-  const stretches = stretchesByPada(plan.points, grid)[pada];
+  const stretches = stretchesByPada(plan.points, grid)[pada].filter(
+    ({ wall }) => selectedWalls?.includes(wall.number) ?? true,
+  );
   const walls = [...new Set(stretches.map(({ wall }) => wall))];
   const corners = walls.map(({ path }) => toScreen(camera, path[0]));
   const along = (paths: Point[][]): string =>

@@ -26,10 +26,14 @@ export type SceneInput = {
   /** Shapes reach this far beyond the viewport, so that a pan shows no edge before the next redraw. */
   overdraw?: number;
   selectedPada?: PadaCode | null;
+  /** The numbers of the walls on which to mark its stretches; all, unless given. */
+  selectedWalls?: number[];
   /** The page beyond the grid is not faded, and shows through the band. */
   wholePage?: boolean;
   /** A finger is moving the grid. Only the four quarters and the doors' padas are labelled, which halves a frame's work. */
   moving?: boolean;
+  /** Corners with handles, which the labels on the plan keep off. */
+  inHand?: Polygon;
   /** No label goes beneath these. */
   reserved?: Box<'screen'>[];
 };

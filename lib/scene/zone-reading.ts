@@ -20,6 +20,7 @@ export type ZoneReading = {
 };
 
 export type StretchReading = {
+  wallNumber: number;
   /** "Wall 1, facing N". The plan shows the number at the corner that the stretch is measured from. */
   wall: string;
   /** "11'3" to 15'0" from its W corner", or shares of the wall's length without a scale. */
@@ -40,16 +41,21 @@ export function zoneReading({ start, end, areaPx }: Zone, measuring: Measuring, 
   };
 }
 
-export function stretchReading(
+/** None for a sliver whose two ends would read the same. */
+export function stretchReadings(
   { wall, fromPx, toPx }: Stretch,
   { words, unit, metresPerPx }: Measuring,
-): StretchReading {
+): StretchReading[] {
   const along = (px: number): string =>
     metresPerPx === null ? formatPercent(px / wall.lengthPx) : formatLength(px * metresPerPx, unit, words);
   const towards = (turn: number): string => words(`directionShort.${directionOf(wall.facing + turn)}`);
   const span = { from: along(fromPx), to: along(toPx), corner: towards(270) };
-  return {
-    wall: words('reading.wall', { number: wall.number, facing: towards(0) }),
-    span: words(metresPerPx === null ? 'reading.stretchShare' : 'reading.stretch', span),
-  };
+  if (span.from === span.to) return [];
+  return [
+    {
+      wallNumber: wall.number,
+      wall: words('reading.wall', { number: wall.number, facing: towards(0) }),
+      span: words(metresPerPx === null ? 'reading.stretchShare' : 'reading.stretch', span),
+    },
+  ];
 }
