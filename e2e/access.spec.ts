@@ -62,7 +62,7 @@ async function tour(page: Page, look: (where: string) => Promise<void>) {
   await openAnalysis(page);
   await look('summary');
   await chooseLanguage(page, 'देवनागरी');
-  await button(page, /^Door 1/).tap();
+  await button(page, /^द्वार 1/).tap();
   await look('pada');
   for (const tab of ['Directions', 'Notes']) {
     await openTab(page, tab);

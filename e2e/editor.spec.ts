@@ -36,7 +36,7 @@ test('acceptance 3: tapping the first of four points makes the project Ready and
   await tapPlan(page, ...SQUARE_FLAT);
   await expect(status(page, 'Draft')).toBeVisible();
   await expect(button(page, 'Analysis')).toBeDisabled();
-  await expect(hint(page)).toContainText('close the boundary and open Analysis');
+  await expect(hint(page)).toContainText('first point to close the boundary');
 
   await tapPlan(page, NW);
   await expect(status(page, 'Ready')).toBeVisible();

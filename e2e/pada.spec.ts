@@ -190,6 +190,21 @@ test('pada: a top wall facing 73° sets north to 287°', async ({ page }) => {
   await expectStored(page, { northDeg: 287, northSet: true });
 });
 
+test('pada: a typed facing counts when Analysis is opened, and not when it is cancelled', async ({ page }) => {
+  await readyPlan(page);
+  await toggle(page, /North/).tap();
+  for (const [way, northDeg] of [
+    ['Cancel', 0],
+    ['Analysis', 287],
+  ] as const) {
+    await button(page, 'From a wall').tap();
+    await tapPlan(page, onTopWall(400));
+    await page.getByRole('textbox', { name: 'This wall faces' }).fill('73');
+    await button(page, way).tap();
+    await expectStored(page, { northDeg });
+  }
+});
+
 test('pada: the scale echoes what it understood, refuses nonsense, and turns shares into areas', async ({ page }) => {
   await readyPlan(page);
   await toggle(page, 'Scale').tap();
@@ -215,8 +230,9 @@ test('pada: the scale echoes what it understood, refuses nonsense, and turns sha
   await page.getByRole('radio', { name: 'm', exact: true }).tap();
   await lengthField(page).fill('10');
   await button(page, 'Save').tap();
+  await expect(hint(page)).toContainText('the floor is 100 sq m');
   await openAnalysis(page);
-  await expect(page.getByText('100 sq m')).toBeVisible();
+  await expect(page.getByText('100 sq m', { exact: true })).toBeVisible();
 
   await button(page, 'Back').tap();
   await setScale(page, NE, SE, '20 m');

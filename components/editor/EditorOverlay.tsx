@@ -4,7 +4,7 @@ import type { SceneView } from '@/components/plan/PlanViewport';
 import { SceneLayer } from '@/components/plan/SceneLayer';
 import { INTEREST } from '@/lib/editor/editor-frame';
 import { shownWork } from '@/lib/editor/editor-state';
-import { areaHandleBoxes, handleShapes } from '@/lib/editor/handles';
+import { cornersInHand, handleShapes } from '@/lib/editor/handles';
 import { gridIsMoving, shownGrid } from '@/lib/editor/shown-grid';
 import { useEditorState, useLabelWords, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
 import { buildScene } from '@/lib/scene/build-scene';
@@ -43,7 +43,7 @@ export function EditorOverlay({
     moving: gridIsMoving(state),
     // Both are read off the page, often just outside the walls.
     wholePage: state.tool === 'north' || state.tool === 'scale',
-    reserved: [...view.reserved, ...areaHandleBoxes(state, context, view)],
+    inHand: cornersInHand(state, context),
   });
   const handles = handleShapes(state, context, view);
 

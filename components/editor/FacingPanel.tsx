@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { setNorth } from '@/lib/editor/tools/north';
+import { useOnLeaving } from '@/lib/hooks/use-on-leaving';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
@@ -29,6 +30,16 @@ export function FacingPanel(): ReactElement {
   });
   const north = northFor(parseAngle(input.value));
 
+  // Once the panel has said what north will be, only Cancel takes that back.
+  const cancelled = useRef(false);
+  const cancel = (): void => {
+    cancelled.current = true;
+    editor.chooseTool('north');
+  };
+  useOnLeaving(() => {
+    if (north !== null && !cancelled.current) editor.apply((work) => setNorth(work, north));
+  });
+
   return (
     <View style={styles.panel}>
       <Field
@@ -41,7 +52,7 @@ export function FacingPanel(): ReactElement {
         returnKeyType="done"
         beside={
           <>
-            <IconButton icon="close" label={t('common.cancel')} onPress={() => editor.chooseTool('north')} />
+            <IconButton icon="close" label={t('common.cancel')} onPress={cancel} />
             <Button label={t('editor.north.set')} disabled={wall === null} onPress={submit} />
           </>
         }

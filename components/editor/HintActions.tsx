@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
 import { deleteItem, selectedIn, selectedItem } from '@/lib/editor/items';
-import { acceptBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
+import { acceptBoundary, clearBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
 import { redraw, sketchOf } from '@/lib/editor/work';
 import { useEditorState, useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
 import { nameOf } from '@/lib/vastu/wording';
@@ -28,7 +28,7 @@ export function HintActions(): ReactElement | null {
   const sketched = sketchOf(work, tool).length;
   const item = selectedItem(work.drawing, selection);
 
-  if (message?.kind === 'point-deleted' || message?.kind === 'deleted') {
+  if (message && message.kind !== 'refused') {
     return <Button kind="plain" label={t('editor.undo')} onPress={editor.undo} />;
   }
   if (tool === 'detect') {
@@ -78,6 +78,11 @@ export function HintActions(): ReactElement | null {
     const kinds = (['pin', 'room'] as const).map((value) => ({ value, label: t(`editor.tools.${value}`) }));
     return (
       <Segmented compact label={t('editor.tools.detail')} options={kinds} value={tool} onChange={editor.chooseTool} />
+    );
+  }
+  if (tool === 'boundary' && work.drawing.boundary.closed) {
+    return (
+      <IconButton icon="trash-can-outline" label={t('editor.clear')} onPress={() => editor.apply(clearBoundary)} />
     );
   }
   if (tool === 'scale' && work.drawing.scaleMetresPerPx) {

@@ -7,11 +7,13 @@ import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { hintFor } from '@/lib/editor/hint';
 import { useEditorState, useLabelWords } from '@/lib/hooks/use-workspace';
+import { usePreferences } from '@/lib/stores/preferences';
 
 export function HintLine(): ReactElement {
   const { t } = useTranslation();
   const words = useLabelWords();
-  const { text, alarming, advice } = useEditorState(useShallow((state) => hintFor(state, t, words)));
+  const unit = usePreferences((preferences) => preferences.lengthUnit);
+  const { text, alarming, advice } = useEditorState(useShallow((state) => hintFor(state, { t, words, unit })));
   return (
     <View role="status" style={styles.line}>
       <LiveText variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Segmented } from '@/components/ui/Segmented';
 import { TextPrompt } from '@/components/ui/TextPrompt';
-import { usePreferences } from '@/lib/stores/preferences';
+import { LENGTH_UNITS, usePreferences } from '@/lib/stores/preferences';
 import { formatLength } from '@/lib/units/format';
 import { typedLength } from '@/lib/validations/typed-values';
 
@@ -12,7 +12,7 @@ type Props = { onSave: (metres: number) => void; onCancel: () => void };
 export function LengthDialog({ onSave, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const unit = usePreferences((preferences) => preferences.lengthUnit);
-  const units = (['feet', 'metres'] as const).map((value) => ({ value, label: t(`editor.scale.${value}`) }));
+  const units = LENGTH_UNITS.map((value) => ({ value, label: t(`editor.scale.${value}`) }));
   const otherUnit = unit === 'feet' ? 'metres' : 'feet';
   return (
     <TextPrompt

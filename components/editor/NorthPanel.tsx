@@ -1,11 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { setNorth } from '@/lib/editor/tools/north';
+import { useOnLeaving } from '@/lib/hooks/use-on-leaving';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
@@ -28,13 +28,11 @@ export function NorthPanel(): ReactElement {
   const { input, submit, edited } = useTypedValue(typedAngle, String(northDeg), turnTo);
   const typed = parseAngle(input.value);
 
-  // Looking at the field confirms nothing, but what is typed there is never dropped. A phone's buttons do not blur it.
+  // Looking at the field confirms nothing, but what is typed there is never dropped.
   const keepTyped = (): void => {
     if (edited && typed !== null) turnTo(typed);
   };
-  const onLeave = useEffectEvent(keepTyped);
-  const inFront = useIsFocused();
-  useEffect(() => () => onLeave(), [inFront]);
+  useOnLeaving(keepTyped);
 
   // Not left to the form: the tap may blur the field, which restarts the form, and that drops a submit under way.
   const finish = (): void => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ToggleChip } from '@/components/ui/ToggleChip';
+import { backToOpenShape } from '@/lib/editor/editor-state';
 import type { ToolName } from '@/lib/editor/work';
 import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SPACE } from '@/lib/theme/measures';
@@ -19,6 +20,11 @@ export function PlanControls(): ReactElement {
   const gridShown = useEditorState((state) => state.gridShown);
   const toggle = (name: ToolName) => (on: boolean) => editor.chooseTool(on ? name : editor.getState().drawingTool);
   const angle = formatDegrees(northDeg);
+  const analyse = (): void => {
+    const unfinished = backToOpenShape(editor.getState());
+    if (unfinished) editor.setState(unfinished);
+    else router.navigate(`/projects/${id}/analysis`);
+  };
 
   return (
     <View style={styles.row}>
@@ -41,7 +47,7 @@ export function PlanControls(): ReactElement {
         label={t('editor.analysis')}
         hint={boundary.closed ? undefined : t('project.draftReason')}
         disabled={!boundary.closed}
-        onPress={() => router.navigate(`/projects/${id}/analysis`)}
+        onPress={analyse}
         style={styles.onward}
       />
     </View>

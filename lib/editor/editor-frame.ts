@@ -19,6 +19,7 @@ type Interest = 'page' | 'grid' | 'floor';
 
 export const INTEREST: Record<ToolName, Interest> = {
   north: 'page',
+  look: 'grid',
   boundary: 'grid',
   detect: 'grid',
   facing: 'floor',

@@ -2,7 +2,16 @@ import type { Point } from '@/lib/geometry/point';
 import type { Drawing } from '@/types/project';
 
 import { record, startHistory, type History } from './history';
-import { isRefused, type Message, type Outcome, type Question, type Selection, type ToolName, type Work } from './work';
+import {
+  isRefused,
+  refuse,
+  type Message,
+  type Outcome,
+  type Question,
+  type Selection,
+  type ToolName,
+  type Work,
+} from './work';
 
 /** What a finger is doing now. It is drawn, and neither saved nor undone. */
 export type Live = Outcome & { focus?: Point; deleting?: boolean };
@@ -29,10 +38,12 @@ const SIDE_TOOLS: ToolName[] = ['north', 'facing', 'scale', 'detect'];
 
 const AT_REST = { selection: null, facingWall: null, live: null, message: null, question: null, detection: null };
 
+/** A finished plan opens with no tool in hand, so that a swipe to look round it cannot move a corner. */
 export function openEditor(drawing: Drawing): EditorState {
   const history = startHistory<Work>({ drawing, sketch: null });
+  const tool = drawing.boundary.closed ? 'look' : 'boundary';
   return showGrid(
-    { ...AT_REST, history, tool: 'boundary', drawingTool: 'boundary', gridShown: false, framed: null },
+    { ...AT_REST, history, tool, drawingTool: tool, gridShown: false, framed: null },
     drawing.boundary.closed,
   );
 }
@@ -57,6 +68,13 @@ export function applyOutcome(state: EditorState, outcome: Outcome): EditorState 
   const history = work ? record(state.history, work) : state.history;
   const applied = { ...state, history, selection, facingWall, live: null, message, question };
   return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
+}
+
+/** Analysis would leave out an exclusion or room that is still open. This goes back to it, or is null without one. */
+export function backToOpenShape(state: EditorState): EditorState | null {
+  const { sketch } = state.history.present;
+  if (!sketch || sketch.points.length < 3) return null;
+  return applyOutcome(chooseTool(state, sketch.tool), refuse('unfinished-shape'));
 }
 
 /** Moves to another step of history, and to the tool that shows it. */

@@ -1,5 +1,5 @@
 import { pointAtAngle } from '@/lib/geometry/angle';
-import { boxAround, growBox } from '@/lib/geometry/box';
+import { growBox } from '@/lib/geometry/box';
 import { toScreen } from '@/lib/geometry/camera';
 import { between, type Point, type ScreenPoint } from '@/lib/geometry/point';
 import { edgeAt, edgesOf } from '@/lib/geometry/polygon';
@@ -54,13 +54,22 @@ function casedLine(pen: Pen, points: readonly Point[], closed: boolean, paint: P
   return [pen.line('held-casing', points, closed, casing), pen.line('held-line', points, closed, paint)];
 }
 
-function outlineHandles(pen: Pen, outline: Outline, colour: string, { live }: EditorState, zoom: number): Shape[] {
+function outlineHandles(
+  pen: Pen,
+  outline: Outline,
+  colour: string,
+  { live, tool }: EditorState,
+  zoom: number,
+): Shape[] {
   const { points, closed } = outline;
+  const refused = live !== null && isRefused(live);
+  // The scene has drawn the boundary already, beneath its doors.
+  const inScene = tool === 'boundary';
   const inserts = live?.work ? [] : insertHandles(outline, zoom).map(({ point }) => point);
   const closable = !closed && points.length >= 3 ? points.slice(0, 1) : [];
   const plusses = inserts.map((point) => crossPath(pen.place(point), 3, pen.area)).join('');
   return [
-    ...casedLine(pen, points, closed, bold(live && isRefused(live) ? LIGHT.danger : colour)),
+    ...(refused || !inScene ? casedLine(pen, points, closed, bold(refused ? LIGHT.danger : colour)) : []),
     pen.discs('inserts', inserts, 6, { fill: colour, stroke: COLOUR.paper, strokeWidth: 1 }),
     { key: 'plusses', d: plusses, stroke: COLOUR.paper, strokeWidth: 1.5 },
     pen.discs('closable', closable, 16, { fill: colour, fillOpacity: 0.25, stroke: colour, strokeWidth: 1 }),
@@ -88,6 +97,10 @@ function facingArrow(pen: Pen, points: Point[], wall: number): Shape[] {
   ];
 }
 
+function outlineOf(tool: keyof typeof TOOL_COLOURS, context: ToolContext): Outline {
+  return tool === 'boundary' ? boundaryOutline(context.work) : areaOutline(context, tool);
+}
+
 function toolShapes(pen: Pen, state: EditorState, context: ToolContext): Shape[] {
   const { tool, detection, facingWall } = state;
   const { drawing } = context.work;
@@ -100,10 +113,8 @@ function toolShapes(pen: Pen, state: EditorState, context: ToolContext): Shape[]
   switch (tool) {
     case 'boundary':
     case 'exclusion':
-    case 'room': {
-      const outline = tool === 'boundary' ? boundaryOutline(context.work) : areaOutline(context, tool);
-      return [...outlineHandles(pen, outline, TOOL_COLOURS[tool], state, context.zoom), pinRing];
-    }
+    case 'room':
+      return [...outlineHandles(pen, outlineOf(tool, context), TOOL_COLOURS[tool], state, context.zoom), pinRing];
     case 'pin':
       return [pinRing];
     case 'door': {
@@ -129,6 +140,7 @@ function toolShapes(pen: Pen, state: EditorState, context: ToolContext): Shape[]
     }
     case 'facing':
       return facingWall === null ? [] : facingArrow(pen, drawing.points, facingWall);
+    case 'look':
     case 'north':
       return [];
   }
@@ -138,11 +150,9 @@ export function handleShapes(state: EditorState, context: ToolContext, view: Pla
   return toolShapes(penFor(view, view.overdraw), state, context).filter(({ d }) => d);
 }
 
-/** Labels lie over the handles, so they must keep off these: the corners of the exclusion or room in hand. */
-export function areaHandleBoxes({ tool }: EditorState, context: ToolContext, { camera }: PlanView): Area[] {
-  if (tool !== 'exclusion' && tool !== 'room') return [];
-  const size = { width: 2 * CORNER_RADIUS, height: 2 * CORNER_RADIUS };
-  return areaOutline(context, tool).points.map((corner) => boxAround(toScreen(camera, corner), size));
+/** The corners that have handles. */
+export function cornersInHand({ tool }: EditorState, context: ToolContext): Point[] {
+  return tool === 'boundary' || tool === 'exclusion' || tool === 'room' ? outlineOf(tool, context).points : [];
 }
 
 /** Hairlines only, so that the plan's own lines show: the boundary, a crosshair and the rim. */

@@ -2,25 +2,31 @@ import type { TFunction } from 'i18next';
 
 import { LIMITS } from '@/lib/constants/limits';
 import type { Words } from '@/lib/i18n';
+import { formatArea } from '@/lib/units/format';
 import { doorMidpoint } from '@/lib/vastu/door';
 import { padaAt } from '@/lib/vastu/grid';
 import { nameOf } from '@/lib/vastu/wording';
+import type { LengthUnit } from '@/types/project';
 
 import { shownWork, type EditorState } from './editor-state';
 import { selectedIn, selectedItem } from './items';
-import { shownGrid } from './shown-grid';
+import { shownFloor, shownGrid } from './shown-grid';
 import { sketchOf, type Message } from './work';
 
-export type Hint = { text: string; alarming: boolean; advice?: string };
+type Wording = { t: TFunction; words: Words; unit: LengthUnit };
+
+type Hint = { text: string; alarming: boolean; advice?: string };
 
 function wordMessage(message: Message, t: TFunction): string {
   if (message.kind === 'refused') return t(`editor.refusal.${message.refusal}`, LIMITS);
   if (message.kind === 'deleted') return t('editor.deleted', { label: message.label });
-  const dropped = message.doorsDropped ? ` ${t('editor.doorsDropped', { count: message.doorsDropped })}` : '';
-  return t(`editor.${message.kind}`) + dropped;
+  const { kind, doorsDropped: count } = message;
+  const done = t(kind === 'boundary-cleared' ? 'editor.cleared' : 'editor.pointDeleted');
+  if (count) return `${done} ${t('editor.doorsDropped', { count })}`;
+  return kind === 'boundary-opened' ? `${done} ${t('editor.closeAgain')}` : done;
 }
 
-function aboutSelection(state: EditorState, t: TFunction, words: Words): string | undefined {
+function aboutSelection(state: EditorState, { t, words }: Wording): string | undefined {
   const { drawing } = shownWork(state);
   const selection = state.live?.selection ?? state.selection;
   const door = selectedIn(drawing, 'doors', selection);
@@ -33,7 +39,15 @@ function aboutSelection(state: EditorState, t: TFunction, words: Words): string 
   return item && t('editor.hint.selected', { label: nameOf(item, words) });
 }
 
-function nextStep(state: EditorState, t: TFunction): string {
+/** The floor area shows at once if the length was mistyped. */
+function aboutScale(state: EditorState, metresPerPx: number, { t, words, unit }: Wording): string {
+  const floor = shownFloor(state);
+  if (!floor) return t('editor.hint.scaleSet');
+  return t('editor.hint.scaleGives', { area: formatArea(floor.areaPx * metresPerPx ** 2, unit, words) });
+}
+
+function nextStep(state: EditorState, wording: Wording): string {
+  const { t } = wording;
   const { tool, detection } = state;
   const work = shownWork(state);
   const { points, boundary, scaleMetresPerPx } = work.drawing;
@@ -50,7 +64,7 @@ function nextStep(state: EditorState, t: TFunction): string {
       return t(boundary.closed ? 'editor.hint.door' : 'editor.hint.needsBoundary');
     case 'scale':
       if (sketched) return t(sketched === 1 ? 'editor.hint.scaleSecond' : 'editor.hint.scaleAdjust');
-      return t(scaleMetresPerPx ? 'editor.hint.scaleSet' : 'editor.hint.scale');
+      return scaleMetresPerPx ? aboutScale(state, scaleMetresPerPx, wording) : t('editor.hint.scale');
     case 'north':
       return t('editor.north.ask');
     case 'facing':
@@ -62,11 +76,12 @@ function nextStep(state: EditorState, t: TFunction): string {
 }
 
 /** The one line that says what has happened, or else what to do next. */
-export function hintFor(state: EditorState, t: TFunction, words: Words): Hint {
+export function hintFor(state: EditorState, wording: Wording): Hint {
+  const { t } = wording;
   const { live } = state;
   if (live?.deleting) return { text: t('editor.hint.releaseToDelete'), alarming: true };
   const message = live ? live.message : state.message;
-  if (!message) return { text: aboutSelection(state, t, words) ?? nextStep(state, t), alarming: false };
+  if (!message) return { text: aboutSelection(state, wording) ?? nextStep(state, wording), alarming: false };
   const refusal = message.kind === 'refused' ? message.refusal : null;
   const advice = refusal === 'no-boundary-found' ? t('editor.zoomToDetect') : undefined;
   return { text: wordMessage(message, t), alarming: refusal !== null, advice };

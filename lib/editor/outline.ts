@@ -61,7 +61,8 @@ function closeOutline(outline: Outline): Outcome {
 
 export function addCorner(outline: Outline, context: ToolContext, at: Point): Outcome {
   const point = tappedPoint(at, context);
-  if (outline.closed || !point || nearestPoint(outline.points, point, SAME_SPOT / context.zoom)) return {};
+  if (outline.closed || !point) return {};
+  if (nearestPoint(outline.points, point, SAME_SPOT / context.zoom)) return refuse('too-close');
   return reshaped(outline, [...outline.points, point]);
 }
 

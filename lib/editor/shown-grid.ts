@@ -1,5 +1,5 @@
 import { rememberLast } from '@/lib/utils/remember-last';
-import { floorOf } from '@/lib/vastu/floor';
+import { floorOf, type Floor } from '@/lib/vastu/floor';
 import { gridOf, type Grid } from '@/lib/vastu/grid';
 
 import { shownWork, type EditorState } from './editor-state';
@@ -9,10 +9,15 @@ import { isRefused } from './work';
 const floorFor = rememberLast(floorOf);
 const gridFor = rememberLast(gridOf);
 
-/** The grid under the finger. A drag that has crossed the boundary has none of its own, and keeps the last good one. */
-export function shownGrid(state: EditorState): Grid | null {
+/** The floor under the finger. A drag that has crossed the boundary has none of its own, and keeps the last good one. */
+export function shownFloor(state: EditorState): Floor | null {
   const { drawing } = state.live && isRefused(state.live) ? state.history.present : shownWork(state);
-  return drawing.boundary.closed ? gridFor(floorFor(drawing.points, drawing.exclusions), drawing.northDeg) : null;
+  return drawing.boundary.closed ? floorFor(drawing.points, drawing.exclusions) : null;
+}
+
+export function shownGrid(state: EditorState): Grid | null {
+  const floor = shownFloor(state);
+  return floor && gridFor(floor, shownWork(state).drawing.northDeg);
 }
 
 export function gridIsMoving(state: EditorState): boolean {

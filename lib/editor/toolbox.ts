@@ -8,6 +8,7 @@ import type { Tool, ToolName } from './work';
 const lookOnly: Tool = { grip: () => null, tap: () => ({}) };
 
 export const TOOLS: Record<ToolName, Tool> = {
+  look: lookOnly,
   boundary: boundaryTool,
   detect: lookOnly,
   door: doorTool,

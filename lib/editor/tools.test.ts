@@ -5,13 +5,13 @@ import { polygonFault } from '@/lib/geometry/polygon';
 import { doorMidpoint, doorSegment } from '@/lib/vastu/door';
 import { projectSchema } from '@/lib/validations/project';
 
-import { applyOutcome, chooseTool, openEditor, travel } from './editor-state';
+import { applyOutcome, backToOpenShape, chooseTool, openEditor, travel } from './editor-state';
 import { redo, undo } from './history';
 import { insertHandles } from './outline';
 import { beginStroke, endStroke, moveStroke } from './stroke';
 import { TOOLS } from './toolbox';
 import { saveDetail } from './tools/areas';
-import { acceptBoundary, boundaryOutline, replacingLosesWork } from './tools/boundary';
+import { acceptBoundary, boundaryOutline, clearBoundary, replacingLosesWork } from './tools/boundary';
 import { setScale } from './tools/scale';
 
 const at = (x, y) => ({ x, y });
@@ -124,7 +124,7 @@ describe('the boundary', () => {
     const before = editor.doorEnds();
     editor.hold(SQUARE[1]);
     expect(editor.drawing).toMatchObject({ points: [SQUARE[2], SQUARE[3], SQUARE[0]], boundary: { closed: false } });
-    expect(editor.state.message).toEqual({ kind: 'point-deleted', doorsDropped: 2 });
+    expect(editor.state.message).toEqual({ kind: 'boundary-opened', doorsDropped: 2 });
     expect(editor.doorEnds()).toEqual(before.slice(2));
     editor.undo();
     expect(editor.doorEnds()).toEqual(before);
@@ -150,6 +150,34 @@ describe('the boundary', () => {
   });
 });
 
+describe('a finished plan', () => {
+  test('opens with no tool in hand', () => {
+    const { tool } = openEditor({ ...EMPTY, ...READY });
+    const editor = open(READY, tool);
+    editor.drag(SQUARE[0], at(300, 300));
+    editor.tap(at(500, 100));
+    expect(editor.drawing.points).toEqual(SQUARE);
+  });
+
+  test('can have its boundary cleared, and undo brings the doors back', () => {
+    const editor = open({ ...READY, doors: [door(0, 0.25, 0.5)] });
+    editor.apply(clearBoundary(editor.work));
+    expect(editor.drawing).toMatchObject({ points: [], doors: [], boundary: { closed: false } });
+    expect(editor.state.message.doorsDropped).toBe(1);
+    editor.undo();
+    expect(editor.drawing).toMatchObject({ ...READY, doors: [door(0, 0.25, 0.5)] });
+  });
+
+  test('leads back to an exclusion that was left open', () => {
+    const editor = open(READY, 'exclusion');
+    editor.tap(at(400, 400), at(600, 400), at(600, 600));
+    const back = backToOpenShape(chooseTool(editor.state, 'door'));
+    expect(back).toMatchObject({ tool: 'exclusion', message: { refusal: 'unfinished-shape' } });
+    editor.tap(at(400, 400));
+    expect(backToOpenShape(editor.state)).toBeNull();
+  });
+});
+
 describe('a door', () => {
   test.each([
     [300, 500],
@@ -164,6 +192,12 @@ describe('a door', () => {
     const editor = open(READY, 'door');
     editor.drag(at(890, 102), at(898, 300));
     expect(editor.drawing.doors).toMatchObject([{ edgeIndex: 1, t1: 0.25 }]);
+  });
+
+  test('dragged across a wall is refused, and is not squeezed onto it', () => {
+    const editor = open(READY, 'door');
+    editor.drag(at(905, 500), at(820, 480));
+    expect([editor.drawing.doors, editor.state.message.refusal]).toEqual([[], 'door-across-wall']);
   });
 
   test('slides to the end of its wall and no further, and resizes past its other end', () => {

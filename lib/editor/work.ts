@@ -3,7 +3,9 @@ import type { Point } from '@/lib/geometry/point';
 import type { PolygonFault } from '@/lib/geometry/polygon';
 import type { Detail, Drawing } from '@/types/project';
 
-export type ToolName = 'boundary' | 'detect' | 'door' | 'exclusion' | 'pin' | 'room' | 'north' | 'facing' | 'scale';
+/** With `look`, no finger changes anything. */
+export type ToolName =
+  'look' | 'boundary' | 'detect' | 'door' | 'exclusion' | 'pin' | 'room' | 'north' | 'facing' | 'scale';
 
 /** Points that a tool has gathered and not yet made into anything. */
 export type Sketch = { tool: 'exclusion' | 'room' | 'scale'; points: Point[] };
@@ -19,13 +21,16 @@ export type Refusal =
   | 'too-many-points'
   | `too-many-${ItemList}`
   | 'door-too-narrow'
+  | 'door-across-wall'
   | 'same-point'
+  | 'too-close'
+  | 'unfinished-shape'
   | 'no-boundary-found'
   | 'detect-failed';
 
 export type Message =
   | { kind: 'refused'; refusal: Refusal }
-  | { kind: 'point-deleted'; doorsDropped: number }
+  | { kind: 'point-deleted' | 'boundary-opened' | 'boundary-cleared'; doorsDropped: number }
   | { kind: 'deleted'; label: string };
 
 /** Something that the user must type or confirm. */

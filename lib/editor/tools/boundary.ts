@@ -20,7 +20,14 @@ function removeCorner(work: Work, index: number): Outcome {
   });
   return {
     work: redraw(work, { points, doors: kept, boundary: { closed: false, source: 'manual' } }),
-    message: { kind: 'point-deleted', doorsDropped: doors.length - kept.length },
+    message: { kind: boundary.closed ? 'boundary-opened' : 'point-deleted', doorsDropped: doors.length - kept.length },
+  };
+}
+
+export function clearBoundary(work: Work): Outcome {
+  return {
+    work: redraw(work, { points: [], doors: [], boundary: { closed: false, source: 'manual' } }),
+    message: { kind: 'boundary-cleared', doorsDropped: work.drawing.doors.length },
   };
 }
 

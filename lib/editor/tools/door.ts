@@ -14,6 +14,12 @@ const NARROWEST = 4;
 
 const fractionOn = (wall: Segment, point: Point): number => clamp(fractionAlong(wall, point), 0, 1);
 
+/** Within 45° of the wall, either way. */
+function runsAlong(wall: Segment, from: Point, to: Point): boolean {
+  const along = Math.abs(fractionAlong(wall, to) - fractionAlong(wall, from)) * distance(...wall);
+  return along >= distance(from, to) * Math.SQRT1_2;
+}
+
 /** The door from a fixed end to the finger, whichever way round they are. */
 function stretchDoor(
   context: ToolContext,
@@ -55,14 +61,12 @@ function gripWall(context: ToolContext, walls: number[], at: Point): Grip {
     tap: () => ({ selection: null }),
     drag(to) {
       // Near a corner more than one wall is within reach, and the drag shows which is meant.
+      const followed = walls.filter((index) => runsAlong(edgeAt(points, index), at, to));
       const gapTo = (index: number): number =>
         distanceToSegment(edgeAt(points, index), at) + distanceToSegment(edgeAt(points, index), to);
-      const outcome = stretchDoor(
-        context,
-        { ...named, edgeIndex: nearest(walls, gapTo, Infinity) ?? walls[0] },
-        at,
-        to,
-      );
+      const edgeIndex = nearest(followed, gapTo, Infinity);
+      if (edgeIndex === undefined) return { focus: to, ...refuse('door-across-wall') };
+      const outcome = stretchDoor(context, { ...named, edgeIndex }, at, to);
       return { focus: outcome.focus, ...(refuseIfFull(context.work, 'doors') ?? outcome) };
     },
   };
