@@ -66,7 +66,8 @@ export function applyOutcome(state: EditorState, outcome: Outcome): EditorState 
   const { work, message = null, question = null, selection = state.selection, facingWall = state.facingWall } = outcome;
   if (isRefused(outcome)) return { ...state, live: null, message };
   const history = work ? record(state.history, work) : state.history;
-  const applied = { ...state, history, selection, facingWall, live: null, message, question };
+  const framed = history.present.drawing.points.length ? state.framed : null;
+  const applied = { ...state, history, framed, selection, facingWall, live: null, message, question };
   return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
 }
 

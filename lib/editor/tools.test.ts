@@ -163,7 +163,7 @@ describe('a finished plan', () => {
     const editor = open({ ...READY, doors: [door(0, 0.25, 0.5)] });
     editor.apply(clearBoundary(editor.work));
     expect(editor.drawing).toMatchObject({ points: [], doors: [], boundary: { closed: false } });
-    expect(editor.state.message.doorsDropped).toBe(1);
+    expect(editor.state).toMatchObject({ message: { doorsDropped: 1 }, framed: null });
     editor.undo();
     expect(editor.drawing).toMatchObject({ ...READY, doors: [door(0, 0.25, 0.5)] });
   });
