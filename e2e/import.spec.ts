@@ -168,7 +168,7 @@ test('import: a 200-page PDF draws only the pages in view, and any can be chosen
   expect(await pageButtons(page).count()).toBeLessThan(70);
   await pageButton(page, 200).click();
   await expect(page.getByText('Page 200 · 1684 × 1190 px')).toBeVisible();
-  await button(page, 'Change page').click();
+  await button(page, 'Back').click();
   await expect(pageButton(page, 200)).toBeInViewport();
 });
 

@@ -36,7 +36,7 @@ export function NamingScreen({ step: { file, plan, before }, saving, onCancel }:
 
   return (
     <Screen
-      back
+      back={hasPages && !saving.isBusy ? { onPress: onCancel } : true}
       title={t('import.naming.title')}
       footer={
         <View style={styles.buttons}>

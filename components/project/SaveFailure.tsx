@@ -13,7 +13,7 @@ export function SaveFailure(): ReactElement | null {
   const { t } = useTranslation();
   const { page } = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const fault = useOpenProject((open) => open.saveFailed);
+  const fault = useOpenProject((open) => open.saveFault);
   const flush = useOpenProject((open) => open.flush);
   if (!fault) return null;
   return (

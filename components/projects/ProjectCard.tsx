@@ -30,9 +30,8 @@ export const ProjectCard = memo(function ProjectCard({ project, onActions }: Pro
       >
         <Thumbnail path={project.thumbnailUri} />
         <View style={styles.words}>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {name}
-          </Text>
+          {/* Whole, since versions of a plan often differ only at the end. */}
+          <Text variant="cardTitle">{name}</Text>
           <View style={styles.facts}>
             <StatusChip status={status} />
             <Text variant="caption" ink="mutedText">

@@ -39,7 +39,7 @@ export function useLoadWorkspace(id: string): UseQueryResult<Workspace, StoreErr
     return () => {
       listener.remove();
       void flush().then(() => {
-        if (openProject.getState().saveFailed) showToast({ tone: 'danger', message: t('project.leftUnsaved') });
+        if (openProject.getState().saveFault) showToast({ tone: 'danger', message: t('project.leftUnsaved') });
         return client.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
       });
     };

@@ -30,11 +30,11 @@ test('a failed save is shown, keeps the edit on screen, and is tried again', asy
   projects.save.mockRejectedValue(new StoreError('write-failed'));
   store.getState().change({ notes: 'kept' });
   await store.getState().flush();
-  expect(store.getState()).toMatchObject({ saveFailed: 'write-failed', project: { notes: 'kept' } });
+  expect(store.getState()).toMatchObject({ saveFault: 'write-failed', project: { notes: 'kept' } });
 
   projects.save.mockResolvedValue();
   await store.getState().flush();
-  expect(store.getState().saveFailed).toBeNull();
+  expect(store.getState().saveFault).toBeNull();
   expect(savedNotes().at(-1)).toBe('kept');
 });
 

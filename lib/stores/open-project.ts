@@ -8,7 +8,7 @@ import { createAutosave } from './autosave';
 export type OpenProject = {
   project: Project;
   /** Why the project on screen is not the stored one. Null again once a save works. */
-  saveFailed: StoreFault | null;
+  saveFault: StoreFault | null;
   change(changes: Partial<Project>): void;
   /** Tries again if a save has failed. */
   flush(): Promise<void>;
@@ -18,17 +18,17 @@ export function createOpenProject(stored: Project): StoreApi<OpenProject> {
   const autosave = createAutosave();
   return createStore<OpenProject>((set, get) => {
     let saving = Promise.resolve();
-    const save = (): Promise<void> => (saving = autosave(get().project).then((saveFailed) => set({ saveFailed })));
+    const save = (): Promise<void> => (saving = autosave(get().project).then((saveFault) => set({ saveFault })));
     return {
       project: stored,
-      saveFailed: null,
+      saveFault: null,
       change(changes) {
         set({ project: { ...get().project, ...changes, updatedAt: new Date().toISOString() } });
         void save();
       },
       async flush() {
         await saving;
-        if (get().saveFailed) await save();
+        if (get().saveFault) await save();
       },
     };
   });

@@ -17,6 +17,7 @@ it('puts the last edited first, by date and among equal names', () => {
 it.each([
   ['  SHARMA ', 'Sharma  Villa (2)'],
   ['sharma villa', 'Sharma  Villa (2)'],
+  ['2 sharma', 'Sharma  Villa (2)'],
   ['(2', 'Sharma  Villa (2)'],
   ['निवास ', 'लक्ष्मी निवास'],
   ['लक्\u200Dष्मी', 'लक्ष्मी निवास'],

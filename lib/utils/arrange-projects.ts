@@ -19,15 +19,18 @@ const searchable = (text: string): string =>
   text
     .normalize('NFC')
     .replace(/[\u200C\u200D]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
     .toLowerCase();
 
 export function sortProjects<Item extends Listed>(projects: Item[], order: ProjectOrder): Item[] {
   return [...projects].sort(COMPARE[order]);
 }
 
+/** Those whose name holds every word, in any order. */
 export function searchProjects<Item extends Listed>(projects: Item[], search: string): Item[] {
-  const wanted = searchable(search);
-  return wanted ? projects.filter(({ name }) => searchable(name).includes(wanted)) : projects;
+  const wanted = searchable(search).match(/\S+/g);
+  if (!wanted) return projects;
+  return projects.filter(({ name }) => {
+    const text = searchable(name);
+    return wanted.every((word) => text.includes(word));
+  });
 }

@@ -26,6 +26,7 @@ export async function storeFlat() {
 export async function openEditor() {
   await press(/^Flat, /);
   await layOutPlan();
+  await press('Boundary', 'radio');
 }
 
 export async function editFlat() {
