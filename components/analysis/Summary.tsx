@@ -56,11 +56,7 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
       {doors.map((door) => (
         <DoorCard key={door.id} door={door} onPress={() => onSelect(door.pada)} />
       ))}
-      {doors.length ? (
-        <Text variant="caption" ink="mutedText">
-          {readings.method}
-        </Text>
-      ) : (
+      {!doors.length && (
         <Notice tone="primary" message={t('analysis.noDoors')}>
           {editorButton(t('analysis.addDoor'), 'door')}
         </Notice>
@@ -84,6 +80,9 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
 
       <GroupHeading>{words('legend')}</GroupHeading>
       <Legend />
+      <Text variant="caption" ink="mutedText">
+        {readings.method}
+      </Text>
       {!floorArea && (
         <Notice tone="primary" message={t('analysis.noScale')}>
           {editorButton(t('analysis.setScale'), 'scale')}
