@@ -241,6 +241,25 @@ test('editor: a tap on the plan does not also press the dialog that it opens', a
   await expectStored(page, { details: [{ category: 'kitchen' }] });
 });
 
+test('editor: Undo does not set a north that was only typed', async ({ page }) => {
+  await importPlan(page);
+  await tapRound(page, SQUARE_FLAT);
+  await northField(page).fill('30');
+  await button(page, 'Undo').dispatchEvent('click');
+  await expectStored(page, { boundary: { closed: false }, northSet: false });
+  await expect(button(page, 'Redo')).toBeEnabled();
+});
+
+test('editor: clearing the boundary asks first', async ({ page }) => {
+  await readyPlan(page);
+  await button(page, 'Clear boundary').tap();
+  await button(page, 'Cancel').tap();
+  await expectStored(page, { points: near(SQUARE_FLAT) });
+  await button(page, 'Clear boundary').tap();
+  await button(page, 'Clear').tap();
+  await expectStored(page, { points: [] });
+});
+
 test('editor: until north is confirmed, Analysis says that it is assumed', async ({ page }) => {
   await importPlan(page);
   await tapRound(page, SQUARE_FLAT);

@@ -6,7 +6,7 @@ import { TextPrompt } from '@/components/ui/TextPrompt';
 import { LIMITS } from '@/lib/constants/limits';
 import { putItem } from '@/lib/editor/items';
 import { saveDetail } from '@/lib/editor/tools/areas';
-import { acceptBoundary } from '@/lib/editor/tools/boundary';
+import { acceptBoundary, clearBoundary } from '@/lib/editor/tools/boundary';
 import { setScale } from '@/lib/editor/tools/scale';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { typedLabel } from '@/lib/validations/typed-values';
@@ -21,6 +21,7 @@ export function EditorQuestion(): ReactElement | undefined {
   const question = useEditorState((state) => state.question);
   const work = useEditorState(({ history }) => history.present);
   const dismiss = (): void => editor.apply({});
+  const doorsLost = t('editor.doorsLost', { count: work.drawing.doors.length });
 
   switch (question?.about) {
     case 'detail':
@@ -44,11 +45,22 @@ export function EditorQuestion(): ReactElement | undefined {
           onCancel={dismiss}
         />
       );
+    case 'clearing-boundary':
+      return (
+        <Dialog
+          title={t('editor.clear.title')}
+          message={doorsLost}
+          confirmLabel={t('editor.clear.confirm')}
+          destructive
+          onConfirm={() => editor.apply(clearBoundary)}
+          onCancel={dismiss}
+        />
+      );
     case 'replacing-boundary':
       return (
         <Dialog
           title={t('editor.replace.title')}
-          message={`${t('editor.replace.message')} ${t('editor.replace.doors', { count: work.drawing.doors.length })}`}
+          message={`${t('editor.replace.message')} ${doorsLost}`}
           confirmLabel={t('editor.replace.confirm')}
           destructive
           onConfirm={() => editor.apply(acceptBoundary(work, question.proposal))}

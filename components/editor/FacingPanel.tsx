@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { setNorth } from '@/lib/editor/tools/north';
-import { useOnLeaving } from '@/lib/hooks/use-on-leaving';
+import { useTypedNorth } from '@/lib/hooks/use-typed-north';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
@@ -36,9 +36,7 @@ export function FacingPanel(): ReactElement {
     cancelled.current = true;
     editor.chooseTool('north');
   };
-  useOnLeaving(() => {
-    if (north !== null && !cancelled.current) editor.apply((work) => setNorth(work, north));
-  });
+  useTypedNorth(() => (cancelled.current ? null : north));
 
   return (
     <View style={styles.panel}>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
 import { deleteItem, selectedIn, selectedItem } from '@/lib/editor/items';
-import { acceptBoundary, clearBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
+import { acceptBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
 import { redraw, sketchOf } from '@/lib/editor/work';
 import { useEditorState, useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
 import { nameOf } from '@/lib/vastu/wording';
@@ -32,7 +32,7 @@ export function HintActions(): ReactElement | null {
     return <Button kind="plain" label={t('editor.undo')} onPress={editor.undo} />;
   }
   if (tool === 'detect') {
-    const leave = (): void => editor.chooseTool('boundary');
+    const leave = (): void => editor.chooseTool(editor.getState().drawingTool);
     if (!proposal) return <Button kind="plain" label={t('common.cancel')} onPress={leave} />;
     const accept = (): void =>
       editor.apply(
@@ -80,10 +80,9 @@ export function HintActions(): ReactElement | null {
       <Segmented compact label={t('editor.tools.detail')} options={kinds} value={tool} onChange={editor.chooseTool} />
     );
   }
-  if (tool === 'boundary' && work.drawing.boundary.closed) {
-    return (
-      <IconButton icon="trash-can-outline" label={t('editor.clear')} onPress={() => editor.apply(clearBoundary)} />
-    );
+  if (tool === 'boundary' && work.drawing.boundary.closed && !message) {
+    const ask = (): void => editor.apply({ question: { about: 'clearing-boundary' } });
+    return <IconButton icon="trash-can-outline" label={t('editor.clear.action')} onPress={ask} />;
   }
   if (tool === 'scale' && work.drawing.scaleMetresPerPx) {
     const remove = (): void => editor.apply({ work: redraw(work, { scaleMetresPerPx: null }) });

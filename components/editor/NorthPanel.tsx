@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { setNorth } from '@/lib/editor/tools/north';
-import { useOnLeaving } from '@/lib/hooks/use-on-leaving';
+import { useTypedNorth } from '@/lib/hooks/use-typed-north';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { SIGNED_KEYPAD } from '@/lib/platform/keypad';
@@ -32,7 +32,7 @@ export function NorthPanel(): ReactElement {
   const keepTyped = (): void => {
     if (edited && typed !== null) turnTo(typed);
   };
-  useOnLeaving(keepTyped);
+  useTypedNorth(() => (edited ? typed : null));
 
   // Not left to the form: the tap may blur the field, which restarts the form, and that drops a submit under way.
   const finish = (): void => {

@@ -1,7 +1,9 @@
+import type { ImageAngle } from '@/lib/geometry/angle';
 import type { Point } from '@/lib/geometry/point';
 import type { Drawing } from '@/types/project';
 
 import { record, startHistory, type History } from './history';
+import { setNorth } from './tools/north';
 import {
   isRefused,
   refuse,
@@ -62,27 +64,42 @@ export function chooseTool(state: EditorState, tool: ToolName): EditorState {
   return tool === 'north' ? showGrid(chosen, true) : chosen;
 }
 
-export function applyOutcome(state: EditorState, outcome: Outcome): EditorState {
-  const { work, message = null, question = null, selection = state.selection, facingWall = state.facingWall } = outcome;
-  if (isRefused(outcome)) return { ...state, live: null, message };
-  const history = work ? record(state.history, work) : state.history;
-  const framed = history.present.drawing.points.length ? state.framed : null;
-  const applied = { ...state, history, framed, selection, facingWall, live: null, message, question };
-  return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
+/** A view that fits an outline must not outlive it, nor miss its return. */
+function withHistory(state: EditorState, history: History<Work>): EditorState {
+  const isEmpty = ({ present }: History<Work>): boolean => present.drawing.points.length === 0;
+  const next = { ...state, history };
+  return isEmpty(history) === isEmpty(state.history) ? next : showGrid(next, state.gridShown);
 }
 
-/** Analysis would leave out an exclusion or room that is still open. This goes back to it, or is null without one. */
+/** Goes back to an exclusion or room that is still open, so that it is not left out unseen. Null without one. */
 export function backToOpenShape(state: EditorState): EditorState | null {
   const { sketch } = state.history.present;
   if (!sketch || sketch.points.length < 3) return null;
   return applyOutcome(chooseTool(state, sketch.tool), refuse('unfinished-shape'));
 }
 
+export function applyOutcome(state: EditorState, outcome: Outcome): EditorState {
+  const { work, message = null, question = null, selection = state.selection, facingWall = state.facingWall } = outcome;
+  if (isRefused(outcome)) return { ...state, live: null, message };
+  const { sketch } = state.history.present;
+  const displaced = work && work.sketch !== sketch && state.tool !== sketch?.tool ? backToOpenShape(state) : null;
+  if (displaced) return displaced;
+  const recorded = work ? withHistory(state, record(state.history, work)) : state;
+  const applied = { ...recorded, selection, facingWall, live: null, message, question };
+  return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
+}
+
+/** Takes a north that was typed and left, without disturbing whatever took its control's place. */
+export function keepNorth(state: EditorState, northDeg: ImageAngle): EditorState {
+  const { history } = applyOutcome(state, setNorth(state.history.present, northDeg));
+  return { ...state, history, tool: state.tool === 'facing' ? 'north' : state.tool };
+}
+
 /** Moves to another step of history, and to the tool that shows it. */
 export function travel(state: EditorState, history: History<Work>): EditorState {
   const { sketch, drawing } = history.present;
   const reopened = state.history.present.drawing.boundary.closed && !drawing.boundary.closed;
-  const moved = { ...state, ...AT_REST, selection: state.selection, history };
+  const moved = { ...withHistory(state, history), ...AT_REST, selection: state.selection };
   if (sketch && sketch !== state.history.present.sketch) return chooseTool(moved, sketch.tool);
   return reopened || state.tool === 'detect' ? chooseTool(moved, 'boundary') : moved;
 }

@@ -166,6 +166,7 @@ describe('a finished plan', () => {
     expect(editor.state).toMatchObject({ message: { doorsDropped: 1 }, framed: null });
     editor.undo();
     expect(editor.drawing).toMatchObject({ ...READY, doors: [door(0, 0.25, 0.5)] });
+    expect(editor.state.framed).toEqual(SQUARE);
   });
 
   test('leads back to an exclusion that was left open', () => {
@@ -175,6 +176,28 @@ describe('a finished plan', () => {
     expect(back).toMatchObject({ tool: 'exclusion', message: { refusal: 'unfinished-shape' } });
     editor.tap(at(400, 400));
     expect(backToOpenShape(editor.state)).toBeNull();
+  });
+});
+
+describe('an exclusion that is still open', () => {
+  const CORNERS = [at(400, 400), at(600, 400), at(600, 600)];
+  const leftFor = (tool) => {
+    const editor = open(READY, 'exclusion');
+    editor.tap(...CORNERS);
+    editor.state = chooseTool(editor.state, tool);
+    editor.tap(at(200, 200));
+    return editor;
+  };
+
+  test.each(['room', 'scale'])('is not displaced by a %s', (tool) => {
+    const { work, state } = leftFor(tool);
+    expect([work.sketch.points, state.tool, state.message.refusal]).toEqual([CORNERS, 'exclusion', 'unfinished-shape']);
+  });
+
+  test('outlasts a pin', () => {
+    const editor = leftFor('pin');
+    editor.apply(saveDetail(editor.work, editor.state.question.detail));
+    expect([editor.work.sketch.points, editor.drawing.details.length]).toEqual([CORNERS, 1]);
   });
 });
 

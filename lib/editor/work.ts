@@ -38,6 +38,7 @@ export type Question =
   | { about: 'detail'; detail: Detail }
   | { about: 'label'; list: ItemList; item: Drawing[ItemList][number] }
   | { about: 'length' }
+  | { about: 'clearing-boundary' }
   | { about: 'replacing-boundary'; proposal: Point[] };
 
 /** What an action comes to. Whatever is left out stays as it is, and a refusal changes nothing. */

@@ -18,8 +18,8 @@ async function countPages(uri: string): Promise<number> {
     () => null,
     (error) => error,
   );
-  const count = Number(refused?.code === 'INVALID_PAGE' && /has (\d+) pages/.exec(refused.message)?.[1]);
-  if (count > 0) return count;
+  const count = refused?.code === 'INVALID_PAGE' && /has (\d+) pages/.exec(refused.message)?.[1];
+  if (count) return Number(count);
   throw new Refusal(refused?.code === 'PASSWORD_PROTECTED' ? 'encrypted' : 'damaged', { cause: refused });
 }
 

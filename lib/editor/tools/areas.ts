@@ -29,7 +29,7 @@ function askAboutDetail(context: ToolContext, kind: Detail['kind'], points: Poin
 }
 
 export function saveDetail(work: Work, detail: Detail): Outcome {
-  return putItem({ ...work, sketch: null }, 'details', detail);
+  return putItem(detail.kind === 'room' ? { ...work, sketch: null } : work, 'details', detail);
 }
 
 function sketchOutline(context: ToolContext, tool: AreaTool): Outline {

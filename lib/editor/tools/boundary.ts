@@ -20,7 +20,10 @@ function removeCorner(work: Work, index: number): Outcome {
   });
   return {
     work: redraw(work, { points, doors: kept, boundary: { closed: false, source: 'manual' } }),
-    message: { kind: boundary.closed ? 'boundary-opened' : 'point-deleted', doorsDropped: doors.length - kept.length },
+    message: {
+      kind: boundary.closed && points.length >= 3 ? 'boundary-opened' : 'point-deleted',
+      doorsDropped: doors.length - kept.length,
+    },
   };
 }
 
