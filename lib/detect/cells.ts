@@ -11,7 +11,7 @@ export type Cell = { mask: Mask; area: number; place: 'outer' | 'recess' | 'spil
 
 /**
  * `strip`: the gap under a dimension or roof line. `outside`: a door's swing, or ground that only a bridged gap shut in.
- * `blank`: a balcony on a clean plan, but more of the same annotation on one that has strips.
+ * `blank`: a balcony on a clean plan, but more of the same annotation on one that has dimension or roof lines.
  */
 export type CellKind = 'strip' | 'outside' | 'blank' | 'floor';
 
@@ -33,7 +33,7 @@ export function cellsOf(patch: Mask, { size, axis, core, marks }: Setting): Cell
   const walledIn = shareIn(patch, core.likely);
   if (walledIn < 0.4 && walledIn * area < 0.08 * size * size) return [{ mask: patch, area, place: 'outer' }];
   const filled = fillHoles(patch);
-  if (shareIn(patch, core.certain) < 0.15 && shareIn(shrink(filled, 3), marks) < 0.005) {
+  if (shareIn(patch, core.certain) < 0.05 && shareIn(shrink(filled, 3), marks) < 0.005) {
     return [{ mask: patch, area, place: 'recess' }];
   }
   if (walledIn === 1) return [];
@@ -57,6 +57,12 @@ function isQuarterCircle({ mask, area }: Cell, { size, axis, rim }: Setting): bo
   return long < size * 0.22 && long < 1.5 * short && fill > 0.6 && fill < 0.87 && shareIn(mask, rim) > 0;
 }
 
+function isTile({ mask, area }: Cell, cells: readonly Cell[], { size, axis }: Setting): boolean {
+  const [long, short] = sidesOf(mask, axis);
+  const alike = cells.filter((other) => Math.abs(other.area - area) < 0.1 * area);
+  return long < 1.4 * short && area < 0.015 * size * size && alike.length > 5;
+}
+
 export function kindOf(cell: Cell, cells: readonly Cell[], setting: Setting): CellKind {
   const { mask, area, place } = cell;
   const { size, axis, core, marks, drawn, floorArea, isTinted } = setting;
@@ -72,10 +78,8 @@ export function kindOf(cell: Cell, cells: readonly Cell[], setting: Setting): Ce
   const middle = shrink(body, Math.max(2, Math.min(width * 0.3, size * 0.05)), axis);
   const content = shareIn(middle, marks);
   const isEmpty = content < 0.04;
-  const alike = cells.filter((other) => Math.abs(other.area - area) < 0.15 * area).length;
-  if (isEmpty && alike < 4 && isQuarterCircle(cell, setting)) return 'outside';
-  const isTile = alike > 4 && sidesOf(mask, axis)[0] < size * 0.25;
-  if (isTile || isTinted(mask)) return 'floor';
+  if (isEmpty && isQuarterCircle(cell, setting)) return 'outside';
+  if (isTile(cell, cells, setting) || isTinted(mask)) return 'floor';
   // A small, clearly labelled cell with a break in its line is a balcony whose railing is faint.
   const mayBeGround = area < 0.3 * floorArea && (content < 0.12 || area > 0.1 * floorArea);
   if (mayBeGround && shareIn(mask, drawn) < 0.5) return 'outside';

@@ -1,7 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import type { Pixels } from '@/types/pixels';
 
-import { fillDoorways } from './doorways';
 import { findDrawing } from './drawings';
 import { trimMargins } from './margins';
 import { findMarks } from './marks';
@@ -25,11 +24,10 @@ function* during<Result>(from: number, to: number, stage: Generator<void, Result
 
 /** Yields its progress from 0 to 1, then returns the plan's outline in the pixels' coordinates, or null. */
 export function* detectBoundary(pixels: Pixels, cut: CutSides = WHOLE_PAGE): Generator<number, Point[] | null> {
-  const tones = yield* during(0, 0.15, readTones(pixels));
-  const marks = yield* during(0.15, 0.45, findMarks(tones));
+  const { tones, light } = yield* during(0, 0.15, readTones(pixels));
+  const marks = yield* during(0.15, 0.45, findMarks(tones, light));
   const drawing = yield* during(0.45, 0.7, findDrawing(marks, tones, viewEdgeOf(pixels, cut)));
   if (!drawing) return null;
-  const trimmed = yield* during(0.7, 0.9, trimMargins(drawing, tones, marks));
-  const floor = yield* during(0.9, 0.95, fillDoorways(trimmed, marks.ink, drawing.axis));
-  return yield* during(0.95, 1, outlineOf(floor, drawing.axis, pixels));
+  const floor = yield* during(0.7, 0.9, trimMargins(drawing, tones, marks));
+  return yield* during(0.9, 1, outlineOf(floor, drawing.axis, tones));
 }

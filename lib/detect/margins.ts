@@ -2,8 +2,9 @@ import { cellsOf, kindOf, type Cell, type CellKind, type Setting } from './cells
 import { findCore, type Core } from './core';
 import type { Drawing } from './drawings';
 import { withoutSpurs } from './enclose';
+import { captionsIn } from './lettering';
 import type { Marks } from './marks';
-import { areaOf, samplePoints, sizeOf, subtract, unionOf, type Mask } from './mask';
+import { areaOf, intersect, samplePoints, sidesOf, sizeOf, subtract, unionOf, type Mask } from './mask';
 import { grow, shedThinParts, shrink } from './morphology';
 import { fillHoles, piecesOf } from './regions';
 import { quantile, toneAt, type Tones } from './tones';
@@ -14,14 +15,16 @@ const WIDEST_HOLLOW = 0.03;
 const TINT = 14;
 /** Trimming that would lose more of the walls than this has misread the drawing. */
 const MOST_WALL_LOST = 0.15;
+/** Margins that held this much of the floor may have passed for walls, so what is left is looked at again. */
+const MUCH_TRIMMED = 0.1;
+const FEWEST_OVERSHOOTS = 8;
 
 function settingOf({ lines, floor, axis }: Drawing, core: Core, tones: Tones, marks: Mask): Setting {
   const size = sizeOf(core.likely);
-  const toneOf = (mask: Mask): number => {
-    const samples = samplePoints(mask, 40).map(({ x, y }) => toneAt(tones, x, y));
-    return quantile(samples, 0.5);
-  };
-  const paper = toneOf(subtract(grow(floor, 3), floor));
+  const tonesIn = (mask: Mask): number[] => samplePoints(mask, 60).map(({ x, y }) => toneAt(tones, x, y));
+  // Under uneven light the paper round a plan has a range of tones.
+  const paper = tonesIn(subtract(grow(floor, 3), floor));
+  const [darkest, lightest] = [quantile(paper, 0.2) - TINT, quantile(paper, 0.8) + TINT];
   return {
     size,
     axis,
@@ -30,28 +33,43 @@ function settingOf({ lines, floor, axis }: Drawing, core: Core, tones: Tones, ma
     rim: subtract(floor, shrink(floor, Math.max(7, size * 0.012), axis)),
     drawn: fillHoles(grow(fillHoles(lines), size * 0.01)),
     floorArea: areaOf(floor),
-    isTinted: (mask) => Math.abs(toneOf(mask) - paper) > TINT,
+    isTinted: (mask) => {
+      const tone = quantile(tonesIn(mask), 0.5);
+      return tone < darkest || tone > lightest;
+    },
   };
 }
 
-function* marginsAmong(patches: Mask[], setting: Setting): Generator<void, Mask> {
+/** The lines of a dimension chain run on past each other, as those of a railing do not. */
+function hasOvershoots({ lines, floor, axis }: Drawing, { core, size }: Setting): boolean {
+  const justOutside = subtract(subtract(grow(floor, 4), grow(floor, 1)), grow(core.likely, 0.03 * size, axis));
+  const ends = piecesOf(intersect(justOutside, lines), 6).filter((end) => sidesOf(end)[0] < 9);
+  return ends.length >= FEWEST_OVERSHOOTS;
+}
+
+type Judged = { mask: Mask; kind: CellKind };
+
+function* judge(patches: Mask[], setting: Setting): Generator<void, Judged[]> {
   const cells: Cell[] = [];
   for (let i = 0; i < patches.length; i++) {
     if (i % 10 === 0) yield;
     cells.push(...cellsOf(patches[i], setting));
   }
-  const kinds: CellKind[] = [];
+  const judged: Judged[] = [];
   for (const cell of cells) {
-    if (kinds.length % 10 === 0) yield;
-    kinds.push(kindOf(cell, cells, setting));
+    if (judged.length % 10 === 0) yield;
+    judged.push({ mask: cell.mask, kind: kindOf(cell, cells, setting) });
   }
-  const isAnnotated = kinds.includes('strip');
-  const margins = cells.filter((_, i) => (isAnnotated ? kinds[i] !== 'floor' : kinds[i] === 'outside'));
-  return unionOf(margins.map(({ mask }) => mask));
+  return judged;
 }
 
-/** The floor without what dimension lines, roof lines and door swings add to it. */
-export function* trimMargins(drawing: Drawing, tones: Tones, marks: Marks): Generator<void, Mask> {
+/** The floor without what dimension lines, roof lines, door swings and captions add to it. */
+export function* trimMargins(
+  drawing: Drawing,
+  tones: Tones,
+  marks: Marks,
+  isSecondLook = false,
+): Generator<void, Mask> {
   const { lines, floor, axis } = drawing;
   const core = yield* findCore(drawing, marks.ink);
   yield;
@@ -60,10 +78,18 @@ export function* trimMargins(drawing: Drawing, tones: Tones, marks: Marks): Gene
   yield;
   const hollow = Math.max(1, (size * WIDEST_HOLLOW - 4) / 2);
   const patches = piecesOf(shedThinParts(subtract(floor, lines), hollow, axis), (size * 0.03) ** 2);
-  const margins = yield* marginsAmong(patches, setting);
+  const cells = yield* judge(patches, setting);
+  const isAnnotated = isSecondLook || cells.some(({ kind }) => kind === 'strip') || hasOvershoots(drawing, setting);
+  const isMargin = ({ kind }: Judged): boolean => (isAnnotated ? kind !== 'floor' : kind === 'outside');
+  const margins = unionOf(cells.filter(isMargin).map(({ mask }) => mask));
   yield;
   // A single line round a margin is then too thin to stay. A wall stays, and keeps the room behind it.
   const rest = subtract(floor, subtract(grow(margins, hollow + 1, axis), lines));
-  const trimmed = withoutSpurs(fillHoles(shedThinParts(rest, Math.max(3, size * 0.007), axis)), axis);
-  return areaOf(subtract(core.walls, grow(trimmed, 2))) > MOST_WALL_LOST * areaOf(core.walls) ? floor : trimmed;
+  const solid = fillHoles(shedThinParts(rest, Math.max(3, size * 0.007), axis));
+  yield;
+  const captions = captionsIn(subtract(solid, core.likely), marks.ink, size, axis);
+  const trimmed = withoutSpurs(subtract(solid, captions), axis);
+  if (areaOf(subtract(core.walls, grow(trimmed, 2))) > MOST_WALL_LOST * areaOf(core.walls)) return floor;
+  if (isSecondLook || !isAnnotated || areaOf(trimmed) > (1 - MUCH_TRIMMED) * areaOf(floor)) return trimmed;
+  return yield* trimMargins({ lines: intersect(lines, grow(trimmed, 2)), floor: trimmed, axis }, tones, marks, true);
 }

@@ -1,6 +1,6 @@
 import { intersect, sidesOf, subtract, union, type Mask } from './mask';
 import { grow } from './morphology';
-import { grainOf, PAPER_CELL, paperMap, patternOf } from './paper';
+import { grainOf, PAPER_CELL, paperMap, rulingOf, tableIn } from './paper';
 import { keepPieces } from './regions';
 import { PIXELS_AT_A_TIME, toneAt, type Tones } from './tones';
 
@@ -10,9 +10,10 @@ export type Marks = { all: Mask; ink: Mask };
 /** Ink is darker than this share of its paper's tone, and by at least `INK_DEPTH`. */
 const INK_SHARE = 0.6;
 const INK_DEPTH = 35;
-/** The faintest edge that counts on clean paper. An edge `CLEAR` times as strong needs no further proof. */
+/** The faintest edge that counts on clean, well-lit paper. An edge `CLEAR` times as strong needs no further proof. */
 const LEAST_CONTRAST = 12;
 const CLEAR = 2.2;
+const MOST_RULED_GRAIN = 8;
 /** How far, in pixels, JPEG noise reaches from a strong edge, and how long a faint line must be to differ from it. */
 const HALO = 3;
 const FAINT_LINE = 14;
@@ -38,6 +39,17 @@ function isChangeOfPaper(tones: Tones, x: number, y: number, dx: number, dy: num
   return toneAt(tones, x, y) >= low - slack && toneAt(tones, x, y) <= high + slack;
 }
 
+/** True when nothing at or beside a pixel is darker than the page's ruling, or clearly lighter than its paper. */
+function isRuling({ width, data }: Tones, at: number, paper: number, ruling: number): boolean {
+  const tone = data[at];
+  const left = data[at - 1] ?? tone;
+  const right = data[at + 1] ?? tone;
+  const above = data[at - width] ?? tone;
+  const below = data[at + width] ?? tone;
+  const isPale = Math.min(tone, left, right, above, below) > paper - ruling;
+  return isPale && Math.max(tone, left, right, above, below) < paper + 0.3 * ruling;
+}
+
 type Row = { ink: number[]; edges: number[]; faint: number[]; paperChanges: number[] };
 
 function addPixel(runs: number[], x: number): void {
@@ -45,7 +57,7 @@ function addPixel(runs: number[], x: number): void {
   else runs.push(x, x + 1);
 }
 
-function scanRow(tones: Tones, paper: Tones, contrast: number, y: number): Row {
+function scanRow(tones: Tones, paper: Tones, contrast: number, ruling: number, y: number): Row {
   const { width, height, data } = tones;
   const row: Row = { ink: [], edges: [], faint: [], paperChanges: [] };
   const up = y > 0 ? width : 0;
@@ -64,7 +76,8 @@ function scanRow(tones: Tones, paper: Tones, contrast: number, y: number): Row {
         const dx = right - left;
         const dy = data[at + down] - data[at - up];
         const ridgeX = right + left - 2 * tone;
-        if (dx * dx + dy * dy > least || ridgeX * ridgeX > 4 * least) {
+        const isEdge = dx * dx + dy * dy > least || ridgeX * ridgeX > 4 * least;
+        if (isEdge && !(ruling && isRuling(tones, at, paper.data[cell], ruling))) {
           addPixel(dx * dx + dy * dy > clear || ridgeX * ridgeX > 4 * clear ? row.edges : row.faint, x);
           const across = dx * dx > dy * dy ? 1 : 0;
           if ((x + y) % 3 === 0 && isChangeOfPaper(tones, x, y, across, 1 - across, inkBelow))
@@ -88,14 +101,17 @@ function* faintLines(faint: Mask, clear: Mask): Generator<void, Mask> {
 }
 
 /** Everything drawn on the page: dark ink, and the edges of lines that are pale, coloured or lighter than the page. */
-export function* findMarks(tones: Tones): Generator<void, Marks> {
+export function* findMarks(tones: Tones, light: number): Generator<void, Marks> {
   const paper = paperMap(tones);
-  const contrast = Math.max(LEAST_CONTRAST, 2.2 * grainOf(tones), Math.min(90, 1.5 * patternOf(tones)));
+  const ruling = rulingOf(tones, paper);
+  // A ruling would be measured as grain.
+  const grain = Math.min(grainOf(tones), ruling ? MOST_RULED_GRAIN : 255);
+  const contrast = Math.max(LEAST_CONTRAST * Math.max(0.5, light), 1.9 * grain);
   const rowsAtATime = Math.ceil(PIXELS_AT_A_TIME / 2 / tones.width);
   const rows: Row[] = [];
   for (let y = 0; y < tones.height; y++) {
     if (y % rowsAtATime === 0) yield;
-    rows.push(scanRow(tones, paper, contrast, y));
+    rows.push(scanRow(tones, paper, contrast, ruling, y));
   }
   yield;
   const layer = (name: keyof Row): Mask => ({ top: 0, rows: rows.map((row) => row[name]) });
@@ -110,5 +126,7 @@ export function* findMarks(tones: Tones): Generator<void, Marks> {
   yield;
   // A hairline is marked on its two flanks; this joins them, and joins pixels that meet only at a corner.
   const wider = union(marks, marks, 1, 0);
-  return { all: union(wider, wider, 0, 1), ink: layer('ink') };
+  const all = union(wider, wider, 0, 1);
+  yield;
+  return { all: subtract(all, tableIn(all, paper)), ink: layer('ink') };
 }

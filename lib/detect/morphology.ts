@@ -66,3 +66,9 @@ export function strokeWidth(mask: Mask): number {
   const area = areaOf(mask);
   return (4 * area) / (2 * area - areaOf(intersect(mask, mask, 1, 1)) - areaOf(intersect(mask, mask, 1, -1)));
 }
+
+/** Keeps what lies on a straight line of that length and direction. */
+export function alongLine(mask: Mask, length: number, angle: number): Mask {
+  const starts = lineSteps(length, angle).reduce((rest, [dx, dy]) => intersect(rest, rest, -dx, -dy), mask);
+  return smear(starts, length, angle);
+}

@@ -1,9 +1,12 @@
+import { EMPTY, samplePoints, type Mask } from './mask';
+import { keepPieces } from './regions';
 import { quantile, toneAt, type Tones } from './tones';
 
 /** The side of a cell of the paper map, in pixels. */
 export const PAPER_CELL = 8;
 /** No wall is thicker than twice this share of the image's long side. */
 const WALL_REACH = 0.03;
+const FAINTEST_RULING = 15;
 
 function spread({ width, height, data }: Tones, reach: number, pick: (a: number, b: number) => number): Tones {
   let from = data;
@@ -55,23 +58,34 @@ export function grainOf({ data }: Tones): number {
   return quantile(steps, 0.3);
 }
 
-/** The step in tone of a pattern that runs right round the page, such as graph paper; 0 on a plain page. */
-export function patternOf(tones: Tones): number {
+/** How much darker than its paper a ruling is that runs right round the page, as on graph paper; 0 on a plain page. */
+export function rulingOf(tones: Tones, paper: Tones): number {
   const { width, height } = tones;
-  const steps: number[] = [];
-  const largestStep = (x: number, y: number, dx: number, dy: number): number => {
-    let largest = 0;
-    for (let i = 0; i < 40; i++)
-      largest = Math.max(
-        largest,
-        Math.abs(toneAt(tones, x + dx * i, y + dy * i) - toneAt(tones, x + dx * (i + 2), y + dy * (i + 2))),
-      );
-    return largest;
+  const depths: number[] = [];
+  const depthAlong = (x: number, y: number, dx: number, dy: number): number => {
+    let darkest = 255;
+    for (let i = 0; i < 60; i++) darkest = Math.min(darkest, toneAt(tones, x + dx * i, y + dy * i));
+    return toneAt(paper, x / PAPER_CELL, y / PAPER_CELL) - darkest;
   };
   for (const inset of [0.03, 0.08, 0.92, 0.97]) {
     for (let part = 0.05; part < 0.9; part += 0.08) {
-      steps.push(largestStep(part * width, inset * height, 1, 0), largestStep(inset * width, part * height, 0, 1));
+      depths.push(depthAlong(part * width, inset * height, 1, 0), depthAlong(inset * width, part * height, 0, 1));
     }
   }
-  return quantile(steps, 0.15);
+  const everywhere = quantile(depths, 0.15);
+  return everywhere < FAINTEST_RULING ? 0 : 1.15 * Math.min(2 * everywhere, quantile(depths, 0.6));
+}
+
+/** Marks that are really the table round a photographed page, where too little of it shows to pass for paper. */
+export function tableIn(marks: Mask, paper: Tones): Mask {
+  const { width, height } = paper;
+  const band = 2 * WALL_REACH * Math.max(width, height) + 3;
+  const dark = 0.6 * quantile(paper.data, 0.5);
+  if (quantile(paper.data, 0.03) >= dark) return EMPTY;
+  const darkestNear = spread(paper, 3, Math.min);
+  return keepPieces(marks, 100, (piece) => {
+    const cells = samplePoints(piece, 60).map(({ x, y }) => [x / PAPER_CELL, y / PAPER_CELL]);
+    const isAtEdge = cells.every(([x, y]) => Math.min(x, y, width - x, height - y) < band);
+    return isAtEdge && cells.some(([x, y]) => toneAt(darkestNear, x, y) < dark);
+  });
 }

@@ -21,17 +21,25 @@ function convert(rgba: Pixels['data'], tones: Uint8Array, from: number, to: numb
   }
 }
 
-/** Greys the pixels, over white. A dark page is turned into its negative, so that ink is always the darker. */
-export function* readTones({ width, height, data: rgba }: Pixels): Generator<void, Tones> {
+/**
+ * Greys the pixels, over white. A dark page is turned into its negative, so that ink is always the darker.
+ * `light` is 1 for a drawing or a scan, whatever the colour of its paper, and less for a dim photo.
+ */
+export function* readTones({ width, height, data: rgba }: Pixels): Generator<void, { tones: Tones; light: number }> {
   const data = new Uint8Array(width * height);
   for (let from = 0; from < data.length; from += PIXELS_AT_A_TIME) {
     convert(rgba, data, from, Math.min(data.length, from + PIXELS_AT_A_TIME));
     yield;
   }
   const samples: number[] = [];
-  for (let i = 0; i < data.length; i += 499) samples.push(data[i]);
-  if (quantile(samples, 0.6) < DARK_PAGE) for (let i = 0; i < data.length; i++) data[i] = 255 - data[i];
-  return { width, height, data };
+  const brightest: number[] = [];
+  for (let i = 0; i < data.length; i += 499) {
+    samples.push(data[i]);
+    brightest.push(Math.max(data[i], rgba[4 * i], rgba[4 * i + 1], rgba[4 * i + 2]));
+  }
+  const isDark = quantile(samples, 0.6) < DARK_PAGE;
+  if (isDark) for (let i = 0; i < data.length; i++) data[i] = 255 - data[i];
+  return { tones: { width, height, data }, light: isDark ? 1 : quantile(brightest, 0.25) / 255 };
 }
 
 /** The tone of the pixel that holds the point; beyond the image, of the nearest one. */
@@ -40,6 +48,6 @@ export function toneAt({ width, height, data }: Tones, x: number, y: number): nu
   return data[(y < 0 ? 0 : y >= height ? height - 1 : y | 0) * width + column];
 }
 
-export function quantile(values: readonly number[], share: number): number {
+export function quantile(values: ArrayLike<number>, share: number): number {
   return Float64Array.from(values).sort()[Math.floor(values.length * share)] ?? 0;
 }

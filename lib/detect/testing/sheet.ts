@@ -98,9 +98,14 @@ export function drawOpenDoors(sheet: Sheet): void {
   }
 }
 
+/** Part of a circle, clockwise between two angles from straight up. */
+export function arc(x: number, y: number, radius: number, from: number, to: number): Corners {
+  const points = Array.from({ length: 17 }, (_, i) => pointAtAngle({ x, y }, from + ((to - from) * i) / 16, radius));
+  return points.map((point) => [point.x, point.y]);
+}
+
 export function drawDoorSwing(sheet: Sheet): void {
-  const arc = [90, 105, 120, 135, 150, 165, 180].map((angle) => pointAtAngle({ x: 300, y: 440 }, angle, 38));
-  sheet.line([...arc.map(({ x, y }) => [x, y] as const), [300, 440]]);
+  sheet.line([...arc(300, 440, 38, 90, 180), [300, 440]]);
 }
 
 export function drawDimensions(sheet: Sheet): void {
