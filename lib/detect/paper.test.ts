@@ -26,13 +26,12 @@ describe('in a photo', () => {
   });
 
   test('does not take the table round the page for walls', () => {
-    const sheet = new Sheet([90, 60, 40], { width: 800, height: 600 });
-    sheet.tilt = 4;
-    sheet.fill(box(-60, 20, 760, 560), grey(235));
-    sheet.line(box(150, 90, 690, 500), 2, grey(20));
-    sheet.line(path(150, 300, 690, 300), 2, grey(20));
-    sheet.line(path(400, 90, 400, 500), 2, grey(20));
-    expect(wrongCorners(sheet, box(150, 90, 690, 500).slice(1))).toEqual([]);
+    const walls = box(300, 200, 730, 530);
+    const sheet = new Sheet([90, 60, 40]);
+    sheet.tilt = 3;
+    sheet.fill(box(25, 25, 775, 575), grey(235));
+    for (const line of [walls, path(300, 330, 730, 330), path(500, 200, 500, 530)]) sheet.line(line, 3, grey(20));
+    expect(wrongCorners(sheet, walls.slice(1))).toEqual([]);
   });
 });
 
