@@ -107,7 +107,7 @@ export function covers({ top, rows }: Mask, { x, y }: Point): boolean {
 }
 
 /** The extent of a mask along a direction `angle` radians from the x axis, and across it. */
-export type Extent = { from: number; to: number; near: number; far: number };
+type Extent = { from: number; to: number; near: number; far: number };
 
 export function extentOf({ top, rows }: Mask, angle = 0): Extent {
   const cos = Math.cos(angle);
