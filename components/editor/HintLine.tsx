@@ -13,13 +13,13 @@ export function HintLine(): ReactElement {
   const { t } = useTranslation();
   const words = useLabelWords();
   const unit = usePreferences((preferences) => preferences.lengthUnit);
-  const { text, alarming, advice } = useEditorState(useShallow((state) => hintFor(state, { t, words, unit })));
+  const { text, alarming, aside } = useEditorState(useShallow((state) => hintFor(state, { t, words, unit })));
   return (
     <View role="status" style={styles.line}>
       <LiveText variant={alarming ? 'strong' : 'body'} ink={alarming ? 'danger' : 'text'} numberOfLines={3}>
         {text}
       </LiveText>
-      {advice !== undefined && <Text ink="mutedText">{advice}</Text>}
+      {aside !== undefined && <Text ink="mutedText">{aside}</Text>}
     </View>
   );
 }

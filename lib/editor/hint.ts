@@ -15,7 +15,8 @@ import { sketchOf, type Message } from './work';
 
 type Wording = { t: TFunction; words: Words; unit: LengthUnit };
 
-type Hint = { text: string; alarming: boolean; advice?: string };
+/** The `aside` is a quiet second line, which a screen reader does not announce. */
+type Hint = { text: string; alarming: boolean; aside?: string };
 
 function wordMessage(message: Message, t: TFunction): string {
   if (message.kind === 'refused') return t(`editor.refusal.${message.refusal}`, LIMITS);
@@ -58,8 +59,7 @@ function nextStep(state: EditorState, wording: Wording): string {
       if (!points.length) return t('editor.hint.firstCorner');
       return t(points.length < 3 ? 'editor.hint.nextCorner' : 'editor.hint.closeBoundary');
     case 'detect':
-      if (detection && 'proposal' in detection) return t('editor.hint.proposal');
-      return t('editor.hint.detecting', { percent: Math.round((detection?.progress ?? 0) * 100) });
+      return t(detection && 'proposal' in detection ? 'editor.hint.proposal' : 'editor.hint.detecting');
     case 'door':
       return t(boundary.closed ? 'editor.hint.door' : 'editor.hint.needsBoundary');
     case 'scale':
@@ -75,14 +75,17 @@ function nextStep(state: EditorState, wording: Wording): string {
   }
 }
 
+function asideOf({ detection, message }: EditorState, t: TFunction): string | undefined {
+  if (detection && 'progress' in detection) return `${Math.round(detection.progress * 100)}%`;
+  return message?.kind === 'refused' && message.refusal === 'no-boundary-found' ? t('editor.zoomToDetect') : undefined;
+}
+
 /** The one line that says what has happened, or else what to do next. */
 export function hintFor(state: EditorState, wording: Wording): Hint {
   const { t } = wording;
   const { live } = state;
   if (live?.deleting) return { text: t('editor.hint.releaseToDelete'), alarming: true };
   const message = live ? live.message : state.message;
-  if (!message) return { text: aboutSelection(state, wording) ?? nextStep(state, wording), alarming: false };
-  const refusal = message.kind === 'refused' ? message.refusal : null;
-  const advice = refusal === 'no-boundary-found' ? t('editor.zoomToDetect') : undefined;
-  return { text: wordMessage(message, t), alarming: refusal !== null, advice };
+  const text = message ? wordMessage(message, t) : (aboutSelection(state, wording) ?? nextStep(state, wording));
+  return { text, alarming: message?.kind === 'refused', aside: live ? undefined : asideOf(state, t) };
 }

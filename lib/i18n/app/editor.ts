@@ -32,7 +32,7 @@ export const editorWords = {
     pin: 'Tap where the pin goes.',
     room: 'Tap the room’s corners.',
     selected: '{{label}}: drag to adjust.',
-    detecting: 'Looking for the boundary… {{percent}}%',
+    detecting: 'Looking for the boundary…',
     proposal: 'Not on the outer walls? Zoom in and tap again.',
     scale: 'To set the scale, tap both ends of a known length.',
     scaleSet: 'The scale is set. Tap two points to change it.',
