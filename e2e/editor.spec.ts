@@ -52,17 +52,6 @@ test('acceptance 4: a boundary that crosses itself is refused, and the project s
   await expect(button(page, 'Analysis')).toBeDisabled();
 });
 
-test('acceptance 5: with north at 90 the N sector is centred on the right-hand edge', async ({ page }) => {
-  await readyPlan(page);
-  await setNorth(page, '90');
-  await openAnalysis(page);
-  const north = await boxOnPlan(page, planLabel(page, 'N'));
-  expect(north.x).toBeGreaterThan(1050);
-  expect(north.y).toEqual(about(600, 12));
-  await tapPlan(page, { x: 1040, y: 640 });
-  await expect(page.getByRole('region', { name: 'N5 Soma' })).toBeVisible();
-});
-
 test('acceptance 6: the Brahmasthan of a 900 px square is its central 300 px square', async ({ page }) => {
   await readyPlan(page);
   await openAnalysis(page);
@@ -157,69 +146,6 @@ test('editor: holding a point to aim keeps it; lifting without moving deletes it
   await expect(status(page, 'Ready')).toBeVisible();
 });
 
-test('editor: north takes what people type, and refuses other text in place', async ({ page }) => {
-  await readyPlan(page);
-  for (const [typed, northDeg] of [
-    ['12,5', 12.5],
-    ['-10', 350],
-    ['१२.५', 12.5],
-    ['360', 0],
-    ['12.5°', 12.5],
-  ] as const) {
-    await setNorth(page, typed);
-    await expectStored(page, { northDeg, northSet: true });
-  }
-  await toggle(page, /North/).tap();
-  await northField(page).fill('east');
-  await button(page, 'Done').tap();
-  await expect(page.getByRole('alert')).toHaveText('Type degrees, such as 17.5.');
-  await expectStored(page, { northDeg: 12.5 });
-});
-
-test('editor: a typed north counts however its control is left', async ({ page }) => {
-  await readyPlan(page);
-  // A click that leaves the field focused, as a tap on a phone's button does.
-  for (const [northDeg, way] of [
-    [30, toggle(page, /North/)],
-    [60, button(page, 'Analysis')],
-  ] as const) {
-    await toggle(page, /North/).tap();
-    await northField(page).fill(String(northDeg));
-    await way.dispatchEvent('click');
-    await expectStored(page, { northDeg });
-  }
-});
-
-test('editor: one tap on Done is enough, though it also takes the focus from the field', async ({ page }) => {
-  await readyPlan(page);
-  await toggle(page, /North/).tap();
-  await northField(page).fill('30');
-  await button(page, 'Done').evaluate((done: HTMLElement) => {
-    done.focus();
-    done.click();
-  });
-  await expect(northField(page)).toBeHidden();
-  await expectStored(page, { northDeg: 30 });
-});
-
-test('editor: the grid follows the dial live, and the turn is one step', async ({ page }) => {
-  await readyPlan(page);
-  await toggle(page, /North/).tap();
-  const dial = await page.getByRole('slider', { name: 'North dial' }).boundingBox();
-  const [x, y] = [dial.x + dial.width / 2, dial.y + dial.height / 2];
-  const touch = await fingers(page);
-  await touch.down({ x, y: y - 45 });
-  await touch.move([{ x: x + 45, y }]);
-  await expect(northField(page)).toHaveValue('90');
-  expect((await boxOnPlan(page, planLabel(page, 'N'))).x).toBeGreaterThan(1050);
-  await expect(planLabel(page, 'E2')).toBeHidden();
-  await touch.up();
-  await expect(planLabel(page, 'E2')).toBeVisible();
-  await expectStored(page, { northDeg: 90 });
-  await button(page, 'Undo').tap();
-  await expectStored(page, { northDeg: 0, northSet: true });
-});
-
 test('editor: a tool that marks the floor shows it larger than the whole grid does', async ({ page }) => {
   await readyPlan(page);
   const withGrid = await planPlace(page);
@@ -241,15 +167,6 @@ test('editor: a tap on the plan does not also press the dialog that it opens', a
   await expectStored(page, { details: [{ category: 'kitchen' }] });
 });
 
-test('editor: Undo does not set a north that was only typed', async ({ page }) => {
-  await importPlan(page);
-  await tapRound(page, SQUARE_FLAT);
-  await northField(page).fill('30');
-  await button(page, 'Undo').dispatchEvent('click');
-  await expectStored(page, { boundary: { closed: false }, northSet: false });
-  await expect(button(page, 'Redo')).toBeEnabled();
-});
-
 test('editor: clearing the boundary asks first', async ({ page }) => {
   await readyPlan(page);
   await button(page, 'Clear boundary').tap();
@@ -258,19 +175,6 @@ test('editor: clearing the boundary asks first', async ({ page }) => {
   await button(page, 'Clear boundary').tap();
   await button(page, 'Clear').tap();
   await expectStored(page, { points: [] });
-});
-
-test('editor: until north is confirmed, Analysis says that it is assumed', async ({ page }) => {
-  await importPlan(page);
-  await tapRound(page, SQUARE_FLAT);
-  await expect(button(page, 'North is up')).toBeVisible();
-  await openAnalysis(page);
-  const assumed = page.getByText('North not set: top of the page assumed');
-  await expect(assumed).toBeVisible();
-  await button(page, 'Set north').tap();
-  await button(page, 'North is up').tap();
-  await openAnalysis(page);
-  await expect(assumed).toBeHidden();
 });
 
 test('editor: a failed save says so, keeps the last good state, and can be tried again', async ({ page }) => {

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 export type Corner = { x: number; y: number };
 export type PlanFile = { name: string; mimeType: string; buffer: Buffer };
 
-export type PlanDrawing = {
+type PlanDrawing = {
   width?: number;
   height?: number;
   /** The middle line of the outer walls. By default, a rectangle that leaves an eighth of the sheet at each side. */
@@ -76,7 +76,7 @@ export async function planFile({ name = 'Square flat.png', ...drawing }: PlanDra
   return asFile(name, await (/\.jpe?g$/i.test(name) ? plan.jpeg({ quality: 90 }) : plan.png()).toBuffer());
 }
 
-export type PdfPage = {
+type PdfPage = {
   /** In points, before `rotate`. A4 landscape by default. */
   width?: number;
   height?: number;

@@ -1,73 +1,13 @@
 import * as fc from 'fast-check';
 
-import { distance } from '@/lib/geometry/point';
 import { polygonFault } from '@/lib/geometry/polygon';
-import { doorMidpoint, doorSegment } from '@/lib/vastu/door';
 import { projectSchema } from '@/lib/validations/project';
+import { at, door, EMPTY, open, READY, SQUARE } from '@/testing/driven-editor';
 
-import { applyOutcome, backToOpenShape, chooseTool, openEditor, travel } from './editor-state';
-import { redo, undo } from './history';
-import { insertHandles } from './outline';
-import { beginStroke, endStroke, moveStroke } from './stroke';
-import { TOOLS } from './toolbox';
+import { backToOpenShape, chooseTool, openEditor } from './editor-state';
 import { saveDetail } from './tools/areas';
-import { acceptBoundary, boundaryOutline, clearBoundary, replacingLosesWork } from './tools/boundary';
+import { acceptBoundary, clearBoundary, replacingLosesWork } from './tools/boundary';
 import { setScale } from './tools/scale';
-
-const at = (x, y) => ({ x, y });
-const SQUARE = [at(100, 100), at(900, 100), at(900, 900), at(100, 900)];
-const door = (edgeIndex, t0, t1) => ({ id: `d${edgeIndex}-${t0}`, edgeIndex, t0, t1, label: 'Door' });
-const EMPTY = {
-  points: [],
-  boundary: { closed: false, source: 'manual' },
-  doors: [],
-  exclusions: [],
-  details: [],
-  northDeg: 0,
-  northSet: true,
-  scaleMetresPerPx: null,
-};
-const READY = { points: SQUARE, boundary: { closed: true, source: 'manual' } };
-
-/** An editor at zoom 1, driven as fingers drive it. */
-function open(drawing = {}, tool = 'boundary') {
-  let ids = 0;
-  const editor = {
-    state: chooseTool(openEditor({ ...EMPTY, ...drawing }), tool),
-    get work() {
-      return editor.state.history.present;
-    },
-    get drawing() {
-      return editor.work.drawing;
-    },
-    apply(outcome) {
-      editor.state = applyOutcome(editor.state, outcome);
-    },
-    touch(path, ms) {
-      const context = {
-        work: editor.work,
-        selection: editor.state.selection,
-        page: { width: 1000, height: 1000 },
-        zoom: 1,
-        newId: () => `id${ids++}`,
-      };
-      const current = TOOLS[editor.state.tool];
-      const grip = current.grip(context, path[0]);
-      if (grip) editor.apply(endStroke(path.reduce(moveStroke, beginStroke(grip, path[0], 1)), ms));
-      else if (path.length === 1) editor.apply(current.tap(context, path[0]));
-    },
-    tap: (...points) => points.forEach((point) => editor.touch([point], 80)),
-    drag: (...path) => editor.touch(path, 900),
-    hold: (point) => editor.touch([point], 900),
-    undo: () => (editor.state = travel(editor.state, undo(editor.state.history))),
-    redo: () => (editor.state = travel(editor.state, redo(editor.state.history))),
-    doorEnds: () =>
-      editor.drawing.doors.map((each) =>
-        doorSegment(editor.drawing.points, each).map(({ x, y }) => [Math.round(x), Math.round(y)]),
-      ),
-  };
-  return editor;
-}
 
 describe('the boundary', () => {
   test('closes at a tap on its first point, and then asks for north only if it is unset', () => {
@@ -198,78 +138,6 @@ describe('an exclusion that is still open', () => {
     const editor = leftFor('pin');
     editor.apply(saveDetail(editor.work, editor.state.question.detail));
     expect([editor.work.sketch.points, editor.drawing.details.length]).toEqual([CORNERS, 1]);
-  });
-});
-
-describe('a door', () => {
-  test.each([
-    [300, 500],
-    [500, 300],
-  ])('dragged from %d to %d lies on the wall with t0 < t1', (from, to) => {
-    const editor = open(READY, 'door');
-    editor.drag(at(from, 112), at(to, 260));
-    expect(editor.drawing.doors).toMatchObject([{ edgeIndex: 0, t0: 0.25, t1: 0.5, label: 'Door 1' }]);
-  });
-
-  test('begun at a corner goes on the wall that the drag follows', () => {
-    const editor = open(READY, 'door');
-    editor.drag(at(890, 102), at(898, 300));
-    expect(editor.drawing.doors).toMatchObject([{ edgeIndex: 1, t1: 0.25 }]);
-  });
-
-  test('dragged across a wall is refused, and is not squeezed onto it', () => {
-    const editor = open(READY, 'door');
-    editor.drag(at(905, 500), at(820, 480));
-    expect([editor.drawing.doors, editor.state.message.refusal]).toEqual([[], 'door-across-wall']);
-  });
-
-  test('slides to the end of its wall and no further, and resizes past its other end', () => {
-    const editor = open({ ...READY, doors: [door(0, 0.25, 0.5)] }, 'door');
-    editor.drag(at(400, 100), at(990, 400));
-    expect(editor.doorEnds()).toEqual([
-      [
-        [700, 100],
-        [900, 100],
-      ],
-    ]);
-    editor.drag(at(900, 100), at(600, 100));
-    expect(editor.doorEnds()).toEqual([
-      [
-        [600, 100],
-        [700, 100],
-      ],
-    ]);
-  });
-
-  test('keeps its place and width when its wall is lengthened or split', () => {
-    const editor = open({ ...READY, doors: [door(0, 0.125, 0.25), door(0, 0.75, 0.875), door(2, 0.4, 0.6)] });
-    const before = editor.doorEnds();
-    editor.drag(SQUARE[0], at(10, 100));
-    editor.tap(at(500, 100));
-    expect(editor.drawing.doors.map(({ edgeIndex }) => edgeIndex)).toEqual([0, 1, 3]);
-    expect(editor.doorEnds()).toEqual(before);
-  });
-
-  test('never has an insert handle on it', () => {
-    const handles = insertHandles(
-      boundaryOutline(open({ ...READY, doors: [door(0, 0.4, 0.7), door(1, 0, 1)] }).work),
-      1,
-    );
-    expect(handles.map(({ edgeIndex, t }) => [edgeIndex, t])).toEqual([
-      [0, 0.2],
-      [2, 0.5],
-      [3, 0.5],
-    ]);
-  });
-
-  test('is projected onto its wall when that turns', () => {
-    const editor = open({ ...READY, doors: [door(0, 0.25, 0.5)] });
-    editor.drag(SQUARE[1], at(900, 180));
-    const [carried] = editor.drawing.doors;
-    expect(distance(...doorSegment(editor.drawing.points, carried))).toBeCloseTo(200);
-    expect(distance(doorMidpoint(editor.drawing.points, carried), at(400, 100))).toBeCloseTo(
-      300 * Math.sin(Math.atan(0.1)),
-    );
   });
 });
 

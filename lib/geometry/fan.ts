@@ -7,7 +7,7 @@ import type { Segment } from './segment';
 export type Fan = { centre: Point; through: readonly Point[]; wedgeAt: (point: Point) => number };
 
 /** The part of a segment that lies in one wedge, as fractions of the segment. */
-export type Piece = { wedge: number; t0: number; t1: number };
+type Piece = { wedge: number; t0: number; t1: number };
 
 /**
  * Where the segment a-b leaves `wedge`, as a fraction of it. `sweep` is the cross product of a and b as seen from the

@@ -7,7 +7,7 @@ import { INK, padaTint } from './look';
 import { widthOf, wrapParts, wrapText } from './wrap';
 
 /** Sets one report's text in one size, across one width. */
-export type Setting = { report: Report; width: number; fontSize: number };
+type Setting = { report: Report; width: number; fontSize: number };
 
 /** A heading over blocks, of which a picture may show only the first few. */
 export type Section = { heading: Block; blocks: Block[] };

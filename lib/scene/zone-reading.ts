@@ -6,7 +6,7 @@ import type { Stretch } from '@/lib/vastu/walls';
 import type { LengthUnit } from '@/types/project';
 
 /** How plan pixels are put into words. */
-export type Measuring = { words: Words; unit: LengthUnit; metresPerPx: number | null; floorAreaPx: number };
+type Measuring = { words: Words; unit: LengthUnit; metresPerPx: number | null; floorAreaPx: number };
 
 export type ZoneReading = {
   /** "337.5° to 348.8°", clockwise from north. */

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { haptics } from '@/lib/platform/haptics';
 
-export type Toast = { message: string; tone: 'success' | 'danger' };
+type Toast = { message: string; tone: 'success' | 'danger' };
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

@@ -1,4 +1,4 @@
-export type FrameTask = { run(task: () => void): void; cancel(): void };
+type FrameTask = { run(task: () => void): void; cancel(): void };
 
 /** Runs only the latest task, at the next frame, so that a slow phone skips moves instead of queueing them. */
 export function oncePerFrame(): FrameTask {

@@ -20,7 +20,7 @@ type DoorHitJson = {
   chakraPada: PadaJson;
 };
 
-export type AnalysisJson = {
+type AnalysisJson = {
   centre: Point;
   sectors16: { name: Direction; startDeg: number; endDeg: number; areaPx: number }[];
   padas32: (PadaJson & { polygon: Polygon; startBearingDeg: number; areaPx: number; wallPx: number })[];

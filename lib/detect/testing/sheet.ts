@@ -4,7 +4,7 @@ import { between, distance, type Point } from '@/lib/geometry/point';
 import { edgesOf } from '@/lib/geometry/polygon';
 import type { Pixels } from '@/types/pixels';
 
-export type Colour = readonly [red: number, green: number, blue: number, alpha?: number];
+type Colour = readonly [red: number, green: number, blue: number, alpha?: number];
 export type Corners = readonly (readonly [number, number])[];
 
 export const BLACK: Colour = [20, 20, 20];
