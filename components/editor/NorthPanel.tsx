@@ -29,10 +29,11 @@ export function NorthPanel(): ReactElement {
   const typed = parseAngle(input.value);
 
   // Looking at the field confirms nothing, but what is typed there is never dropped.
+  const unsaved = edited ? typed : null;
   const keepTyped = (): void => {
-    if (edited && typed !== null) turnTo(typed);
+    if (unsaved !== null) turnTo(unsaved);
   };
-  useTypedNorth(() => (edited ? typed : null));
+  useTypedNorth(() => unsaved);
 
   // Not left to the form: the tap may blur the field, which restarts the form, and that drops a submit under way.
   const finish = (): void => {

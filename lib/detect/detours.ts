@@ -1,5 +1,5 @@
 import { between, distance, turn, type Point } from '@/lib/geometry/point';
-import { distanceToSegment, fractionAlong, type Segment } from '@/lib/geometry/segment';
+import { distanceToSegment, fractionAlong, segmentsAlong, type Segment } from '@/lib/geometry/segment';
 
 /** Where an outline strays between two of its walls: `path`, the `shortcut` past it, and the `outline` that this leaves. */
 export type Detour = { path: Point[]; shortcut: Point[]; outline: Point[] };
@@ -14,7 +14,7 @@ export function footOn(line: Segment, point: Point): Point {
 }
 
 export function legsOf(path: readonly Point[]): Segment[] {
-  return path.slice(1).flatMap((to, i) => (distance(path[i], to) > 0.5 ? [[path[i], to] as const] : []));
+  return segmentsAlong(path).filter((leg) => distance(...leg) > 0.5);
 }
 
 export function lengthOf(path: readonly Point[]): number {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { LIMITS } from '@/lib/constants/limits';
 import type { Words } from '@/lib/i18n';
-import { formatArea } from '@/lib/units/format';
+import { areaText } from '@/lib/scene/zone-reading';
 import { doorMidpoint } from '@/lib/vastu/door';
 import { padaAt } from '@/lib/vastu/grid';
 import { nameOf } from '@/lib/vastu/wording';
@@ -43,8 +43,8 @@ function aboutSelection(state: EditorState, { t, words }: Wording): string | und
 /** The floor area shows at once if the length was mistyped. */
 function aboutScale(state: EditorState, metresPerPx: number, { t, words, unit }: Wording): string {
   const floor = shownFloor(state);
-  if (!floor) return t('editor.hint.scaleSet');
-  return t('editor.hint.scaleGives', { area: formatArea(floor.areaPx * metresPerPx ** 2, unit, words) });
+  const area = floor && areaText(floor.areaPx, { words, unit, metresPerPx });
+  return area ? t('editor.hint.scaleGives', { area }) : t('editor.hint.scaleSet');
 }
 
 function nextStep(state: EditorState, wording: Wording): string {

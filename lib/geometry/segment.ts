@@ -3,6 +3,10 @@ import { clamp, TOLERANCE } from './scalar';
 
 export type Segment<S extends Space = 'plan'> = readonly [Point<S>, Point<S>];
 
+export function segmentsAlong<S extends Space>(path: readonly Point<S>[]): Segment<S>[] {
+  return path.slice(1).map((point, i) => [path[i], point]);
+}
+
 /** Where `point` falls along the segment's line: 0 at its start, 1 at its end, beyond them outside. */
 export function fractionAlong<S extends Space>([a, b]: Segment<S>, point: Point<S>): number {
   const dx = b.x - a.x;

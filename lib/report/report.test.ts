@@ -2,9 +2,8 @@ import * as fc from 'fast-check';
 
 import { boundingBox, centreOf } from '@/lib/geometry/box';
 import { fitCamera } from '@/lib/geometry/camera';
-import { distanceToSegment } from '@/lib/geometry/segment';
+import { distanceToSegment, segmentsAlong } from '@/lib/geometry/segment';
 import { wordsFor } from '@/lib/i18n';
-import { segmentsAlong } from '@/lib/scene/paths';
 import { onScreen } from '@/lib/scene/stage';
 import formatOne from '@/testing/fixtures/stored-format-1.json';
 import { ring } from '@/testing/sample-plans';

@@ -1,9 +1,9 @@
 import { boundingBox, reachOf, type Size } from '@/lib/geometry/box';
 import { fitCamera } from '@/lib/geometry/camera';
 import { between, heading, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
-import { distanceToSegment } from '@/lib/geometry/segment';
+import { distanceToSegment, segmentsAlong } from '@/lib/geometry/segment';
 import { emptyLayout, isFree, keepClear, place } from '@/lib/scene/label-layout';
-import { discsPath, linesPath, segmentsAlong } from '@/lib/scene/paths';
+import { discsPath, linesPath } from '@/lib/scene/paths';
 import { onScreen } from '@/lib/scene/stage';
 import { shapesOf } from '@/lib/scene/styles';
 import { captionOf } from '@/lib/scene/text-size';

@@ -26,10 +26,6 @@ export function linesPath(segments: readonly Segment<'screen'>[], area: Area): s
   return d;
 }
 
-export function segmentsAlong(points: readonly ScreenPoint[]): Segment<'screen'>[] {
-  return points.slice(1).map((point, i) => [points[i], point]);
-}
-
 /** All are wound alike, so that where two overlap they do not cancel. */
 export function fillsPath(polygons: readonly Polygon<'screen'>[], area: Area): string {
   let d = '';

@@ -1,12 +1,12 @@
 import { toScreen } from '@/lib/geometry/camera';
 import type { ScreenPoint } from '@/lib/geometry/point';
 import { edgesOf } from '@/lib/geometry/polygon';
-import type { Segment } from '@/lib/geometry/segment';
+import { segmentsAlong, type Segment } from '@/lib/geometry/segment';
 import { doorSegment } from '@/lib/vastu/door';
 import type { Door } from '@/types/project';
 import type { Shape } from '@/types/scene';
 
-import { discsPath, fillsPath, hatchPath, linesPath, segmentsAlong } from './paths';
+import { discsPath, fillsPath, hatchPath, linesPath } from './paths';
 import { onScreen, type Stage } from './stage';
 import { MARK_RADIUS, shapesOf } from './styles';
 

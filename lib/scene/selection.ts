@@ -1,12 +1,13 @@
 import { reachOf } from '@/lib/geometry/box';
 import { toScreen } from '@/lib/geometry/camera';
 import { distance, heading, leftOf, moved, type Point } from '@/lib/geometry/point';
+import { segmentsAlong } from '@/lib/geometry/segment';
 import { stretchesByPada, type Stretch, type Wall } from '@/lib/vastu/walls';
 import type { Shape } from '@/types/scene';
 
 import { cellsFrom } from './band';
 import { beside, keepClear, place, type LabelStyle } from './label-layout';
-import { discsPath, fillsPath, linesPath, segmentsAlong } from './paths';
+import { discsPath, fillsPath, linesPath } from './paths';
 import { marksOf, onScreen, type GridStage } from './stage';
 import { COLOUR, MARK_RADIUS, shapesOf } from './styles';
 import { captionOf } from './text-size';

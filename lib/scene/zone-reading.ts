@@ -27,7 +27,7 @@ export type StretchReading = {
   span: string;
 };
 
-export function areaText(areaPx: number, { words, unit, metresPerPx }: Measuring): string | null {
+export function areaText(areaPx: number, { words, unit, metresPerPx }: Omit<Measuring, 'floorAreaPx'>): string | null {
   return metresPerPx === null ? null : formatArea(areaPx * metresPerPx ** 2, unit, words);
 }
 
