@@ -1,7 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const PURE = 'lib/{geometry,vastu,detect,editor,scene,report,units,i18n,theme,validations,constants,utils}';
+const PURE =
+  'lib/{geometry,vastu,detect,editor,readings,text,scene,report,units,i18n,theme,validations,constants,utils}';
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**', 'bench/**'];
 
 const FRAMEWORKS = ['react', 'react-*', 'expo', 'expo-*', '@expo*/**', '@react-native*/**', 'zustand', '@tanstack/*'];

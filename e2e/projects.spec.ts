@@ -180,7 +180,7 @@ test('workspace: unreadable records are reported above the list, and kept until 
   await page.evaluate(() => {
     localStorage.setItem('vastu:project:plan1', '{"formatVersion":1,"proj');
     localStorage.removeItem('vastu:project:plan2');
-    localStorage.setItem('vastu:project:plan3', '{"formatVersion":2}');
+    localStorage.setItem('vastu:project:plan3', '{"formatVersion":3}');
   });
   const before = { files: await storedFileSizes(page), values: await storedValues(page) };
   await page.reload();

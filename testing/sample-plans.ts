@@ -35,11 +35,12 @@ export const doorOn = (edgeIndex: number, t0: number, t1: number, number = 1): D
 
 export const exclusionOf = (points: Plan['points'], label = 'Shaft') => ({ id: label, label, points });
 
-export const detailOf = (category: Detail['category'], points: Plan['points'], label = ''): Detail => ({
+export const detailOf = (category: Detail['category'], points: Plan['points'], label = '', number = 1): Detail => ({
   id: `${category}-${label}`,
   kind: points.length === 1 ? 'pin' : 'room',
   category,
   label,
+  number,
   points,
 });
 

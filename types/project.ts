@@ -9,6 +9,8 @@ export type Detail = Project['details'][number];
 export type DetailCategory = Detail['category'];
 export type Layers = Project['layers'];
 export type LabelLanguage = Project['labelLang'];
+export type PadaMethod = Project['padaMethod'];
+export type ExportChoices = Project['exportChoices'];
 export type ProjectStatus = 'draft' | 'ready';
 
 export type ExportRecord = z.infer<typeof exportRecordSchema>;

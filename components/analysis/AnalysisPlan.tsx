@@ -6,7 +6,7 @@ import type { Size } from '@/lib/geometry/box';
 import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
 import { buildScene } from '@/lib/scene/build-scene';
 import { frameGrid } from '@/lib/scene/framing';
-import type { PadaReading } from '@/lib/scene/readings';
+import type { PadaReading } from '@/lib/readings/readings';
 import { padaAt, type Grid } from '@/lib/vastu/grid';
 import type { PadaCode } from '@/lib/vastu/names';
 import type { PlanTouch } from '@/types/plan-touch';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DirectionReading } from '@/lib/scene/readings';
+import type { DirectionReading } from '@/lib/readings/readings';
 
 import { ReadingList } from './ReadingList';
 import { ReadingRow } from './ReadingRow';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/lib/hooks/use-palette';
-import type { DoorReading } from '@/lib/scene/readings';
+import type { DoorReading } from '@/lib/readings/readings';
 
 /** Which pada the door is in, and how sure that is. A tap opens that pada. */
 export function DoorCard({ door, onPress }: { door: DoorReading; onPress: () => void }): ReactElement {

@@ -8,7 +8,7 @@ import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/lib/hooks/use-palette';
 import { useLabelWords } from '@/lib/hooks/use-workspace';
-import type { PadaReading } from '@/lib/scene/readings';
+import type { PadaReading } from '@/lib/readings/readings';
 import { SPACE } from '@/lib/theme/measures';
 import { padaAfter, type PadaCode } from '@/lib/vastu/names';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Text } from '@/components/ui/Text';
-import type { PadaReading, Readings } from '@/lib/scene/readings';
+import type { PadaReading, Readings } from '@/lib/readings/readings';
 import type { PadaCode } from '@/lib/vastu/names';
 
 import { PadaCard } from './PadaCard';

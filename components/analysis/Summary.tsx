@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ToolName } from '@/lib/editor/work';
 import { useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
-import type { Readings } from '@/lib/scene/readings';
+import type { Readings } from '@/lib/readings/readings';
 import type { PadaCode } from '@/lib/vastu/names';
 
 import { DoorCard } from './DoorCard';

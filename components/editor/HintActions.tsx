@@ -9,7 +9,7 @@ import { deleteItem, selectedIn, selectedItem } from '@/lib/editor/items';
 import { acceptBoundary, replacingLosesWork } from '@/lib/editor/tools/boundary';
 import { redraw, sketchOf } from '@/lib/editor/work';
 import { useEditorState, useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
-import { nameOf } from '@/lib/vastu/wording';
+import { nameOf } from '@/lib/readings/wording';
 
 /** The buttons beside the hint: whatever can be done about what it says. */
 export function HintActions(): ReactElement | null {

@@ -6,9 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import type { ExportChoices } from '@/lib/export/export-report';
-import { PAGE_SIZES } from '@/lib/report/paper';
-import { EXPORT_FORMATS } from '@/lib/validations/project';
+import { EXPORT_FORMATS, PAGE_SIZES } from '@/lib/validations/project';
+import type { ExportChoices } from '@/types/project';
 
 type Props = { choices: ExportChoices; onChange(change: Partial<ExportChoices>): void };
 

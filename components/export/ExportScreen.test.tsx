@@ -20,7 +20,7 @@ import { disk, trapWrite, wipeDisk } from '@/testing/doubles/phone-disk';
 import { exportLog, leftoversBesideFonts, resetExportLog } from '@/testing/doubles/phone-exports';
 import { media, resetMedia } from '@/testing/doubles/phone-media';
 import { layOutPicture } from '@/testing/doubles/view-shot';
-import formatOne from '@/testing/fixtures/stored-format-1.json';
+import { STORED_PROJECT } from '@/testing/stored-project';
 import { newPlan, storedFiles, storedValues } from '@/testing/phone-storage';
 
 import { ExportScreen } from './ExportScreen';
@@ -52,7 +52,7 @@ async function openExport() {
   new File(plan.scratchImageUri).write(await drawPlan({ width: 240, height: 240 }).jpeg().toBuffer());
   const { id, planFileUri, thumbnailUri } = await projects.create(plan);
   [plan.scratchImageUri, plan.scratchThumbnailUri].forEach((uri) => new File(uri).delete());
-  const project = { ...formatOne.project, id, planFileUri, thumbnailUri, ...SMALL_FLAT };
+  const project = { ...STORED_PROJECT, id, planFileUri, thumbnailUri, ...SMALL_FLAT };
   await projects.save(project);
   const openProject = createOpenProject(project);
   render(

@@ -6,17 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { ExportChoices } from '@/lib/export/export-report';
 import { useExport, type ExportOutcome } from '@/lib/hooks/use-export';
 import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
 import { reportOf } from '@/lib/report/content';
 import { pictureSheet } from '@/lib/report/sheet';
 import { usePreferences } from '@/lib/stores/preferences';
+import type { ExportChoices } from '@/types/project';
 
 import { ExportOptions } from './ExportOptions';
 import { PictureStage } from './PictureStage';
-
-const FIRST_CHOICES: ExportChoices = { format: 'pdf', notes: true, legend: true, pageSize: 'a4' };
 
 function OutcomeNotice({ outcome }: { outcome: ExportOutcome }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ export function ExportScreen(): ReactElement {
   const words = useLabelWords();
   const project = useOpenProject((open) => open.project);
   const unit = usePreferences((preferences) => preferences.lengthUnit);
-  const [choices, setChoices] = useState(FIRST_CHOICES);
+  const [choices, setChoices] = useState(project.exportChoices);
   const { step, outcome, picture, start, clearOutcome } = useExport();
 
   const isCutShort = useMemo(

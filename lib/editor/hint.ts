@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { LIMITS } from '@/lib/constants/limits';
 import type { Words } from '@/lib/i18n';
-import { areaText } from '@/lib/scene/zone-reading';
+import { areaText } from '@/lib/readings/zone-reading';
 import { doorMidpoint } from '@/lib/vastu/door';
 import { padaAt } from '@/lib/vastu/grid';
-import { nameOf } from '@/lib/vastu/wording';
+import { nameOf } from '@/lib/readings/wording';
 import type { LengthUnit } from '@/types/project';
 
 import { shownWork, type EditorState } from './editor-state';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { STOCK_LABEL } from '@/lib/vastu/wording';
+import { STOCK_LABEL } from '@/lib/readings/wording';
 import type { Drawing } from '@/types/project';
 
 import { redraw, refuse, type ItemList, type Outcome, type Selection, type Work } from './work';

@@ -4,20 +4,18 @@ import { printer } from '@/lib/platform/print';
 import { readReportFonts } from '@/lib/platform/report-fonts';
 import { scratch } from '@/lib/platform/scratch';
 import { shareFile } from '@/lib/platform/share';
-import { reportOf, type Inclusions } from '@/lib/report/content';
+import { reportOf } from '@/lib/report/content';
 import type { Embedded } from '@/lib/report/embedded';
 import type { Figure } from '@/lib/report/figure';
 import { fileStem } from '@/lib/report/file-name';
 import { pageFigure, reportHtml } from '@/lib/report/html';
 import { reportJson } from '@/lib/report/json';
-import type { PageSize } from '@/lib/report/paper';
 import { pictureSheet, wholeSheet, type Sheet } from '@/lib/report/sheet';
 import { reportSvg } from '@/lib/report/svg';
 import { StoreError, type NewExport } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
-import type { ExportFormat, LengthUnit, Project } from '@/types/project';
+import type { ExportChoices, LengthUnit, Project } from '@/types/project';
 
-export type ExportChoices = Inclusions & { format: ExportFormat; pageSize: PageSize };
 export type ExportStep = 'drawing' | 'saving' | 'sharing';
 export type Picture = { sheet: Sheet; image: string | null };
 

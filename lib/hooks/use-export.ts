@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { exportReport, type ExportChoices, type ExportStep } from '@/lib/export/export-report';
+import { exportReport, type ExportStep } from '@/lib/export/export-report';
 import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { StoreError } from '@/lib/storage/project-store';
 import { usePreferences } from '@/lib/stores/preferences';
+import type { ExportChoices } from '@/types/project';
 
 import { useExportPicture, type PictureRequest } from './use-export-picture';
 import { useWorkspace } from './use-workspace';

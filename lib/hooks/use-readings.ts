@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
-import { readingsOf, type Readings } from '@/lib/scene/readings';
+import { readingsOf, type Readings } from '@/lib/readings/readings';
 import { usePreferences } from '@/lib/stores/preferences';
 import { analysePlan } from '@/lib/vastu/analyse';
 import type { Grid } from '@/lib/vastu/grid';

@@ -1,6 +1,6 @@
 import { reportWordsFor, wordsFor, type ReportWords, type Words } from '@/lib/i18n';
 import { legendOf, type LegendEntry } from '@/lib/scene/legend';
-import { readingsOf, type DetailReading, type DoorReading, type Readings } from '@/lib/scene/readings';
+import { readingsOf, type DetailReading, type DoorReading, type Readings } from '@/lib/readings/readings';
 import { analysePlan } from '@/lib/vastu/analyse';
 import type { Grid } from '@/lib/vastu/grid';
 import type { PadaCode } from '@/lib/vastu/names';

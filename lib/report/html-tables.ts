@@ -1,4 +1,4 @@
-import type { DirectionReading, PadaReading } from '@/lib/scene/readings';
+import type { DirectionReading, PadaReading } from '@/lib/readings/readings';
 import type { PadaCode } from '@/lib/vastu/names';
 
 import { present, type Listing, type Report, type Row } from './content';

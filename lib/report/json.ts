@@ -28,6 +28,8 @@ export function reportJson(project: Project, include: Pick<Inclusions, 'notes'>)
       pdfPage: project.pdfPage,
       northDeg,
       northSet,
+      northFacingDeg: project.northFacingDeg,
+      padaMethod: project.padaMethod,
       scaleMetresPerPx: project.scaleMetresPerPx,
       notes: include.notes ? project.notes : '',
       labelLang: project.labelLang,

@@ -1,7 +1,7 @@
 import type { Size } from '@/lib/geometry/box';
+import type { ExportChoices } from '@/types/project';
 
-export const PAGE_SIZES = ['a4', 'letter'] as const;
-export type PageSize = (typeof PAGE_SIZES)[number];
+export type PageSize = ExportChoices['pageSize'];
 
 /** In points, as is the margin. */
 export const PAPER: Record<PageSize, Size> = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };

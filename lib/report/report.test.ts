@@ -5,7 +5,7 @@ import { fitCamera } from '@/lib/geometry/camera';
 import { distanceToSegment, segmentsAlong } from '@/lib/geometry/segment';
 import { wordsFor } from '@/lib/i18n';
 import { onScreen } from '@/lib/scene/stage';
-import formatOne from '@/testing/fixtures/stored-format-1.json';
+import { STORED_PROJECT } from '@/testing/stored-project';
 import { ring } from '@/testing/sample-plans';
 
 import { reportOf } from './content';
@@ -15,14 +15,14 @@ import { pageFigure, reportHtml } from './html';
 import { reportJson } from './json';
 import { pictureScale, pictureSheet, wholeSheet } from './sheet';
 import { WALL_KEY_SIZE, wallKey } from './wall-key';
-import { widthOf, wrapText } from './wrap';
+import { widthOf, wrapText } from '@/lib/text/wrap';
 
 const RUNS = { seed: 5, numRuns: 200 };
 const ALL = { notes: true, legend: true };
 const FACE = { regular: '', bold: '' };
 const EMBEDDED = { fonts: { latin: FACE, devanagari: FACE }, image: 'data:,' };
 
-const projectWith = (change = {}) => ({ ...formatOne.project, labelLang: 'en', ...change });
+const projectWith = (change = {}) => ({ ...STORED_PROJECT, labelLang: 'en', ...change });
 const reportWith = (change = {}, include = ALL) => reportOf(projectWith(change), include, 'feet', new Date(2027, 0, 6));
 const textOf = ({ marks }) => marks.lines.map(({ text }) => text).join(' ');
 const htmlOf = (report) => reportHtml(report, pageFigure(report, 'a4'), EMBEDDED, { size: 'a4', marginsInCss: true });
@@ -103,7 +103,7 @@ describe('the content', () => {
     const room = { width: 540, height: 560 };
     const onPage = figureOf(reportWith({ planWidthPx: 4096, planHeightPx: 4096 }), room).crop.region;
     expect(Math.max(onPage.width, onPage.height)).toBeLessThan(2000);
-    const points = formatOne.project.points.map(({ x, y }) => ({ x: x - 9000, y }));
+    const points = STORED_PROJECT.points.map(({ x, y }) => ({ x: x - 9000, y }));
     expect(figureOf(reportWith({ points }), room).crop).toBeNull();
   });
 });
@@ -187,8 +187,19 @@ describe('the JSON', () => {
   test('has the documented fields, each part naming its project, and no path', () => {
     const text = reportJson(projectWith(), ALL);
     const { analysis, disclaimer, ...json } = JSON.parse(text);
-    const { planFileUri, thumbnailUri, layers, boundary, points, doors, exclusions, details, ...project } =
-      projectWith();
+    const {
+      planFileUri,
+      thumbnailUri,
+      layers,
+      boundary,
+      points,
+      doors,
+      exclusions,
+      details,
+      openShapes,
+      exportChoices,
+      ...project
+    } = projectWith();
     const owned = (item) => ({ ...item, projectId: project.id });
     expect(json).toEqual({
       schemaVersion: 1,

@@ -4,7 +4,7 @@ import { lineHeightFor } from '@/lib/theme/typography';
 import { gap, lineBlock, overlaid, rule, shapesBlock, shifted, stacked, type Block, type Pen } from './blocks';
 import { present, SEPARATOR, type Report, type Row } from './content';
 import { INK, padaTint } from './look';
-import { widthOf, wrapParts, wrapText } from './wrap';
+import { widthOf, wrapParts, wrapText } from '@/lib/text/wrap';
 
 /** Sets one report's text in one size, across one width. */
 type Setting = { report: Report; width: number; fontSize: number };

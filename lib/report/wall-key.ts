@@ -6,7 +6,7 @@ import { emptyLayout, isFree, keepClear, place } from '@/lib/scene/label-layout'
 import { discsPath, linesPath } from '@/lib/scene/paths';
 import { onScreen } from '@/lib/scene/stage';
 import { shapesOf } from '@/lib/scene/styles';
-import { captionOf } from '@/lib/scene/text-size';
+import { captionOf } from '@/lib/text/text-size';
 import type { Wall } from '@/lib/vastu/walls';
 import type { Scene } from '@/types/scene';
 

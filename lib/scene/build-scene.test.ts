@@ -186,7 +186,7 @@ test('details read as their category when unlabelled, and long labels are cut', 
   const details = [detailOf('toilet', ring(100, 100)), detailOf('other', ring(700, 700), 'Very long '.repeat(6))];
   const plan = planOf(SQUARE, { details, exclusions: [exclusionOf(rectangle(600, 100, 200, 200))] });
   const scene = sceneOf(plan, { ...PAGE, language: 'hi', layers: NONE });
-  expect(shown(scene, 'detail').map(({ lines }) => lines[0])).toEqual(['शौचालय', 'Very long Ve…']);
+  expect(shown(scene, 'detail').map(({ lines }) => lines[0])).toEqual(['शौचालय 1', 'Very long Ve…']);
   expect(scene.label('exclusion-Shaft').lines).toEqual(['Shaft']);
   expect(scene.path('exclusionHatch')).toBeDefined();
 });

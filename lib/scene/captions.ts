@@ -2,7 +2,7 @@ import type { Size } from '@/lib/geometry/box';
 import type { Words } from '@/lib/i18n';
 import { DIRECTIONS, PADA_CODES } from '@/lib/vastu/names';
 
-import { captionOf, PADDING, type Caption } from './text-size';
+import { captionOf, PADDING, type Caption } from '@/lib/text/text-size';
 
 /** The grid's own labels in one language. */
 export type GridCaptions = {

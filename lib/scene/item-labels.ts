@@ -6,14 +6,14 @@ import { clipPolygon } from '@/lib/geometry/clip';
 import { between, distance, heading, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
 import { containsPoint, signedArea, type Polygon } from '@/lib/geometry/polygon';
 import { clamp } from '@/lib/geometry/scalar';
-import { nameOf } from '@/lib/vastu/wording';
+import { nameOf } from '@/lib/readings/wording';
 import type { Detail, Exclusion } from '@/types/project';
 
 import { beside, keepClear, place, type LabelStyle } from './label-layout';
 import { doorsOnScreen, pinsOnScreen } from './plan-shapes';
 import { onScreen, type Stage } from './stage';
 import { COLOUR, MARK_RADIUS } from './styles';
-import { captionOf, shortened, type Caption } from './text-size';
+import { captionOf, shortened, type Caption } from '@/lib/text/text-size';
 
 const WIDEST_LABEL = 96;
 /** A wide region's label may be as wide as the region, up to this. */

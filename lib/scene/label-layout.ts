@@ -5,7 +5,7 @@ import type { Label } from '@/types/scene';
 
 import { coversBand, type Band } from './band';
 import type { Area } from './paths';
-import { LABEL_FONT_SIZE, type Caption } from './text-size';
+import { LABEL_FONT_SIZE, type Caption } from '@/lib/text/text-size';
 
 export type LabelStyle = Pick<Label, 'bold' | 'colour' | 'background'>;
 

@@ -8,7 +8,7 @@ import { freeCorner, isFree, keepClear, place } from './label-layout';
 import { discsPath, fillsPath, type Area } from './paths';
 import type { GridStage } from './stage';
 import { COLOUR, shapesOf } from './styles';
-import { captionOf } from './text-size';
+import { captionOf } from '@/lib/text/text-size';
 
 const NORTH_STYLE = { ...DIRECTION_STYLE, colour: COLOUR.ink };
 const COMPASS_RADIUS = 22;

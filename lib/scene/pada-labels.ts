@@ -10,7 +10,7 @@ import { nearestFree, place, type LabelStyle } from './label-layout';
 import { linesPath } from './paths';
 import { marksOf, type GridStage } from './stage';
 import { COLOUR, shapesOf, SIDE_TINTS } from './styles';
-import type { Caption } from './text-size';
+import type { Caption } from '@/lib/text/text-size';
 import { wedgeSpots } from './wedge-spots';
 
 const IN_BAND: LabelStyle = { bold: false, colour: COLOUR.ink };

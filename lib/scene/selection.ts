@@ -10,7 +10,7 @@ import { beside, keepClear, place, type LabelStyle } from './label-layout';
 import { discsPath, fillsPath, linesPath } from './paths';
 import { marksOf, onScreen, type GridStage } from './stage';
 import { COLOUR, MARK_RADIUS, shapesOf } from './styles';
-import { captionOf } from './text-size';
+import { captionOf } from '@/lib/text/text-size';
 
 const WALL_NUMBER: LabelStyle = { bold: true, colour: COLOUR.paper, background: COLOUR.selected };
 const CORNER_ROOM = MARK_RADIUS.corner + 2.5;

@@ -16,6 +16,8 @@ export function blankProject(plan: NewPlan): ProjectContent {
     planHeightPx,
     northDeg: 0,
     northSet: false,
+    northFacingDeg: null,
+    padaMethod: 'rectangle',
     scaleMetresPerPx: null,
     notes: '',
     layers: { directions: true, padas: true, brahmasthan: true },
@@ -24,5 +26,7 @@ export function blankProject(plan: NewPlan): ProjectContent {
     doors: [],
     exclusions: [],
     details: [],
+    openShapes: { exclusion: [], room: [] },
+    exportChoices: { format: 'pdf', notes: true, legend: true, pageSize: 'a4' },
   };
 }

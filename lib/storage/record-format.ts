@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { exportRecordSchema, projectSchema } from '@/lib/validations/project';
 
+import { fromFormatOne } from './migrations';
 import { StoreError } from './project-store';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 // Android writes a longer row without complaint, and then cannot read it back.
 const MOST_RECORD_CHARACTERS = 1_800_000;
@@ -25,8 +26,9 @@ export function encodeRecord(record: ProjectRecord): string {
 export function decodeRecord(id: string, text: string): Decoded {
   try {
     const json: unknown = JSON.parse(text);
-    if (versionSchema.parse(json).formatVersion > FORMAT_VERSION) return 'too-new';
-    const record = recordSchema.parse(json);
+    const { formatVersion } = versionSchema.parse(json);
+    if (formatVersion > FORMAT_VERSION) return 'too-new';
+    const record = recordSchema.parse(formatVersion === 1 ? fromFormatOne(json) : json);
     return record.project.id === id ? record : 'corrupt';
   } catch {
     return 'corrupt';

@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const tooNew = () => text.replace('"formatVersion":1', '"formatVersion":2');
+const tooNew = () => text.replace('"formatVersion":2', '"formatVersion":3');
 
 it.each([
   ['cut short', 'corrupt', () => text.slice(0, 100)],
@@ -146,6 +146,6 @@ it('opens a project stored in format 1, and keeps its files', async () => {
   for (const path of paths) await files.writeText(path, 'content');
   await keyValue.setItem(`vastu:project:${stored.id}`, JSON.stringify(formatOne));
 
-  expect(await startApp().get(stored.id)).toEqual(stored);
+  expect(await startApp().get(stored.id)).toMatchObject({ ...stored, padaMethod: 'rectangle' });
   expect([...storedFiles().keys()]).toEqual(expect.arrayContaining(paths));
 });

@@ -15,6 +15,8 @@ const preferencesSchema = z.object({
   theme: z.enum(THEMES).catch('system'),
   labelLang: z.enum(LABEL_LANGUAGES).catch('en'),
   lengthUnit: z.enum(LENGTH_UNITS).catch('feet'),
+  /** A few lines that head each report. */
+  preparedBy: z.string().catch(''),
 });
 
 type Preferences = z.infer<typeof preferencesSchema>;

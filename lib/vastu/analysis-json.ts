@@ -6,7 +6,7 @@ import { wordsFor } from '@/lib/i18n';
 import type { Analysis, DoorHit } from './analyse';
 import { sideOf, type Direction, type PadaCode, type Side } from './names';
 import type { WarningCode } from './warnings';
-import { warningSentence } from './wording';
+import { warningSentence } from '@/lib/readings/wording';
 
 type PadaJson = { side: Side; index: number };
 

@@ -25,11 +25,15 @@ const without = (points: Point[], index: number): Point[] => points.filter((_, i
 
 /** A detail exists only once its category is chosen. */
 function askAboutDetail(context: ToolContext, kind: Detail['kind'], points: Point[]): Outcome {
-  return { question: { about: 'detail', detail: { id: context.newId(), kind, points, label: '', category: 'other' } } };
+  const detail: Detail = { id: context.newId(), kind, points, label: '', category: 'other', number: 1 };
+  return { question: { about: 'detail', detail } };
 }
 
 export function saveDetail(work: Work, detail: Detail): Outcome {
-  return putItem(detail.kind === 'room' ? { ...work, sketch: null } : work, 'details', detail);
+  const others = work.drawing.details.filter(({ id, category }) => id !== detail.id && category === detail.category);
+  const taken = others.map(({ number }) => number);
+  const number = taken.includes(detail.number) ? Math.max(...taken) + 1 : detail.number;
+  return putItem(detail.kind === 'room' ? { ...work, sketch: null } : work, 'details', { ...detail, number });
 }
 
 function sketchOutline(context: ToolContext, tool: AreaTool): Outline {

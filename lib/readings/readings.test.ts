@@ -67,7 +67,7 @@ test('a pada reads in feet, in metres, or in shares without a scale', () => {
     area: '28.1 sq ft',
     share: '3.1%',
     doors: ['Door 1 (25%)'],
-    details: ['Kitchen'],
+    details: ['Kitchen 1'],
     stretches: [{ wall: 'Wall 1, facing N', span: `11'3" to 15'0" from its W corner` }],
   });
   expect(padaOf(read(plan, { scale: 0.01, unit: 'metres' }), 'S3')).toMatchObject({
@@ -99,7 +99,7 @@ test("warnings name their causes, and leave users' text as it was typed", () => 
   expect(read(plan).warnings).toEqual([
     'Irregular shape: grid is fitted to bounding rectangle',
     'An exclusion overlaps the Brahmasthan: {{more}} $t(doors) <b>',
-    'A toilet overlaps the Brahmasthan: Toilet, WC 2, WC 3, WC 4, WC 5 and 2 more',
+    'A toilet overlaps the Brahmasthan: Toilet 1, WC 2, WC 3, WC 4, WC 5 and 2 more',
   ]);
 });
 

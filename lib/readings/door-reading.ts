@@ -3,7 +3,7 @@ import type { Words } from '@/lib/i18n';
 import { formatDegrees, wholePercents } from '@/lib/units/format';
 import type { DoorHit } from '@/lib/vastu/analyse';
 import { padaAfter, sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
-import { nameOf } from '@/lib/vastu/wording';
+import { nameOf } from '@/lib/readings/wording';
 
 export type DoorReading = {
   id: string;

@@ -1,7 +1,7 @@
 import type { Words } from '@/lib/i18n';
 import type { Detail, Door, Exclusion } from '@/types/project';
 
-import type { Warning } from './warnings';
+import type { Warning } from '@/lib/vastu/warnings';
 
 const MOST_NAMED = 5;
 
@@ -12,7 +12,7 @@ const NUMBERED = /^(\w+) (\d+)$/;
 /** Its label or, without one, what it is. */
 export function nameOf(item: Door | Exclusion | Detail, words: Words): string {
   const label = item.label.trim();
-  if ('category' in item) return label || words(`category.${item.category}`);
+  if ('category' in item) return label || `${words(`category.${item.category}`)} ${item.number}`;
   const kind = 'points' in item ? 'exclusion' : 'door';
   const [, word, number] = NUMBERED.exec(label) ?? [];
   return word === STOCK_LABEL[kind] ? `${words(kind)} ${number}` : label || words(kind);

@@ -2,7 +2,7 @@ import type { Words } from '@/lib/i18n';
 import { formatDegrees } from '@/lib/units/format';
 import type { Analysis, DetailHit } from '@/lib/vastu/analyse';
 import { sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
-import { nameOf, warningSentence } from '@/lib/vastu/wording';
+import { nameOf, warningSentence } from '@/lib/readings/wording';
 import type { DetailCategory, LengthUnit, Project } from '@/types/project';
 
 import { doorReading, sideName, type DoorReading } from './door-reading';

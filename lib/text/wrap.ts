@@ -1,4 +1,4 @@
-import { captionOf, LABEL_FONT_SIZE, PADDING, shortened } from '@/lib/scene/text-size';
+import { captionOf, LABEL_FONT_SIZE, PADDING, shortened } from '@/lib/text/text-size';
 
 /** Never less than the text's width in either of the app's fonts. */
 export function widthOf(text: string, fontSize: number): number {
