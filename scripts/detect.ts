@@ -1,19 +1,13 @@
 // Prints one JSON line for each image named: the outline that the app would propose, in the image's own pixels.
-import { detectBoundary } from '@/lib/detect/detect-boundary';
-import { runToEnd } from '@/lib/detect/testing/run-to-end';
-import { readWorkingPixels } from '@/scripts/support/working-pixels';
+import { proposeBoundary } from '@/lib/detect/proposal';
+import { planPixelsOf } from '@/scripts/support/plan-pixels';
 
 async function main(): Promise<void> {
   for (const file of process.argv.slice(2)) {
-    const { pixels, original } = await readWorkingPixels(file);
+    const plan = await planPixelsOf(file);
     const start = performance.now();
-    const outline = runToEnd(detectBoundary(pixels));
-    const ms = Math.round(performance.now() - start);
-    const polygon = outline?.map(({ x, y }) => ({
-      x: (x * original.width) / pixels.width,
-      y: (y * original.height) / pixels.height,
-    }));
-    console.log(JSON.stringify({ file, polygon: polygon ?? null, ms }));
+    const { outline } = await proposeBoundary(plan, { x: 0, y: 0, ...plan.page }, async () => {});
+    console.log(JSON.stringify({ file, polygon: outline, ms: Math.round(performance.now() - start) }));
   }
 }
 
