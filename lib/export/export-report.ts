@@ -1,5 +1,6 @@
 import { files } from '@/lib/platform/files';
 import { reportImage } from '@/lib/platform/images';
+import { outbox } from '@/lib/platform/outbox/outbox';
 import { printer } from '@/lib/platform/print';
 import { readReportFonts } from '@/lib/platform/report-fonts';
 import { scratch } from '@/lib/platform/scratch';
@@ -67,20 +68,30 @@ async function draw({ project, choices, unit, capture, signal }: ExportJob): Pro
   }
 }
 
-/** Draws, stores and shares a report. Gives its file's name, or null if no file came to the app. */
-export async function exportReport(job: ExportJob): Promise<string | null> {
+/**
+ * Draws, stores and shares a report, or gives null if no file came to the app.
+ * One that cannot be stored is shared all the same: it may be the only way out for work that could not be saved.
+ */
+export async function exportReport(job: ExportJob): Promise<{ fileName: string; isKept: boolean } | null> {
   const { project, choices, onStep, signal } = job;
   const { format } = choices;
   const content = await draw(job);
   if (!content) return null;
 
-  onStep('saving');
-  const name = `${fileStem(project)}.${format}`;
-  const { fileUri } = await projects.addExport(project.id, { format, fileName: name, content }).finally(() => {
-    if ('scratchUri' in content) scratch.remove(content.scratchUri);
-  });
+  try {
+    onStep('saving');
+    const name = `${fileStem(project)}.${format}`;
+    const kept = await projects.addExport(project.id, { format, fileName: name, content }).catch(() => null);
+    if (signal.aborted) return null;
 
-  onStep('sharing');
-  if (!signal.aborted) await shareFile(await files.uriOf(fileUri), { name, format });
-  return name;
+    if (kept) {
+      onStep('sharing');
+      await shareFile(await files.uriOf(kept.fileUri), { name, format });
+    } else {
+      await outbox.send(content, { name, format });
+    }
+    return { fileName: name, isKept: kept !== null };
+  } finally {
+    if ('scratchUri' in content) scratch.remove(content.scratchUri);
+  }
 }

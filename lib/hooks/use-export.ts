@@ -5,6 +5,7 @@ import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { StoreError } from '@/lib/storage/project-store';
 import { usePreferences } from '@/lib/stores/preferences';
+import { showToast } from '@/lib/stores/toast';
 import type { ExportChoices } from '@/types/project';
 
 import { useExportPicture, type PictureRequest } from './use-export-picture';
@@ -27,8 +28,8 @@ const DOUBLE_TAP_MS = 500;
 const pause = (ms: number): Promise<void> => new Promise((resume) => setTimeout(resume, ms));
 
 function failureMessage(error: unknown, reached: ExportStep): string {
-  if (!(error instanceof StoreError) || error.fault === 'write-failed') return i18n.t(`export.failed.${reached}`);
-  return i18n.t(error.fault === 'plan-missing' ? 'export.failed.planMissing' : `projects.fault.${error.fault}`);
+  const lacksImage = error instanceof StoreError && error.fault === 'plan-missing';
+  return i18n.t(`export.failed.${lacksImage ? 'planMissing' : reached}`);
 }
 
 /** Exports the open project, one report at a time. */
@@ -53,7 +54,10 @@ export function useExport(): Exporting {
     const { project } = openProject.getState();
     const unit = usePreferences.getState().lengthUnit;
     return exportReport({ project, choices, unit, capture, onStep, signal }).then(
-      (fileName) => ({ fileName }),
+      (report) => {
+        if (report?.isKept === false) showToast({ tone: 'danger', message: i18n.t('project.reportNotKept') });
+        return { fileName: report?.fileName ?? null };
+      },
       (error: unknown) => ({ failure: failureMessage(error, reached) }),
     );
   }

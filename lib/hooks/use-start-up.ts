@@ -6,6 +6,7 @@ import { loadAsync, type FontSource } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { outbox } from '@/lib/platform/outbox/outbox';
 import { usePreferences } from '@/lib/stores/preferences';
 
 const TEXT_FONTS = {
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 export function useStartUp(iconFont: Record<string, FontSource>): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
+    outbox.empty();
     const loads = [loadAsync({ ...TEXT_FONTS, ...iconFont }), usePreferences.persist.rehydrate()];
     void Promise.allSettled(loads).then(() => {
       setReady(true);

@@ -10,3 +10,10 @@ export function newScratchFile(): File {
   folder.create({ intermediates: true, idempotent: true });
   return new File(folder, `${Date.now()}-${made++}`);
 }
+
+/** What cannot be removed now is left for the next sweep, and must not fail the work that is done. */
+export function removeIfPossible(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {}
+}

@@ -1,19 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { SCRATCH_FOLDER } from './scratch-folder';
+import { removeIfPossible, SCRATCH_FOLDER } from './scratch-folder';
 import type { Scratch } from './scratch.types';
 
 // Where each library puts its output in the cache. PDF pages and Android's captured views lie loose.
 const FOLDERS = [SCRATCH_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
 const LOOSE_FILE = /-thumbnail-\d+-\d+\.jpg$|^ReactNative-snapshot-image/;
-
-/** What cannot be removed now is left for the next sweep, and must not fail the work that is done. */
-function removeIfPossible(entry: File | Directory): void {
-  try {
-    entry.delete();
-  } catch {}
-}
 
 export const scratch: Scratch = {
   sizeOf: async (uri) => new File(uri).size,

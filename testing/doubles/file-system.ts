@@ -35,7 +35,7 @@ abstract class Entry {
 
   abstract get exists(): boolean;
 
-  protected assertExists() {
+  assertExists() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
   }
 }
@@ -106,9 +106,13 @@ export class File extends Entry {
     target.write(bytes);
   }
 
+  /** A rename: atomic, and it needs no room. */
   async move(target: File) {
-    await this.copy(target);
-    this.delete();
+    await Promise.resolve();
+    const [bytes, from, to] = [this.bytesSync(), this.path, target.path];
+    if (target.exists) throw new Error(`${target.uri} already exists`);
+    target.parentDirectory.assertExists();
+    writeToDisk(`move to ${to}`, { whole: () => disk.files.set(to, bytes).delete(from), needsRoom: false });
     this.uri = target.uri;
   }
 

@@ -1,0 +1,18 @@
+import { scratch } from '@/lib/platform/scratch';
+import { blobAt } from '@/lib/platform/scratch-blobs';
+import { shareFile } from '@/lib/platform/share';
+
+import type { Outbox } from './outbox.types';
+
+let lastSent = '';
+
+export const outbox: Outbox = {
+  async send(content, file) {
+    outbox.empty();
+    lastSent = URL.createObjectURL('text' in content ? new Blob([content.text]) : await blobAt(content.scratchUri));
+    if ('scratchUri' in content) scratch.remove(content.scratchUri);
+    await shareFile(lastSent, file);
+  },
+
+  empty: () => URL.revokeObjectURL(lastSent),
+};
