@@ -3,7 +3,9 @@ import { array, constantFrom, double, integer, oneof, record, tuple } from 'fast
 
 import { pointAtAngle } from '@/lib/geometry/angle';
 import { polygonFault } from '@/lib/geometry/polygon';
-import type { Detail, Door, Plan } from '@/types/project';
+import { PADA_METHODS } from '@/lib/validations/project';
+import type { MarkedPlan } from '@/lib/vastu/marked-plan';
+import type { Detail, Door } from '@/types/project';
 
 /** ring(x0, y0, x1, y1, ...) */
 export const ring = (...numbers: number[]) => numbers.flatMap((x, i) => (i % 2 ? [] : [{ x, y: numbers[i + 1] }]));
@@ -16,8 +18,9 @@ export const L_SHAPE = ring(0, 0, 500, 0, 500, 400, 1000, 400, 1000, 900, 0, 900
 export const U_SHAPE = ring(0, 0, 200, 0, 200, 700, 800, 700, 800, 0, 1000, 0, 1000, 900, 0, 900);
 export const NARROW = rectangle(0, 0, 200, 1000);
 
-export const planOf = (points: Plan['points'], rest: Partial<Plan> = {}): Plan => ({
+export const planOf = (points: MarkedPlan['points'], rest: Partial<MarkedPlan> = {}): MarkedPlan => ({
   northDeg: 0,
+  padaMethod: 'rectangle',
   points,
   doors: [],
   exclusions: [],
@@ -33,9 +36,14 @@ export const doorOn = (edgeIndex: number, t0: number, t1: number, number = 1): D
   t1,
 });
 
-export const exclusionOf = (points: Plan['points'], label = 'Shaft') => ({ id: label, label, points });
+export const exclusionOf = (points: MarkedPlan['points'], label = 'Shaft') => ({ id: label, label, points });
 
-export const detailOf = (category: Detail['category'], points: Plan['points'], label = '', number = 1): Detail => ({
+export const detailOf = (
+  category: Detail['category'],
+  points: MarkedPlan['points'],
+  label = '',
+  number = 1,
+): Detail => ({
   id: `${category}-${label}`,
   kind: points.length === 1 ? 'pin' : 'room',
   category,
@@ -80,15 +88,16 @@ export const anyBetween = (min: number, max: number) => double({ min, max, noNaN
 
 export const anyPlan = record({
   northDeg: anyNorth,
+  padaMethod: constantFrom(...PADA_METHODS),
   points: outline,
   doors: array(tuple(integer({ min: 0, max: 99 }), integer({ min: 0, max: 6 }), integer({ min: 1, max: 4 })), {
     maxLength: 5,
   }),
   exclusions: array(patch, { maxLength: 3 }),
   details: array(tuple(constantFrom('toilet', 'stairs', 'kitchen'), oneof(pin, patch)), { maxLength: 4 }),
-}).map(({ northDeg, points, doors, exclusions, details }) =>
+}).map(({ points, doors, exclusions, details, ...rest }) =>
   planOf(points, {
-    northDeg,
+    ...rest,
     doors: doors.map(([edge, from, width], i) => doorOn(edge % points.length, from / 10, (from + width) / 10, i + 1)),
     exclusions: exclusions.map((corners, i) => exclusionOf(corners, `Shaft ${i + 1}`)),
     details: details.map(([category, corners], i) => detailOf(category, corners, `Detail ${i + 1}`)),

@@ -12,9 +12,11 @@ import { drawPlan, rectangle } from '@/e2e/support/fixtures';
 import { WorkspaceContext } from '@/lib/hooks/use-workspace';
 import { i18n, wordsFor } from '@/lib/i18n';
 import { files } from '@/lib/platform/files';
+import { outbox } from '@/lib/platform/outbox/outbox';
 import { projects } from '@/lib/storage/projects';
 import { createEditor } from '@/lib/stores/editor';
 import { createOpenProject } from '@/lib/stores/open-project';
+import { useToast } from '@/lib/stores/toast';
 import { File } from '@/testing/doubles/file-system';
 import { disk, trapWrite, wipeDisk } from '@/testing/doubles/phone-disk';
 import { exportLog, leftoversBesideFonts, resetExportLog } from '@/testing/doubles/phone-exports';
@@ -199,16 +201,18 @@ test.each([
   expect(exportedFiles()).toHaveLength(1);
 });
 
-test('a disk that fills while the file is copied is reported, and leaves no part of it', async () => {
+test('a report that the disk has no room to keep is shared all the same, and leaves no part of a copy', async () => {
   const project = await openExport();
   await exportAs('PDF');
   const lastPrint = disk.writes.findLastIndex((write) => /^write .*Print/.test(write));
   const copy = disk.writes.findIndex((write) => /^write .*exports/.test(write));
   // The second time, the folder of all exports is there already.
   media.onCall = (name) => name === 'printToFileAsync' && trapWrite(copy - lastPrint - 1, 'fail');
-  await exportAs('PDF', /storage may be full/);
+  await exportAs('PDF');
+  expect(useToast.getState().toast.message).toMatch(/no copy could be kept/);
   expect(disk.writes[disk.trap.at]).toMatch(/^write .*exports.*\.pdf$/);
-  expect([exportedFiles().length, (await exportRecords(project)).length, exportLog.shared.length]).toEqual([1, 1, 1]);
+  expect([exportedFiles().length, (await exportRecords(project)).length, exportLog.shared.length]).toEqual([1, 1, 2]);
+  outbox.empty();
 });
 
 test('without its image, a plan says so and still exports JSON', async () => {

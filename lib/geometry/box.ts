@@ -51,3 +51,18 @@ export function reachOf<S extends Space>({ width, height }: Size, way: Point<S>)
 export function centresIn<S extends Space>(box: Box<S>, { width, height }: Size): Box<S> {
   return { x: box.x + width / 2, y: box.y + height / 2, width: box.width - width, height: box.height - height };
 }
+
+/**
+ * Where the ray from (0, 0) through `way` leaves a box that holds (0, 0): on which side, clockwise from the top, and
+ * how far along that side, from 0 to 1.
+ */
+export function exitFrom({ x, y, width, height }: Box, way: Point): { side: number; along: number } {
+  const toLeftOrRight = Math.abs((way.x > 0 ? x + width : x) / way.x);
+  const toTopOrBottom = Math.abs((way.y > 0 ? y + height : y) / way.y);
+  if (toTopOrBottom <= toLeftOrRight) {
+    const fromLeft = (way.x * toTopOrBottom - x) / width;
+    return way.y > 0 ? { side: 2, along: 1 - fromLeft } : { side: 0, along: fromLeft };
+  }
+  const fromTop = (way.y * toLeftOrRight - y) / height;
+  return way.x > 0 ? { side: 1, along: fromTop } : { side: 3, along: 1 - fromTop };
+}

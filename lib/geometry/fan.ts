@@ -1,4 +1,4 @@
-import type { Point } from './point';
+import { between, type Point } from './point';
 import type { Polygon } from './polygon';
 import { clamp, TOLERANCE } from './scalar';
 import type { Segment } from './segment';
@@ -25,7 +25,7 @@ function nextWedge({ through }: Fan, wedge: number, sweep: number): number {
 }
 
 /** Cuts a segment at the rays that it crosses. */
-export function piecesOf(fan: Fan, segment: Segment): Piece[] {
+export function cutByRays(fan: Fan, segment: Segment): Piece[] {
   const { centre, wedgeAt } = fan;
   const [a, b] = segment;
   const runX = b.x - a.x;
@@ -50,6 +50,20 @@ export function piecesOf(fan: Fan, segment: Segment): Piece[] {
   for (; wedge !== last; wedge = nextWedge(fan, wedge, sweep)) cutAt(Math.min(1, leavesAt(fan, wedge, a, b, sweep)));
   cutAt(1);
   return pieces;
+}
+
+/** Cuts a path at the rays that it crosses, into runs that each lie in one wedge. */
+export function runsByWedge(fan: Fan, path: readonly Point[]): { wedge: number; path: Point[] }[] {
+  const runs: { wedge: number; path: Point[] }[] = [];
+  for (let i = 1; i < path.length; i++) {
+    const a = path[i - 1];
+    const b = path[i];
+    for (const { wedge, t0, t1 } of cutByRays(fan, [a, b])) {
+      if (wedge !== runs[runs.length - 1]?.wedge) runs.push({ wedge, path: [between(a, b, t0)] });
+      runs[runs.length - 1].path.push(between(a, b, t1));
+    }
+  }
+  return runs;
 }
 
 /**

@@ -12,8 +12,9 @@ import { useLabelWords, useOpenProject } from './use-workspace';
 /** The open project's analysis, in words. Typing notes or switching layers does not work it out again. */
 export function useReadings(): { plan: Plan; grid: Grid; readings: Readings } {
   const plan = useOpenProject(
-    useShallow(({ project: { northDeg, points, doors, exclusions, details } }) => ({
+    useShallow(({ project: { northDeg, padaMethod, points, doors, exclusions, details } }) => ({
       northDeg,
+      padaMethod,
       points,
       doors,
       exclusions,

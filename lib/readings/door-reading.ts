@@ -1,7 +1,7 @@
 import type { ImageAngle } from '@/lib/geometry/angle';
 import type { Words } from '@/lib/i18n';
 import { formatDegrees, wholePercents } from '@/lib/units/format';
-import type { DoorHit } from '@/lib/vastu/analyse';
+import type { DoorHit } from '@/lib/vastu/door-hit';
 import { padaAfter, sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
 import { nameOf } from '@/lib/readings/wording';
 
@@ -47,7 +47,8 @@ function closeToText({ northSlack }: DoorHit, words: Words): string | null {
 }
 
 export function doorReading(hit: DoorHit, northDeg: ImageAngle, words: Words): DoorReading {
-  const { door, direction, pada, northSlack, chakraPada } = hit;
+  const { door, direction, pada, northSlack } = hit;
+  const chakraPada = hit.padaBy['equal-angle'];
   const percents = wholePercents(hit.shares.map(({ share }) => share));
   const shareParts = hit.shares
     .map((each, i) => ({ pada: each.pada, percent: percents[i] }))

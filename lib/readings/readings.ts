@@ -1,6 +1,7 @@
 import type { Words } from '@/lib/i18n';
 import { formatDegrees } from '@/lib/units/format';
-import type { Analysis, DetailHit } from '@/lib/vastu/analyse';
+import type { Analysis } from '@/lib/vastu/analyse';
+import type { DetailHit } from '@/lib/vastu/detail-hit';
 import { sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
 import { nameOf, warningSentence } from '@/lib/readings/wording';
 import type { DetailCategory, LengthUnit, Project } from '@/types/project';

@@ -2,7 +2,7 @@ import type { Words } from '@/lib/i18n';
 import { formatArea, formatDegrees, formatLength, formatPercent } from '@/lib/units/format';
 import type { Zone } from '@/lib/vastu/analyse';
 import { directionOf } from '@/lib/vastu/grid';
-import type { Stretch } from '@/lib/vastu/walls';
+import type { Stretch } from '@/lib/vastu/perimeter';
 import type { LengthUnit } from '@/types/project';
 
 /** How plan pixels are put into words. */
@@ -15,8 +15,6 @@ export type ZoneReading = {
   area: string | null;
   /** Of the floor area: "3.1%". */
   share: string;
-  /** The same from 0 to 1, for drawing a bar. */
-  fraction: number;
 };
 
 export type StretchReading = {
@@ -37,7 +35,6 @@ export function zoneReading({ start, end, areaPx }: Zone, measuring: Measuring, 
     bearings: measuring.words('reading.range', { from: formatDegrees(start, places), to: formatDegrees(end, places) }),
     area: areaText(areaPx, measuring),
     share: formatPercent(fraction),
-    fraction,
   };
 }
 

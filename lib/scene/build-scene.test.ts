@@ -35,7 +35,7 @@ const REPORT = { width: 540, height: 620 };
 
 /** Framed on the grid, then zoomed by `zoom` about a point that is given in fractions of the viewport. */
 function sceneOf(plan, { viewport = PHONE, language = 'en', zoom = 1, u = 0.5, v = 0.5, ...rest } = {}) {
-  const grid = gridOf(floorOf(plan.points, plan.exclusions), plan.northDeg);
+  const grid = gridOf(floorOf(plan.points, plan.exclusions), plan.northDeg, plan.padaMethod);
   const framed = frameGrid(grid, viewport);
   const [x, y] = [u * viewport.width, v * viewport.height];
   const camera = { zoom: framed.zoom * zoom, x: x + (framed.x - x) * zoom, y: y + (framed.y - y) * zoom };

@@ -2,7 +2,9 @@ import { reachOf } from '@/lib/geometry/box';
 import { toScreen } from '@/lib/geometry/camera';
 import { distance, heading, leftOf, moved, type Point } from '@/lib/geometry/point';
 import { segmentsAlong } from '@/lib/geometry/segment';
-import { stretchesByPada, type Stretch, type Wall } from '@/lib/vastu/walls';
+import { PADA_CODES } from '@/lib/vastu/names';
+import { perimeterOf, type Stretch } from '@/lib/vastu/perimeter';
+import type { Wall } from '@/lib/vastu/walls';
 import type { Shape } from '@/types/scene';
 
 import { cellsFrom } from './band';
@@ -41,8 +43,8 @@ export type Selection = { wedge: Shape[]; walls: Shape[]; corners: Shape[]; plac
 export function selectionOf(stage: GridStage, pada: number): Selection {
   const { plan, grid, camera, centre, band, arcs, layers, layout, area, selectedWalls } = stage;
   const [start, end] = marksOf(stage, pada);
-  const stretches = stretchesByPada(plan.points, grid)[pada].filter(
-    ({ wall }) => selectedWalls?.includes(wall.number) ?? true,
+  const stretches = perimeterOf(plan.points, [], grid).stretches.filter(
+    (each) => each.pada === PADA_CODES[pada] && (selectedWalls?.includes(each.wall.number) ?? true),
   );
   const walls = [...new Set(stretches.map(({ wall }) => wall))];
   const corners = walls.map(({ path }) => toScreen(camera, path[0]));

@@ -85,7 +85,7 @@ export function gridStageOf(stage: Stage, grid: Grid): GridStage {
   const arcs = cornerArcs(band);
   const rim = layers.padas ? arcs.flat() : onScreen(camera, grid.hull);
   const selected = selectedPada ? PADA_CODES.indexOf(selectedPada) : null;
-  const withDoors = new Set(plan.doors.map((door) => padaIndexAt(grid.frame, doorMidpoint(plan.points, door))));
+  const withDoors = new Set(plan.doors.map((door) => padaIndexAt(grid, doorMidpoint(plan.points, door))));
   const doorPadas = [...withDoors].filter((pada) => pada !== selected);
   const rose = roseOf(centre, grid.northDeg, rim);
   return {

@@ -47,6 +47,6 @@ export const DARK: Palette = {
 };
 
 /** For fills that carry no text. */
-export const ACCENT = { sage: '#4F9D7E', sand: '#E8D4B8', lavender: '#9B9FCE' } as const;
+export const ACCENT = { sage: '#4F9D7E', sand: '#E8D4B8' } as const;
 
 export const BACKDROP = 'rgba(0, 0, 0, 0.6)';

@@ -2,11 +2,14 @@ import { wrapDegrees } from '@/lib/geometry/angle';
 import type { Point } from '@/lib/geometry/point';
 import type { Polygon } from '@/lib/geometry/polygon';
 import { wordsFor } from '@/lib/i18n';
+import { warningSentence } from '@/lib/readings/wording';
 
-import type { Analysis, DoorHit } from './analyse';
+import type { Analysis } from './analyse';
+import type { RoomShares } from './detail-hit';
+import type { DoorHit } from './door-hit';
+import { padaWedge } from './grid';
 import { sideOf, type Direction, type PadaCode, type Side } from './names';
 import type { WarningCode } from './warnings';
-import { warningSentence } from '@/lib/readings/wording';
 
 type PadaJson = { side: Side; index: number };
 
@@ -18,7 +21,11 @@ type DoorHitJson = {
   shares: (PadaJson & { share: number })[];
   northSlackDeg: { anticlockwise: number; clockwise: number };
   chakraPada: PadaJson;
+  rectanglePada: PadaJson;
+  atCentre: boolean;
 };
+
+type DetailHitJson = { detailId: string; direction: Direction; atCentre: boolean } & Partial<RoomShares>;
 
 type AnalysisJson = {
   centre: Point;
@@ -26,14 +33,14 @@ type AnalysisJson = {
   padas32: (PadaJson & { polygon: Polygon; startBearingDeg: number; areaPx: number; wallPx: number })[];
   brahmasthan: Polygon;
   doorHits: DoorHitJson[];
-  detailHits: { detailId: string; direction: Direction }[];
+  detailHits: DetailHitJson[];
   warnings: string[];
   warningCodes: WarningCode[];
 };
 
 const padaJson = (code: PadaCode): PadaJson => ({ side: sideOf(code), index: Number(code[1]) });
 
-function doorHitJson({ door, direction, pada, shares, northSlack, chakraPada }: DoorHit): DoorHitJson {
+function doorHitJson({ door, direction, pada, shares, northSlack, padaBy, atCentre }: DoorHit): DoorHitJson {
   const { side, index } = padaJson(pada);
   return {
     doorId: door.id,
@@ -42,13 +49,15 @@ function doorHitJson({ door, direction, pada, shares, northSlack, chakraPada }: 
     padaIndex: index,
     shares: shares.map((each) => ({ ...padaJson(each.pada), share: each.share })),
     northSlackDeg: { anticlockwise: northSlack.anticlockwise.degrees, clockwise: northSlack.clockwise.degrees },
-    chakraPada: padaJson(chakraPada),
+    chakraPada: padaJson(padaBy['equal-angle']),
+    rectanglePada: padaJson(padaBy.rectangle),
+    atCentre,
   };
 }
 
 /** The `analysis` of the JSON export. Its warnings are English whatever the project's language. */
 export function analysisJson({ grid, directions, padas, doors, details, warnings }: Analysis): AnalysisJson {
-  const { centre, marks, northDeg, brahmasthan } = grid;
+  const { centre, northDeg, brahmasthan } = grid;
   return {
     centre,
     sectors16: directions.map(({ code, start, end, areaPx }) => ({
@@ -59,14 +68,19 @@ export function analysisJson({ grid, directions, padas, doors, details, warnings
     })),
     padas32: padas.map(({ code, start, areaPx, stretches }, i) => ({
       ...padaJson(code),
-      polygon: [centre, marks[i], marks[(i + 1) % marks.length]],
+      polygon: padaWedge(grid, i),
       startBearingDeg: start,
       areaPx,
       wallPx: stretches.reduce((sum, { fromPx, toPx }) => sum + toPx - fromPx, 0),
     })),
     brahmasthan,
     doorHits: doors.map(doorHitJson),
-    detailHits: details.map(({ detail, direction }) => ({ detailId: detail.id, direction })),
+    detailHits: details.map(({ detail, direction, atCentre, room }) => ({
+      detailId: detail.id,
+      direction,
+      atCentre,
+      ...room,
+    })),
     warnings: warnings.map((warning) => warningSentence(warning, wordsFor('en'))),
     warningCodes: warnings.map(({ code }) => code),
   };

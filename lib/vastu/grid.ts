@@ -6,18 +6,21 @@ import {
   type Bearing,
   type ImageAngle,
 } from '@/lib/geometry/angle';
-import { cornersOf, type Box } from '@/lib/geometry/box';
+import { cornersOf, exitFrom, type Box } from '@/lib/geometry/box';
 import type { Fan } from '@/lib/geometry/fan';
-import { frameFitter, outOfFrame, type Frame } from '@/lib/geometry/frame';
-import { between, type Point } from '@/lib/geometry/point';
+import { frameFitter, intoFrame, outOfFrame, type Frame } from '@/lib/geometry/frame';
+import { between, distance, turn, type Point } from '@/lib/geometry/point';
 import { edgeAt, type Polygon } from '@/lib/geometry/polygon';
 import { TOLERANCE } from '@/lib/geometry/scalar';
+import type { PadaMethod } from '@/types/project';
 
 import type { Floor } from './floor';
-import { DIRECTIONS, PADA_CODES, PADAS_PER_SIDE, type Direction, type PadaCode } from './names';
+import { PADA_RAYS } from './methods';
+import { DIRECTIONS, PADA_CODES, type Direction, type PadaCode } from './names';
 
 export type Grid = {
   northDeg: ImageAngle;
+  method: PadaMethod;
   /** The floor's centroid, where every ray starts. */
   centre: Point;
   /** The boundary's convex hull, clockwise. */
@@ -32,23 +35,26 @@ export type Grid = {
   frame: Frame;
 };
 
+/** All that decides a point's pada. */
+type PadaFrame = Pick<Grid, 'frame' | 'method'>;
+
 export const DIRECTION_DEG = 360 / DIRECTIONS.length;
-const CHAKRA_PADA_DEG = 360 / PADA_CODES.length;
-const CHAKRA_START: Bearing = 315;
+const DUE_NORTH: Point = { x: 0, y: -1 };
 
 export function middleThird({ x, y, width, height }: Box): Box {
   return { x: x + width / 3, y: y + height / 3, width: width / 3, height: height / 3 };
 }
 
-export function gridOf({ hull, centre }: Floor, northDeg: ImageAngle): Grid {
+export function gridOf({ hull, centre }: Floor, northDeg: ImageAngle, method: PadaMethod = 'rectangle'): Grid {
   const frame = frameFitter(hull, centre)(northDeg);
   const onPlan = (box: Box): Polygon => cornersOf(box).map((corner) => outOfFrame(frame, corner));
   const rectangle = onPlan(frame.box);
   const marks = PADA_CODES.map((_, pada) => {
-    const side = edgeAt(rectangle, Math.floor(pada / PADAS_PER_SIDE));
-    return between(side[0], side[1], (pada % PADAS_PER_SIDE) / PADAS_PER_SIDE);
+    const { side, along } = exitFrom(frame.box, PADA_RAYS[method].startOf(frame.box, pada));
+    const edge = edgeAt(rectangle, side);
+    return between(edge[0], edge[1], along);
   });
-  return { northDeg, centre, hull, rectangle, marks, brahmasthan: onPlan(middleThird(frame.box)), frame };
+  return { northDeg, method, centre, hull, rectangle, marks, brahmasthan: onPlan(middleThird(frame.box)), frame };
 }
 
 /** The centre has no direction of its own. Where one is needed, it counts as due north. */
@@ -61,34 +67,21 @@ function wholePart(place: number, count: number): number {
   return Math.floor(place + count + TOLERANCE) % count;
 }
 
-/** Where the ray through the point meets the rectangle, in padas clockwise from its NW corner. */
-function placeOnRing({ origin, sin, cos, box }: Frame, point: Point): number {
-  const dx = point.x - origin.x;
-  const dy = point.y - origin.y;
-  const atCentre = isCentre(origin, point);
-  const east = atCentre ? 0 : dx * cos + dy * sin;
-  const south = atCentre ? -1 : dy * cos - dx * sin;
-  const toEastOrWest = Math.abs((east > 0 ? box.x + box.width : box.x) / east);
-  const toNorthOrSouth = Math.abs((south > 0 ? box.y + box.height : box.y) / south);
-  if (toNorthOrSouth <= toEastOrWest) {
-    const fromWest = (east * toNorthOrSouth - box.x) / box.width;
-    return PADAS_PER_SIDE * (south > 0 ? 3 - fromWest : fromWest);
-  }
-  const fromNorth = (south * toEastOrWest - box.y) / box.height;
-  return PADAS_PER_SIDE * (east > 0 ? 1 + fromNorth : 4 - fromNorth);
+function placeAmongPadas({ frame, method }: PadaFrame, point: Point): number {
+  return PADA_RAYS[method].placeOf(frame.box, isCentre(frame.origin, point) ? DUE_NORTH : intoFrame(frame, point));
 }
 
-export function padaIndexAt(frame: Frame, point: Point): number {
-  return wholePart(placeOnRing(frame, point), PADA_CODES.length);
+export function padaIndexAt(grid: PadaFrame, point: Point): number {
+  return wholePart(placeAmongPadas(grid, point), PADA_CODES.length);
 }
 
-export function padaAt(grid: Grid, point: Point): PadaCode {
-  return PADA_CODES[padaIndexAt(grid.frame, point)];
+export function padaAt(grid: PadaFrame, point: Point): PadaCode {
+  return PADA_CODES[padaIndexAt(grid, point)];
 }
 
 /** True when the point lies on the line at which its pada starts. */
 export function isOnPadaLine(grid: Grid, point: Point): boolean {
-  const place = placeOnRing(grid.frame, point);
+  const place = placeAmongPadas(grid, point);
   return !isCentre(grid.centre, point) && Math.abs(place - Math.round(place)) <= TOLERANCE;
 }
 
@@ -104,13 +97,8 @@ export function directionAt(grid: Grid, point: Point): Direction {
   return directionOf(bearingAt(grid, point));
 }
 
-/** The pada by the equal-angle method, which ignores the plan's shape. */
-export function chakraPadaAt(grid: Grid, point: Point): PadaCode {
-  return PADA_CODES[wholePart((bearingAt(grid, point) - CHAKRA_START) / CHAKRA_PADA_DEG, PADA_CODES.length)];
-}
-
-export function padaFan({ centre, marks, frame }: Grid): Fan {
-  return { centre, through: marks, wedgeAt: (point) => padaIndexAt(frame, point) };
+export function padaFan(grid: Grid): Fan {
+  return { centre: grid.centre, through: grid.marks, wedgeAt: (point) => padaIndexAt(grid, point) };
 }
 
 export function directionFan({ centre, northDeg, frame }: Grid): Fan {
@@ -123,4 +111,12 @@ export function directionFan({ centre, northDeg, frame }: Grid): Fan {
     wedgeAt: ({ x, y }) =>
       wholePart((Math.atan2(x - centre.x, centre.y - y) / RADIANS_PER_DEGREE - start) / DIRECTION_DEG + count, count),
   };
+}
+
+/** The pada's part of the rectangle: the centre, its start, any corner that it goes round, and its end. */
+export function padaWedge({ centre, marks, rectangle }: Grid, pada: number): Polygon {
+  const [start, end] = [marks[pada], marks[(pada + 1) % marks.length]];
+  const isPast = (mark: Point, point: Point): boolean => turn(centre, mark, point) > TOLERANCE * distance(centre, mark);
+  const corners = rectangle.filter((corner) => isPast(start, corner) && isPast(corner, end));
+  return [centre, start, ...corners.sort((a, b) => turn(centre, b, a)), end];
 }

@@ -9,7 +9,7 @@ import { anyPlan } from '@/testing/sample-plans';
 import { analysePlan } from './analyse';
 import { analysisJson } from './analysis-json';
 import { doorMidpoint } from './door';
-import { gridOf, padaAt } from './grid';
+import { gridOf, padaAt, padaWedge } from './grid';
 
 const RUNS = { seed: 32, numRuns: 150 };
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -25,19 +25,27 @@ const moveAll = (plan, move) => ({
 function readings(plan) {
   const { floor, padas, directions, doors, details, warnings } = analysePlan(plan);
   const stretches = padas.flatMap((pada) => pada.stretches);
+  const rooms = details.flatMap(({ room }) => room ?? []);
   const shares = doors.flatMap((door) => [...door.shares].sort((a, b) => a.pada.localeCompare(b.pada)));
   return {
     names: {
-      doors: doors.map(({ door: _door, shares: _shares, ...hit }) => hit),
+      doors: doors.map(({ door: _door, shares: _shares, fromPx, toPx, wall, ...hit }) => ({
+        ...hit,
+        wall: wall.number,
+      })),
       shares: shares.map(({ pada }) => pada),
-      details: details.map(({ detail: _detail, ...hit }) => hit),
+      details: details.map(({ detail: _detail, room, ...hit }) => [
+        hit,
+        room?.shares.map(({ direction }) => direction),
+      ]),
       warnings: warnings.map(({ code }) => code),
       walls: padas.map((pada) => pada.stretches.map(({ wall }) => wall.number)),
     },
     figures: [
       ...[...padas, ...directions].map(({ areaPx }) => areaPx / floor.areaPx),
-      ...stretches.flatMap(({ wall, fromPx, toPx }) => [fromPx / wall.lengthPx, toPx / wall.lengthPx]),
+      ...[...stretches, ...doors].flatMap(({ wall, fromPx, toPx }) => [fromPx / wall.lengthPx, toPx / wall.lengthPx]),
       ...shares.map(({ share }) => share),
+      ...rooms.flatMap((room) => [room.brahmasthanShare, ...room.shares.map(({ share }) => share)]),
     ],
   };
 }
@@ -48,15 +56,16 @@ function expectSameReadings(plan, other) {
   expect(Math.max(...first.figures.map((value, i) => Math.abs(value - second.figures[i])))).toBeLessThan(1e-6);
 }
 
-test('areas sum to the floor, stretches to the perimeter and door shares to 1, and nothing is NaN', () => {
+test('areas sum to the floor, stretches to the perimeter and a door’s or a room’s shares to 1, and nothing is NaN', () => {
   const check = (plan) => {
     const analysis = analysePlan(plan);
-    const { floor, padas, directions, doors } = analysis;
+    const { floor, padas, directions, doors, details } = analysis;
     for (const zones of [padas, directions])
       expect(sum(zones.map(({ areaPx }) => areaPx))).toBeCloseTo(floor.areaPx, 3);
     const lengths = padas.flatMap(({ stretches }) => stretches.map(({ fromPx, toPx }) => toPx - fromPx));
     expect(sum(lengths)).toBeCloseTo(sum(edgesOf(plan.points).map((edge) => distance(...edge))), 2);
-    for (const { shares } of doors) expect(sum(shares.map(({ share }) => share))).toBeCloseTo(1, 6);
+    for (const { shares } of [...doors, ...details.flatMap(({ room }) => room ?? [])])
+      expect(sum(shares.map(({ share }) => share))).toBeCloseTo(1, 6);
     // JSON writes NaN and Infinity as null.
     expect(JSON.stringify(analysisJson(analysis))).not.toContain('null');
   };
@@ -68,7 +77,7 @@ test("a pada's area is that of its wedge cut from the floor, and its stretches l
   const check = (plan) => {
     const { floor, grid, padas } = analysePlan(plan);
     padas.forEach(({ code, areaPx, stretches }, i) => {
-      const wedge = whole([grid.centre, grid.marks[i], grid.marks[(i + 1) % 32]]);
+      const wedge = whole(padaWedge(grid, i));
       const cut = Clipper.areaPaths(intersect(floor.rings.map(whole), [wedge], FillRule.NonZero)) / 1e6;
       expect(Math.abs(areaPx - cut)).toBeLessThan(5);
       for (const { path } of stretches) expect(padaAt(grid, between(path[0], path[1], 0.5))).toBe(code);
@@ -81,7 +90,8 @@ test('a door keeps its pada to the end of its slack, and loses it one step furth
   const check = (plan) => {
     const { floor, doors } = analysePlan(plan);
     for (const { door, pada, northSlack } of doors) {
-      const padaWhenTurned = (by) => padaAt(gridOf(floor, plan.northDeg + by), doorMidpoint(plan.points, door));
+      const padaWhenTurned = (by) =>
+        padaAt(gridOf(floor, plan.northDeg + by, plan.padaMethod), doorMidpoint(plan.points, door));
       const { clockwise, anticlockwise } = northSlack;
       expect([clockwise.degrees, -anticlockwise.degrees].map(padaWhenTurned)).toEqual([pada, pada]);
       const beyond = [clockwise.degrees + 0.1, -anticlockwise.degrees - 0.1].map(padaWhenTurned);

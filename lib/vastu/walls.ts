@@ -1,25 +1,24 @@
 import { bearingOf, imageAngle, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
-import { piecesOf } from '@/lib/geometry/fan';
 import { intoFrame } from '@/lib/geometry/frame';
-import { between, distance, type Point } from '@/lib/geometry/point';
+import { pathLength } from '@/lib/geometry/path';
+import { distance, type Point } from '@/lib/geometry/point';
 import { clockwise, type Polygon } from '@/lib/geometry/polygon';
 import { TOLERANCE } from '@/lib/geometry/scalar';
 
-import { padaFan, type Grid } from './grid';
-import { PADA_CODES } from './names';
+import type { Grid } from './grid';
 
 /** The boundary from one real corner to the next. */
 export type Wall = {
   /** From 1, clockwise from the corner nearest to the rectangle's north-west. */
   number: number;
-  /** Clockwise, so the first is the wall's anticlockwise corner: its left end, looking out from inside. */
+  /** The boundary's own points, clockwise. So the first is the wall's left end, looking out from inside. */
   path: Point[];
   lengthPx: number;
   facing: Bearing;
 };
 
-/** The part of a wall that lies in one pada, measured along it from its anticlockwise corner. */
-export type Stretch = { wall: Wall; fromPx: number; toPx: number; path: Point[] };
+/** A part of a wall, measured along it from its left end. */
+export type WallSpan = { wall: Wall; fromPx: number; toPx: number };
 
 /** A point at which the boundary bends less than this is no corner that a tape could be held to. */
 const CORNER_FROM_DEG = 3;
@@ -41,7 +40,7 @@ function firstCorner(corners: Point[], grid: Grid): number {
   return corners.reduce((best, corner, i) => (lead(corner, corners[best]) > 0 ? i : best), 0);
 }
 
-function wallsOf(points: Polygon, grid: Grid): Wall[] {
+export function wallsOf(points: Polygon, grid: Grid): Wall[] {
   const ring = clockwise(points);
   const corners = cornerIndices(ring);
   const first = firstCorner(
@@ -52,35 +51,7 @@ function wallsOf(points: Polygon, grid: Grid): Wall[] {
     const start = corners[(first + order) % corners.length];
     const end = corners[(first + order + 1) % corners.length];
     const path = start < end ? ring.slice(start, end + 1) : [...ring.slice(start), ...ring.slice(0, end + 1)];
-    let lengthPx = 0;
-    for (let i = 1; i < path.length; i++) lengthPx += distance(path[i - 1], path[i]);
     const facing = bearingOf(imageAngle(ring[start], ring[end]) - 90, grid.northDeg);
-    return { number: order + 1, path, lengthPx, facing };
+    return { number: order + 1, path, lengthPx: pathLength(path), facing };
   });
-}
-
-/** Each pada's stretches of the boundary, N1 first. A pada may have several, or none. */
-export function stretchesByPada(points: Polygon, grid: Grid): Stretch[][] {
-  const fan = padaFan(grid);
-  const byPada = PADA_CODES.map((): Stretch[] => []);
-  for (const wall of wallsOf(points, grid)) {
-    let walked = 0;
-    let lastWedge = -1;
-    for (let i = 1; i < wall.path.length; i++) {
-      const a = wall.path[i - 1];
-      const b = wall.path[i];
-      const length = distance(a, b);
-      for (const { wedge, t0, t1 } of piecesOf(fan, [a, b])) {
-        const stretches = byPada[wedge];
-        if (wedge !== lastWedge)
-          stretches.push({ wall, fromPx: walked + t0 * length, toPx: 0, path: [between(a, b, t0)] });
-        const stretch = stretches[stretches.length - 1];
-        stretch.toPx = walked + t1 * length;
-        stretch.path.push(between(a, b, t1));
-        lastWedge = wedge;
-      }
-      walked += length;
-    }
-  }
-  return byPada;
 }
