@@ -26,6 +26,8 @@ test('acceptance 11: import, editing, auto-detect and every export work with no 
     return route.abort();
   });
   page.on('websocket', (socket) => strays.push(socket.url()));
+  // After the page is there, since Chromium forgets at a navigation that it is offline.
+  await page.goto('/');
   await context.setOffline(true);
 
   await importPlan(page, { name: 'From an image' });

@@ -3,7 +3,14 @@ import { expect, test, type Page } from '@playwright/test';
 import { button, planArea } from './support/editor';
 import { importPlan } from './support/import-plan';
 import { chooseAction, deleteProject, projectCard, projectCards } from './support/project-list';
-import { fillStorage, seedProjects, storedFileSizes, storedProjects, storedValues } from './support/stored-data';
+import {
+  fillStorage,
+  seedProjects,
+  storedFileSizes,
+  storedProjects,
+  storedValues,
+  storeValues,
+} from './support/stored-data';
 
 const editedOn = (day: number) => `2027-01-0${day}T12:00:00.000Z`;
 
@@ -177,10 +184,10 @@ test('workspace: a delete can be cancelled, and works on full storage where a du
 
 test('workspace: unreadable records are reported above the list, and kept until the user says', async ({ page }) => {
   await seedProjects(page, [{ name: 'Whole' }, {}, {}, {}]);
-  await page.evaluate(() => {
-    localStorage.setItem('vastu:project:plan1', '{"formatVersion":1,"proj');
-    localStorage.removeItem('vastu:project:plan2');
-    localStorage.setItem('vastu:project:plan3', '{"formatVersion":3}');
+  await storeValues(page, {
+    'vastu:project:plan1': '{"formatVersion":1,"proj',
+    'vastu:project:plan2': null,
+    'vastu:project:plan3': '{"formatVersion":3}',
   });
   const before = { files: await storedFileSizes(page), values: await storedValues(page) };
   await page.reload();
@@ -200,9 +207,9 @@ test('workspace: unreadable records are reported above the list, and kept until 
 test('workspace: a list that cannot be loaded says so, and can be tried again', async ({ page }) => {
   await seedProjects(page, [{ name: 'Villa' }]);
   await page.addInitScript(() => {
-    const { key } = Storage.prototype;
-    Storage.prototype.key = () => {
-      Storage.prototype.key = key;
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = () => {
+      IDBObjectStore.prototype.getAllKeys = getAllKeys;
       throw new Error('Storage is unavailable.');
     };
   });

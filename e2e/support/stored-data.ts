@@ -14,7 +14,7 @@ export async function seedProjects(page: Page, changes: Partial<Project>[]) {
   });
   const image = [...(await drawPlan({ width: 170, height: 240 }).jpeg().toBuffer())];
 
-  // Once the list has loaded, the app has made its database.
+  // Once the list has loaded, the app has made its databases.
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
   await page.evaluate(
@@ -23,17 +23,19 @@ export async function seedProjects(page: Page, changes: Partial<Project>[]) {
       await new Promise((done) => (opening.onsuccess = done));
       const writing = opening.result.transaction('files', 'readwrite');
       for (const record of records) {
-        const { id, planFileUri, thumbnailUri } = record.project;
-        localStorage.setItem(`vastu:project:${id}`, JSON.stringify(record));
+        const { planFileUri, thumbnailUri } = record.project;
         for (const path of [planFileUri, thumbnailUri, record.exports[0].fileUri]) {
           writing.objectStore('files').put(new Blob([new Uint8Array(image)]), path);
         }
       }
-      localStorage.setItem('vastu:index', JSON.stringify(records.map(({ project }) => project.id)));
       await new Promise((done) => (writing.oncomplete = done));
     },
     { records, image },
   );
+  await storeValues(page, {
+    ...Object.fromEntries(records.map((record) => [`vastu:project:${record.project.id}`, JSON.stringify(record)])),
+    'vastu:index': JSON.stringify(records.map(({ project }) => project.id)),
+  });
   await page.reload();
 }
 
@@ -49,21 +51,50 @@ export function storedFileSizes(page: Page): Promise<Record<string, number>> {
   });
 }
 
-export const storedValues = (page: Page): Promise<Record<string, string>> => page.evaluate(() => ({ ...localStorage }));
+/** Read between two of the app's own calls, so that no save is seen half done. */
+export function storedValues(page: Page): Promise<Record<string, string>> {
+  return page.evaluate(() =>
+    navigator.locks.request('vastu', async () => {
+      const opening = indexedDB.open('vastu-records');
+      await new Promise((done) => (opening.onsuccess = done));
+      const store = opening.result.transaction('values').objectStore('values');
+      const [keys, values] = [store.getAllKeys(), store.getAll()];
+      await new Promise((done) => (values.onsuccess = done));
+      return Object.fromEntries(keys.result.map((key, index) => [key, values.result[index]]));
+    }),
+  );
+}
+
+/** Null removes a key. */
+export function storeValues(page: Page, values: Record<string, string | null>) {
+  return page.evaluate(async (values) => {
+    const opening = indexedDB.open('vastu-records');
+    await new Promise((done) => (opening.onsuccess = done));
+    const store = opening.result.transaction('values', 'readwrite').objectStore('values');
+    for (const [key, value] of Object.entries(values))
+      void (value === null ? store.delete(key) : store.put(value, key));
+    await new Promise((done) => (store.transaction.oncomplete = done));
+  }, values);
+}
 
 export async function storedProjects(page: Page): Promise<Project[]> {
   const values = Object.entries(await storedValues(page));
   return values.filter(([key]) => key.startsWith('vastu:project:')).map(([, text]) => JSON.parse(text).project);
 }
 
-/** Uses up the browser's real quota for records. Returns the way to give the room back. */
+/**
+ * Fails every write as a full store does, until the page is reloaded. Returns the way to give the room back.
+ * Lowering the real quota would take too long: Chromium trusts its last figure for half a minute.
+ */
 export async function fillStorage(page: Page) {
-  await page.evaluate(() => {
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
-      } catch {}
-    }
+  const makeRoom = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...entry) {
+      const request = put.apply(this, entry);
+      request.addEventListener('success', () => this.transaction.abort());
+      return request;
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
   });
-  return () => page.evaluate(() => localStorage.removeItem('filler'));
+  return () => makeRoom.evaluate((restore) => restore());
 }

@@ -7,6 +7,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { outbox } from '@/lib/platform/outbox/outbox';
+import { finishAutosaves } from '@/lib/stores/autosave';
 import { usePreferences } from '@/lib/stores/preferences';
 
 const TEXT_FONTS = {
@@ -23,7 +24,7 @@ export function useStartUp(iconFont: Record<string, FontSource>): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     outbox.empty();
-    const loads = [loadAsync({ ...TEXT_FONTS, ...iconFont }), usePreferences.persist.rehydrate()];
+    const loads = [loadAsync({ ...TEXT_FONTS, ...iconFont }), usePreferences.persist.rehydrate(), finishAutosaves()];
     void Promise.allSettled(loads).then(() => {
       setReady(true);
       hide();

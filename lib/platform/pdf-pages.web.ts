@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import { LIMITS } from '@/lib/constants/limits';
+import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import { Refusal, refuseAs } from '@/lib/utils/refusal';
 
 import { saveCanvas, whiteCanvas } from './images-canvas';
@@ -47,7 +48,7 @@ async function drawPage(
 export const openPdf: OpenPdf = async (uri) => {
   const pdf = await loadDocument(uri);
   const thumbnails = new Map<number, string>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = oneAtATime();
 
   async function drawThumbnail(page: number, signal: AbortSignal): Promise<string> {
     signal.throwIfAborted();
@@ -61,13 +62,7 @@ export const openPdf: OpenPdf = async (uri) => {
     pageCount: pdf.numPages,
 
     // One at a time, so that pages scrolled past are skipped and the chosen page has the worker to itself.
-    async thumbnail(page, signal) {
-      const known = thumbnails.get(page);
-      if (known) return known;
-      const next = queue.then(() => drawThumbnail(page, signal));
-      queue = next.catch(() => undefined);
-      return next;
-    },
+    thumbnail: async (page, signal) => thumbnails.get(page) ?? queue(() => drawThumbnail(page, signal)),
 
     render: (page) => drawPage(pdf, page, LIMITS.planSidePx, 1),
 

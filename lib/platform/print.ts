@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { PAGE_MARGIN, PAPER } from '@/lib/report/paper';
+import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import { withinTime } from '@/lib/utils/within-time';
 
 import type { Printer } from './print.types';
@@ -14,7 +15,7 @@ const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, lef
 
 const marginsInCss = Platform.OS !== 'ios';
 
-let lastJob: Promise<unknown> = Promise.resolve();
+const queue = oneAtATime();
 
 /** A failed print leaves its part of a file behind, and does not say where. */
 function removeUnfinished(): void {
@@ -33,12 +34,9 @@ const printNow: Printer['print'] = async (html, size) => {
 };
 
 export const printer: Printer = {
+  engine: Platform.OS === 'ios' ? 'webkit' : 'chromium',
   marginsInCss,
 
   // One at a time: the screen that began the last one may have been left.
-  print(html, size) {
-    const job = lastJob.then(() => printNow(html, size));
-    lastJob = job.catch(() => undefined);
-    return job;
-  },
+  print: (html, size) => queue(() => printNow(html, size)),
 };

@@ -1,6 +1,7 @@
 import type { Files } from '@/lib/platform/files.types';
-import type { KeyValue } from '@/lib/platform/key-value';
+import type { KeyValue } from '@/lib/platform/key-value.types';
 import { newId } from '@/lib/utils/new-id';
+import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import type { ExportRecord, Project } from '@/types/project';
 
 import { bestEffort } from './best-effort';
@@ -19,23 +20,20 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
   const records = new Records(keyValue);
   let catalogue = new Catalogue();
   let isLoaded = false;
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const queue = oneAtATime();
   /** For each project that was handed out, the `updatedAt` that it had then and in every save tried since. */
   const ownVersions = new Map<string, Set<string>>();
 
   /** Runs calls one at a time, in the order made, the first of them after the start-up check. */
   function inTurn<T>(fault: StoreFault, work: () => Promise<T>): Promise<T> {
-    const turn = lastTurn
-      .then(async () => {
-        if (!isLoaded) catalogue = await loadCatalogue(records, files);
-        isLoaded = true;
-        return work();
-      })
-      .catch((cause: unknown) => {
-        throw cause instanceof StoreError ? cause : new StoreError(fault, { cause });
-      });
-    lastTurn = bestEffort(() => turn);
-    return turn;
+    const turn = async (): Promise<T> => {
+      if (!isLoaded) catalogue = await loadCatalogue(records, files);
+      isLoaded = true;
+      return work();
+    };
+    return queue(() => keyValue.exclusively(turn)).catch((cause: unknown) => {
+      throw cause instanceof StoreError ? cause : new StoreError(fault, { cause });
+    });
   }
 
   async function read(id: string): Promise<ProjectRecord> {

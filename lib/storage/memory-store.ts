@@ -1,5 +1,5 @@
 import type { Files } from '@/lib/platform/files.types';
-import type { KeyValue } from '@/lib/platform/key-value';
+import type { KeyValue } from '@/lib/platform/key-value.types';
 
 import { createProjectStore } from './create-project-store';
 import type { ProjectStore } from './project-store';
@@ -15,6 +15,7 @@ function keyValueIn({ values }: Memory): KeyValue {
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
+    exclusively: (work) => work(),
   };
 }
 

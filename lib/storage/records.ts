@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { KeyValue } from '@/lib/platform/key-value';
+import type { KeyValue } from '@/lib/platform/key-value.types';
 
 import { bestEffort } from './best-effort';
 import { decodeRecord, encodeRecord, type Decoded, type ProjectRecord } from './record-format';

@@ -15,7 +15,7 @@ export type OpenProject = {
 };
 
 export function createOpenProject(stored: Project): StoreApi<OpenProject> {
-  const autosave = createAutosave();
+  const autosave = createAutosave(stored);
   return createStore<OpenProject>((set, get) => {
     let saving = Promise.resolve();
     const save = (): Promise<void> => (saving = autosave(get().project).then((saveFault) => set({ saveFault })));
