@@ -28,8 +28,8 @@ export const files: Files = {
     await new File(sourceUri).copy(placeFor(path));
   },
 
-  async writeText(path, text) {
-    placeFor(path).write(text);
+  async write(path, content) {
+    placeFor(path).write(content);
   },
 
   async namesIn(path) {

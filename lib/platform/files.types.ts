@@ -4,7 +4,7 @@ export type Files = {
   uriOf(path: string): Promise<string>;
   /** Neither write is atomic, so give each a new path. Its folders are made as needed. */
   copyIn(sourceUri: string, path: string): Promise<void>;
-  writeText(path: string, text: string): Promise<void>;
+  write(path: string, content: string | Uint8Array): Promise<void>;
   /** The names of what lies directly in a folder; none if there is no such folder. */
   namesIn(folder: string): Promise<string[]>;
   /** Removes a folder with all that it holds, if it is there. */

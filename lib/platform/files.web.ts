@@ -28,7 +28,7 @@ export const files: Files = {
     await set(path, await source.blob(), blobs);
   },
 
-  writeText: (path, text) => set(path, new Blob([text]), blobs),
+  write: (path, content) => set(path, new Blob([content as BlobPart]), blobs),
 
   async namesIn(folder) {
     const paths = await pathsUnder(folder);

@@ -4,128 +4,96 @@ import { newId } from '@/lib/utils/new-id';
 import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import type { ExportRecord, Project } from '@/types/project';
 
-import { bestEffort } from './best-effort';
-import { Catalogue, loadCatalogue } from './catalogue';
-import { blankProject, type ProjectContent } from './new-project';
-import { exportFolder, imagePaths, projectFolder, removeFilesOf } from './project-files';
+import { compare, recover, restore } from './bring-back';
+import { blankProject, datedNow, type ProjectContent } from './new-project';
+import { exportFolder, extensionOf } from './project-files';
 import { StoreError, type NewExport, type NewPlan, type ProjectStore, type StoreFault } from './project-store';
-import type { ProjectRecord } from './record-format';
 import { Records } from './records';
+import { Shelf } from './shelf';
+import { checkAtStartUp } from './start-up-check';
 
 type Images = Pick<NewPlan, 'scratchImageUri' | 'scratchThumbnailUri'> & { imageFormat: string };
 
 const PLAIN_FILE_NAME = /^(?!\.*$)[^/\\]+$/;
 
+async function add(shelf: Shelf, content: ProjectContent, images: Images): Promise<Project> {
+  const project = datedNow(content, newId(), images.imageFormat);
+  await shelf.add(project, async () => {
+    await shelf.files.copyIn(images.scratchImageUri, project.planFileUri);
+    await shelf.files.copyIn(images.scratchThumbnailUri, project.thumbnailUri);
+  });
+  return project;
+}
+
+async function duplicate(shelf: Shelf, id: string, name: string): Promise<Project> {
+  const { project } = await shelf.read(id);
+  const scratchImageUri = await shelf.files.uriOf(project.planFileUri).catch((cause: unknown) => {
+    throw new StoreError('plan-missing', { cause });
+  });
+  const scratchThumbnailUri = await shelf.files.uriOf(project.thumbnailUri).catch(() => scratchImageUri);
+  const imageFormat = extensionOf(project.planFileUri);
+  return add(shelf, { ...project, name }, { scratchImageUri, scratchThumbnailUri, imageFormat });
+}
+
+async function addExport(shelf: Shelf, projectId: string, report: NewExport): Promise<ExportRecord> {
+  const { format, fileName, content } = report;
+  if (!PLAIN_FILE_NAME.test(fileName)) throw new Error('An export needs a file name, not a path.');
+  const { project, exports } = await shelf.read(projectId);
+  const id = newId();
+  const folder = exportFolder(projectId, id);
+  const fileUri = `${folder}/${fileName}`;
+  const added = { id, projectId, format, fileUri, createdAt: new Date().toISOString() };
+  await shelf.writeWithFolder({ project, exports: [...exports, added] }, folder, () =>
+    'text' in content ? shelf.files.write(fileUri, content.text) : shelf.files.copyIn(content.scratchUri, fileUri),
+  );
+  return added;
+}
+
 export function createProjectStore(keyValue: KeyValue, files: Files): ProjectStore {
   const records = new Records(keyValue);
-  let catalogue = new Catalogue();
-  let isLoaded = false;
   const queue = oneAtATime();
+  let checkedShelf: Shelf | undefined;
   /** For each project that was handed out, the `updatedAt` that it had then and in every save tried since. */
   const ownVersions = new Map<string, Set<string>>();
 
-  /** Runs calls one at a time, in the order made, the first of them after the start-up check. */
-  function inTurn<T>(fault: StoreFault, work: () => Promise<T>): Promise<T> {
-    const turn = async (): Promise<T> => {
-      if (!isLoaded) catalogue = await loadCatalogue(records, files);
-      isLoaded = true;
-      return work();
+  /** Its calls run one at a time, in the order made, the first of all after the start-up check. */
+  function inTurn<Args extends unknown[], Result>(
+    fault: StoreFault,
+    work: (shelf: Shelf, ...args: Args) => Promise<Result>,
+  ): (...args: Args) => Promise<Result> {
+    return (...args) => {
+      const turn = async (): Promise<Result> =>
+        work((checkedShelf ??= new Shelf(records, files, await checkAtStartUp(records, files))), ...args);
+      return queue(() => keyValue.exclusively(turn)).catch((cause: unknown) => {
+        throw cause instanceof StoreError ? cause : new StoreError(fault, { cause });
+      });
     };
-    return queue(() => keyValue.exclusively(turn)).catch((cause: unknown) => {
-      throw cause instanceof StoreError ? cause : new StoreError(fault, { cause });
-    });
   }
 
-  async function read(id: string): Promise<ProjectRecord> {
-    const found = await records.read(id);
-    if (found === 'not-found') catalogue.noteAbsent(id);
-    else catalogue.note(id, found);
-    if (typeof found === 'string') throw new StoreError(found);
-    return found;
-  }
-
-  async function write(record: ProjectRecord): Promise<void> {
-    await records.write(record);
-    catalogue.note(record.project.id, record);
-  }
-
-  async function get(id: string): Promise<Project> {
-    const { project } = await read(id);
+  async function get(shelf: Shelf, id: string): Promise<Project> {
+    const { project } = await shelf.read(id);
     ownVersions.set(id, new Set([project.updatedAt]));
     return project;
   }
 
-  async function save(project: Project): Promise<void> {
-    const stored = await read(project.id);
+  async function save(shelf: Shelf, project: Project): Promise<void> {
+    const stored = await shelf.read(project.id);
     const versions = ownVersions.get(project.id);
     if (versions && !versions.has(stored.project.updatedAt)) throw new StoreError('changed-elsewhere');
     versions?.add(project.updatedAt);
-    await write({ ...stored, project });
-  }
-
-  /** Files come before the record that owns them, so stopping in between leaves only an orphan to sweep. */
-  async function writeWithFolder(record: ProjectRecord, folder: string, fill: () => Promise<void>): Promise<void> {
-    try {
-      await fill();
-      await write(record);
-    } catch (error) {
-      await bestEffort(() => files.removeFolder(folder));
-      throw error;
-    }
-  }
-
-  async function add(content: ProjectContent, images: Images): Promise<Project> {
-    const id = newId();
-    const now = new Date().toISOString();
-    const project = { ...content, id, createdAt: now, updatedAt: now, ...imagePaths(id, images.imageFormat) };
-    await writeWithFolder({ project, exports: [] }, projectFolder(id), async () => {
-      await files.copyIn(images.scratchImageUri, project.planFileUri);
-      await files.copyIn(images.scratchThumbnailUri, project.thumbnailUri);
-    });
-    await records.writeIndex(catalogue.ids());
-    return project;
-  }
-
-  async function duplicate(id: string, name: string): Promise<Project> {
-    const { project } = await read(id);
-    const scratchImageUri = await files.uriOf(project.planFileUri).catch((cause: unknown) => {
-      throw new StoreError('plan-missing', { cause });
-    });
-    const scratchThumbnailUri = await files.uriOf(project.thumbnailUri).catch(() => scratchImageUri);
-    const imageFormat = project.planFileUri.slice(project.planFileUri.lastIndexOf('.') + 1);
-    return add({ ...project, name }, { scratchImageUri, scratchThumbnailUri, imageFormat });
-  }
-
-  async function remove(id: string): Promise<void> {
-    const remaining = catalogue.ids().filter((other) => other !== id);
-    await records.writeIndex(remaining);
-    const outcome = await records.remove(id);
-    catalogue.forget(id);
-    await bestEffort(() => removeFilesOf(files, id));
-    // Now that the files have made room.
-    if (outcome === 'needs-flush') await records.flush(remaining);
-  }
-
-  async function addExport(projectId: string, { format, fileName, content }: NewExport): Promise<ExportRecord> {
-    if (!PLAIN_FILE_NAME.test(fileName)) throw new Error('An export needs a file name, not a path.');
-    const { project, exports } = await read(projectId);
-    const id = newId();
-    const folder = exportFolder(projectId, id);
-    const fileUri = `${folder}/${fileName}`;
-    const added = { id, projectId, format, fileUri, createdAt: new Date().toISOString() };
-    await writeWithFolder({ project, exports: [...exports, added] }, folder, () =>
-      'text' in content ? files.writeText(fileUri, content.text) : files.copyIn(content.scratchUri, fileUri),
-    );
-    return added;
+    await shelf.write({ ...stored, project });
   }
 
   return {
-    list: () => inTurn('read-failed', async () => catalogue.listing()),
-    get: (id) => inTurn('read-failed', () => get(id)),
-    create: (plan) => inTurn('write-failed', () => add(blankProject(plan), plan)),
-    save: (project) => inTurn('write-failed', () => save(project)),
-    delete: (id) => inTurn('write-failed', () => remove(id)),
-    duplicate: (id, name) => inTurn('write-failed', () => duplicate(id, name)),
-    addExport: (projectId, report) => inTurn('write-failed', () => addExport(projectId, report)),
+    list: inTurn('read-failed', async ({ catalogue }) => catalogue.listing()),
+    get: inTurn('read-failed', get),
+    create: inTurn('write-failed', (shelf, plan: NewPlan) => add(shelf, blankProject(plan), plan)),
+    save: inTurn('write-failed', save),
+    delete: inTurn('write-failed', (shelf, id: string) => shelf.remove(id)),
+    duplicate: inTurn('write-failed', duplicate),
+    addExport: inTurn('write-failed', addExport),
+    recover: inTurn('write-failed', recover),
+    compare: inTurn('read-failed', compare),
+    restore: inTurn('write-failed', restore),
   };
 }

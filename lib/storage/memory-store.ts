@@ -4,8 +4,8 @@ import type { KeyValue } from '@/lib/platform/key-value.types';
 import { createProjectStore } from './create-project-store';
 import type { ProjectStore } from './project-store';
 
-/** All that the in-memory store holds: values by key, and by path each file's text, or the URI it was copied from. */
-export type Memory = { values: Map<string, string>; files: Map<string, string> };
+/** All that the in-memory store holds: values by key, and by path each file's content, or the URI it was copied from. */
+export type Memory = { values: Map<string, string>; files: Map<string, string | Uint8Array> };
 
 const SCHEME = 'memory:';
 
@@ -27,7 +27,7 @@ function filesIn({ files }: Memory): Files {
       return SCHEME + path;
     },
     copyIn: async (sourceUri, path) => void files.set(path, files.get(sourceUri.replace(SCHEME, '')) ?? sourceUri),
-    writeText: async (path, text) => void files.set(path, text),
+    write: async (path, content) => void files.set(path, content),
     namesIn: async (folder) => [...new Set(pathsUnder(folder).map((path) => path.slice(folder.length).split('/')[1]))],
     removeFolder: async (folder) => pathsUnder(folder).forEach((path) => files.delete(path)),
   };

@@ -1,3 +1,4 @@
+import { rectangle } from '@/e2e/support/fixtures';
 import { wipeDisk } from '@/testing/doubles/phone-disk';
 import { newPlan, scratchFile, startApp, storedFiles, storedValues } from '@/testing/phone-storage';
 
@@ -46,7 +47,13 @@ describe.each([
   it('saves a project as given, and lists the change', async () => {
     const project = await store.create(newPlan('Flat'));
     const boundary = { closed: true, source: 'auto' as const };
-    const edited = { ...project, name: 'Villa', boundary, updatedAt: '2030-01-02T03:04:05.000Z' };
+    const edited = {
+      ...project,
+      name: 'Villa',
+      boundary,
+      points: rectangle(0, 0, 90, 90),
+      updatedAt: '2030-01-02T03:04:05.000Z',
+    };
     await store.save(edited);
     expect((await store.list()).projects).toMatchObject([
       { name: 'Villa', status: 'ready', updatedAt: edited.updatedAt },
@@ -71,7 +78,7 @@ describe.each([
         exclusions: Array.from({ length: 200 }, (_, id) => ({
           id: String(id),
           label: '',
-          points: Array(250).fill({ x: 1000 / 3, y: 2000 / 3 }),
+          points: Array.from({ length: 250 }, (_, step) => ({ x: step + 1 / 3, y: step ** 2 + 1 / 3 })),
         })),
       },
       'too-large',

@@ -1,17 +1,27 @@
 import type { ExportFormat, ExportRecord, Project, ProjectStatus } from '@/types/project';
 
 export type ProjectSummary = Pick<Project, 'id' | 'name' | 'updatedAt' | 'thumbnailUri'> & { status: ProjectStatus };
-export type UnreadableRecord = { id: string; reason: 'corrupt' | 'missing' | 'too-new' };
+
+/** With whatever survives that could tell the user which plan it was. The thumbnail's file may be gone. */
+export type UnreadableRecord = Pick<Project, 'id' | 'thumbnailUri'> &
+  Partial<Pick<Project, 'name' | 'planFileUri'>> & { reason: 'corrupt' | 'missing' | 'too-new' };
+
 export type ProjectListing = { projects: ProjectSummary[]; unreadable: UnreadableRecord[] };
 
+/** All that a project holds before anything is drawn. */
+export type PlanFacts = Pick<Project, 'name' | 'labelLang' | 'sourceType' | 'pdfPage' | 'planWidthPx' | 'planHeightPx'>;
+
 /** An imported plan, still in scratch files. The store copies them; the caller removes them. */
-export type NewPlan = Pick<
-  Project,
-  'name' | 'labelLang' | 'sourceType' | 'pdfPage' | 'planWidthPx' | 'planHeightPx'
-> & { imageFormat: 'png' | 'jpg'; scratchImageUri: string; scratchThumbnailUri: string };
+export type NewPlan = PlanFacts & { imageFormat: 'png' | 'jpg'; scratchImageUri: string; scratchThumbnailUri: string };
 
 /** A finished report: its text, or a scratch file that the store copies and the caller removes. */
 export type NewExport = { format: ExportFormat; fileName: string; content: { text: string } | { scratchUri: string } };
+
+/** A backed-up project's pictures. One that was missing when it was backed up is null. */
+export type RestoredImages = { format: 'png' | 'jpg'; plan: Uint8Array | null; thumbnail: Uint8Array | null };
+
+/** How a backed-up project stands to the stored one, and to the copies that earlier restores made of it. */
+export type Likeness = 'identical' | 'differs' | 'absent';
 
 export type StoreFault =
   | 'not-found'
@@ -45,4 +55,10 @@ export type ProjectStore = {
   delete(id: string): Promise<void>;
   duplicate(id: string, name: string): Promise<Project>;
   addExport(projectId: string, report: NewExport): Promise<ExportRecord>;
+  /** Makes a draft of the image that a missing record left. */
+  recover(id: string, facts: PlanFacts): Promise<void>;
+  /** A stored project that has lost its image differs from a backed-up one that has it. */
+  compare(project: Project, hasImage: boolean): Promise<Likeness>;
+  /** Adds a backed-up project, with its dates, and under its own id if that is free. */
+  restore(project: Project, images: RestoredImages): Promise<void>;
 };

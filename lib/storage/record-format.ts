@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { polygonFault } from '@/lib/geometry/polygon';
 import { exportRecordSchema, projectSchema } from '@/lib/validations/project';
 
 import { fromFormatOne } from './migrations';
@@ -23,14 +24,31 @@ export function encodeRecord(record: ProjectRecord): string {
   return text;
 }
 
+/** The Editor closes no such boundary, and its readings would be wrong. As a Draft it can be mended. */
+function reopenIfCrossed(record: ProjectRecord): ProjectRecord {
+  const { boundary, points } = record.project;
+  if (!boundary.closed || !polygonFault(points)) return record;
+  return { ...record, project: { ...record.project, boundary: { ...boundary, closed: false } } };
+}
+
 export function decodeRecord(id: string, text: string): Decoded {
   try {
     const json: unknown = JSON.parse(text);
     const { formatVersion } = versionSchema.parse(json);
     if (formatVersion > FORMAT_VERSION) return 'too-new';
     const record = recordSchema.parse(formatVersion === 1 ? fromFormatOne(json) : json);
-    return record.project.id === id ? record : 'corrupt';
+    return record.project.id === id ? reopenIfCrossed(record) : 'corrupt';
   } catch {
     return 'corrupt';
+  }
+}
+
+/** The name stands near the start, so it outlives most damage. */
+export function nameInText(text: string): string | undefined {
+  try {
+    const [, quoted] = /"name":\s*("(?:[^"\\]|\\.){1,200}")/.exec(text) ?? [];
+    return JSON.parse(quoted);
+  } catch {
+    return undefined;
   }
 }

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import type { KeyValue } from '@/lib/platform/key-value.types';
 
 import { bestEffort } from './best-effort';
-import { decodeRecord, encodeRecord, type Decoded, type ProjectRecord } from './record-format';
+import { decodeRecord, encodeRecord, nameInText, type Decoded, type ProjectRecord } from './record-format';
 
 const INDEX_KEY = 'vastu:index';
 const RECORD_KEY = /^vastu:(?:project|pending):(.+)$/;
+const LOOSE_KEY = /^vastu:loose:(\w+\/[a-z\d]\w*)$/;
+const looseKey = (folder: string): string => `vastu:loose:${folder}`;
 const projectKey = (id: string): string => `vastu:project:${id}`;
 const pendingKey = (id: string): string => `vastu:pending:${id}`;
 
@@ -14,22 +16,34 @@ const indexSchema = z.array(z.string());
 
 /** The JSON documents and their index. Calls for one project must not overlap. */
 export class Records {
+  /** Each save reads its record first, and need not check again what the save before it wrote. */
+  private lastWritten?: { text: string; record: ProjectRecord };
+
   constructor(private readonly keyValue: KeyValue) {}
 
-  async storedIds(): Promise<Set<string>> {
+  async survey(): Promise<{ ids: Set<string>; looseFolders: string[] }> {
     const keys = await this.keyValue.getAllKeys();
-    return new Set(keys.flatMap((key) => RECORD_KEY.exec(key)?.[1] ?? []));
+    return {
+      ids: new Set(keys.flatMap((key) => RECORD_KEY.exec(key)?.[1] ?? [])),
+      looseFolders: keys.flatMap((key) => LOOSE_KEY.exec(key)?.[1] ?? []),
+    };
   }
 
   /** The newest valid copy, whose swap it finishes. A pending copy is never the older: it is written first. */
   async read(id: string): Promise<Decoded | 'not-found'> {
     const texts = await Promise.all([this.keyValue.getItem(pendingKey(id)), this.keyValue.getItem(projectKey(id))]);
-    const copies = texts.filter((text) => text !== null).map((text) => decodeRecord(id, text));
+    const copies = texts.filter((text) => text !== null).map((text) => this.decode(id, text));
     if (copies.includes('too-new')) return 'too-new';
     const newest = copies.find((copy) => typeof copy === 'object');
     if (!newest) return copies.length ? 'corrupt' : 'not-found';
     if (texts[0] !== null) await bestEffort(() => this.swapIn(id, encodeRecord(newest)));
     return newest;
+  }
+
+  /** The name in a record that cannot be read, if that much of it is left. */
+  async nameIn(id: string): Promise<string | undefined> {
+    const text = await this.keyValue.getItem(projectKey(id)).catch(() => null);
+    return nameInText(text ?? '');
   }
 
   /** Resolves once the pending key is written: from then on, `read` finds the new state. */
@@ -46,6 +60,7 @@ export class Records {
       await bestEffort(() => this.keyValue.removeItem(pendingKey(id)));
       throw error;
     }
+    this.lastWritten = { text, record };
     await bestEffort(() => this.swapIn(id, text));
   }
 
@@ -60,6 +75,15 @@ export class Records {
       // On a full disk, iOS drops the record from memory and then fails to write its list of keys.
       return 'needs-flush';
     }
+  }
+
+  /** Says that the folder may be removed at the next start, unless a record owns it by then. */
+  markLoose(folder: string): Promise<void> {
+    return this.keyValue.setItem(looseKey(folder), '1');
+  }
+
+  unmarkLoose(folder: string): Promise<void> {
+    return bestEffort(() => this.keyValue.removeItem(looseKey(folder)));
   }
 
   /** The ids that should have a record. A lost or damaged index is rebuilt from the keys, so it reads as empty. */
@@ -79,6 +103,11 @@ export class Records {
   async flush(ids: string[]): Promise<void> {
     await bestEffort(() => this.keyValue.removeItem(INDEX_KEY));
     await this.writeIndex(ids);
+  }
+
+  private decode(id: string, text: string): Decoded {
+    const last = this.lastWritten;
+    return last?.text === text && last.record.project.id === id ? last.record : decodeRecord(id, text);
   }
 
   private async swapIn(id: string, text: string): Promise<void> {

@@ -2,31 +2,19 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/lib/constants/limits';
 
-export const DETAIL_CATEGORIES = ['kitchen', 'bedroom', 'toilet', 'stairs', 'water', 'other'] as const;
+import { checkMarks, detailSchema, doorSchema, exclusionSchema, hasArea, pointsSchema } from './marks';
+
+export { DETAIL_CATEGORIES } from './marks';
 export const LABEL_LANGUAGES = ['en', 'hi'] as const;
 export const EXPORT_FORMATS = ['png', 'pdf', 'svg', 'json'] as const;
 export const PAGE_SIZES = ['a4', 'letter'] as const;
 export const PADA_METHODS = ['rectangle', 'equal-angle'] as const;
 
-const id = z.string().min(1);
-const label = z.string().max(LIMITS.labelLength);
-const fraction = z.number().min(0).max(1);
+/** It becomes part of a key, a folder's name and a link. */
+const id = z.string().regex(/^[a-z\d]{1,64}$/);
 const degrees = z.number().min(0).lt(360);
-const points = z.array(z.object({ x: z.number(), y: z.number() })).max(LIMITS.polygonPoints);
 
-const door = z.object({ id, edgeIndex: z.int().min(0), t0: fraction, t1: fraction, label });
-const exclusion = z.object({ id, points, label });
-const detail = z.object({
-  id,
-  kind: z.enum(['pin', 'room']),
-  points,
-  label,
-  category: z.enum(DETAIL_CATEGORIES),
-  /** Tells it from others of its category while it has no label: "Toilet 2". */
-  number: z.int().positive(),
-});
-
-export const projectSchema = z.object({
+const projectFields = z.object({
   id,
   name: z.string().min(1).max(LIMITS.nameLength),
   createdAt: z.iso.datetime(),
@@ -50,12 +38,12 @@ export const projectSchema = z.object({
   layers: z.object({ directions: z.boolean(), padas: z.boolean(), brahmasthan: z.boolean() }),
   /** Only a valid polygon is ever closed. While open, the edge from the last point to the first is absent. */
   boundary: z.object({ closed: z.boolean(), source: z.enum(['manual', 'auto']) }),
-  points,
-  doors: z.array(door).max(LIMITS.items),
-  exclusions: z.array(exclusion).max(LIMITS.items),
-  details: z.array(detail).max(LIMITS.items),
+  points: pointsSchema,
+  doors: z.array(doorSchema).max(LIMITS.items),
+  exclusions: z.array(exclusionSchema).max(LIMITS.items),
+  details: z.array(detailSchema).max(LIMITS.items),
   /** The corners of an exclusion and of a room that are not closed yet. They are in no reading. */
-  openShapes: z.object({ exclusion: points, room: points }),
+  openShapes: z.object({ exclusion: pointsSchema, room: pointsSchema }),
   exportChoices: z.object({
     format: z.enum(EXPORT_FORMATS),
     notes: z.boolean(),
@@ -64,8 +52,12 @@ export const projectSchema = z.object({
   }),
 });
 
+export const projectSchema = projectFields
+  .superRefine(checkMarks)
+  .refine(({ boundary, points }) => !boundary.closed || hasArea(points), 'A closed boundary needs an area');
+
 export const exportRecordSchema = z.object({
-  id,
+  id: z.string().min(1),
   projectId: id,
   format: z.enum(EXPORT_FORMATS),
   fileUri: z.string(),
