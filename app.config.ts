@@ -30,7 +30,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment } },
+    infoPlist: {
+      // For "Save Image" in the share sheet, which otherwise stops the app.
+      NSPhotoLibraryAddUsageDescription: 'Save a report’s picture to your photos.',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment },
+    },
   },
   android: {
     package: APP_ID,

@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
+const missing = require('./scripts/support/missing-in-hermes.json');
+
 const PURE =
   'lib/{geometry,vastu,detect,editor,readings,text,scene,report,units,i18n,theme,validations,constants,utils}';
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**', 'bench/**'];
@@ -28,7 +30,7 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['lib/hooks', 'lib/stores'],
-  ['lib/storage', 'lib/import', 'lib/export'],
+  ['lib/storage', 'lib/import', 'lib/export', 'lib/backup'],
   ['lib/platform'],
 ];
 const foldersAbove = (depth) => LAYERS.slice(0, depth).flatMap((layer) => layer.map((folder) => `@/${folder}/*`));
@@ -44,6 +46,20 @@ function forbid(folders, group, paths = []) {
 
 const platformCheck = { name: 'react-native', importNames: ['Platform'], message: 'Only lib/platform asks that.' };
 
+const ITERATOR_HELPERS = 'map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray';
+const NOT_ON_A_PHONE = 'crypto Buffer WebAssembly localStorage indexedDB navigator document createImageBitmap'.split(
+  ' ',
+);
+const lackedByHermes = [
+  `MemberExpression[property.name=/^(${missing.methods})$/]`,
+  `NewExpression[callee.name=/^(${missing.constructors})$/]`,
+  ...Object.entries(missing.functions).map(
+    ([owner, name]) => `MemberExpression[object.name=/^(${owner})$/][property.name=/^(${name})$/]`,
+  ),
+  `MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name=/^(${ITERATOR_HELPERS})$/]`,
+  `MemberExpression[object.callee.property.name='matchAll'][property.name=/^(${ITERATOR_HELPERS})$/]`,
+].map((selector) => ({ selector, message: "A phone's Hermes lacks this, though Node and browsers have it." }));
+
 module.exports = defineConfig([
   globalIgnores(['dist*/', 'public/', '.expo/', 'android/', 'ios/', 'test-results/', 'expo-env.d.ts']),
   expo,
@@ -53,6 +69,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'lib/**/testing/**', '**/*.web.{ts,tsx}', '**/images-canvas.ts'],
+    rules: {
+      'no-restricted-syntax': ['error', ...lackedByHermes],
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE],
     },
   },
   ...LAYERS.map((layer, depth) =>

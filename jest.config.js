@@ -13,4 +13,4 @@ const project = (platform, testPathIgnorePatterns) => ({
 });
 
 // Pure code is the same on both platforms, so it runs once.
-module.exports = { projects: [project('ios', []), project('android', [PURE])] };
+module.exports = { projects: [project('ios', []), project('android', [PURE, 'bundle-faults'])] };

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { NamingScreen } from '@/components/import/NamingScreen';
 import { PagesScreen } from '@/components/import/PagesScreen';
@@ -9,6 +9,7 @@ import { useImport } from '@/lib/hooks/use-import';
 
 export default function ImportRoute(): ReactElement {
   const { current, pick, choosePage, cancel, saving } = useImport(({ id }) => router.replace(`/projects/${id}`));
+  const [typed, setTyped] = useState<{ fileUri: string; name: string }>();
   switch (current.step) {
     case 'source':
       return <SourceScreen step={current} onPick={pick} />;
@@ -17,6 +18,16 @@ export default function ImportRoute(): ReactElement {
     case 'pages':
       return <PagesScreen step={current} onChoose={choosePage} onCancel={cancel} />;
     case 'naming':
-      return <NamingScreen step={current} saving={saving} onCancel={cancel} />;
+      return (
+        <NamingScreen
+          step={current}
+          typedName={typed?.fileUri === current.file.uri ? typed.name : undefined}
+          saving={saving}
+          onCancel={(name) => {
+            setTyped({ fileUri: current.file.uri, name });
+            cancel();
+          }}
+        />
+      );
   }
 }

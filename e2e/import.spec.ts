@@ -1,42 +1,23 @@
-import { writeFile } from 'node:fs/promises';
-
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { LIMITS } from '@/lib/constants/limits';
-
-import {
-  AWKWARD_IMAGES,
-  colourNameAt,
-  fileOfBytes,
-  heicFile,
-  RED_GREEN_BLUE_PAGES,
-  REFUSED_FILES,
-  turnedPhoto,
-} from './support/awkward-files';
+import { colourNameAt, RED_GREEN_BLUE_PAGES, turnedPhoto } from './support/awkward-files';
 import { button } from './support/editor';
-import { asFile, drawPlan, pdfFile, planFile } from './support/fixtures';
-import { createProject, importPlan, nameField, openImport, pageButton, pickFile } from './support/import-plan';
+import { asFile, pdfFile, planFile } from './support/fixtures';
+import {
+  createProject,
+  importPlan,
+  nameField,
+  openImport,
+  pageButton,
+  pickFile,
+  previewed,
+} from './support/import-plan';
 import { projectCard } from './support/project-list';
 import { holdImages, watchScratchFiles } from './support/scratch-files';
-import { fillStorage, storedFileSizes, storedProjects } from './support/stored-data';
+import { expectNothingStored, fillStorage, storedProjects } from './support/stored-data';
 
 const pageButtons = (page: Page) => page.getByRole('button', { name: /^Page \d+$/ });
-
-/** The file behind the preview, which is the one that will be stored. */
-async function previewed(page: Page) {
-  const base64 = await page
-    .getByRole('img', { name: 'Preview of the plan' })
-    .evaluate(async (image: HTMLImageElement) => {
-      const reader = new FileReader();
-      reader.readAsDataURL(await (await fetch(image.src)).blob());
-      await new Promise((done) => (reader.onload = done));
-      return String(reader.result).split(',')[1];
-    });
-  const image = Buffer.from(base64, 'base64');
-  const { width, height, format, exif } = await sharp(image).metadata();
-  return { image, size: [width, height], format, exif };
-}
 
 /** The colour on the screen, a little above the middle of something. */
 async function colourShown(view: Locator) {
@@ -52,10 +33,6 @@ async function scrollToPage(page: Page, last: number) {
     await page.mouse.wheel(0, 30_000);
     await expect(pageButton(page, last)).toBeInViewport({ timeout: 500 });
   }).toPass();
-}
-
-async function expectNothingStored(page: Page) {
-  expect([await storedProjects(page), await storedFileSizes(page)]).toEqual([[], {}]);
 }
 
 test('acceptance 2: page 2 of a three-page PDF opens in the Editor as a Draft', async ({ page }) => {
@@ -88,17 +65,6 @@ test('import: a photo takes its file’s name and the default language, and outl
   await page.reload();
   await expect(projectCard(page, 'शर्मा जी का घर')).toBeVisible();
   expect(await storedProjects(page)).toMatchObject([{ labelLang: 'hi', sourceType: 'image', pdfPage: null }]);
-});
-
-test('import: images of every kind come in whole and on white, whatever they are called', async ({ page }) => {
-  await openImport(page);
-  for (const [name, make] of Object.entries(AWKWARD_IMAGES)) {
-    await pickFile(page, asFile(name, await make()), name === 'no extension' ? 'Photos' : 'Files');
-    const { image, size, format } = await previewed(page);
-    const found = [size, format, await colourNameAt(image, 10, 10), await colourNameAt(image, 50, 150)];
-    expect(found, name).toEqual([[400, 300], /jpe?g/i.test(name) ? 'jpeg' : 'png', 'white', 'dark']);
-    await button(page, 'Cancel').click();
-  }
 });
 
 test('import: a photo is upright in all eight orientations, and loses its location', async ({ page }) => {
@@ -138,7 +104,7 @@ test('import: a large image is cut to 4096 px with its thin lines', async ({ pag
   expect([size, row.filter((level, x) => level < 240 && row[x - 1] >= 240).length]).toEqual([[4096, 33], 40]);
 });
 
-test('import: a lone PDF page is drawn on white at twice its size, turned as it says, up to 4096 px', async ({
+test('files: a lone PDF page is drawn on white at twice its size, turned as it says, from 1200 to 4096 px', async ({
   page,
 }) => {
   await openImport(page);
@@ -146,6 +112,7 @@ test('import: a lone PDF page is drawn on white at twice its size, turned as it 
     [{ width: 595, height: 842 }, [1190, 1684]],
     [{ width: 595, height: 842, rotate: 270 }, [1684, 1190]],
     [{ width: 3370, height: 2384 }, [4096, 2898]],
+    [{ width: 108, height: 61 }, [1200, 678]],
   ] as const) {
     await pickFile(page, pdfFile([sheet], { name: 'really a PDF.jpg' }));
     const { image, size } = await previewed(page);
@@ -181,37 +148,6 @@ test('import: the thumbnails of pages scrolled to do not wait behind earlier one
   await expect(pageButton(page, 40).locator('img')).toBeVisible();
   await expect(pageButton(page, 10)).toBeAttached();
   await expect(pageButton(page, 10).locator('img')).toHaveCount(0);
-});
-
-test('import: each refusal names its cause and leaves nothing behind', async ({ page }, testInfo) => {
-  const causes = {
-    empty: 'is empty',
-    notAPlan: 'not a JPEG, PNG, HEIC or PDF',
-    damaged: 'damaged or incomplete',
-    encrypted: 'password-protected',
-    tooManyPixels: 'larger than 250 megapixels',
-  };
-  const scratchFiles = await watchScratchFiles(page);
-  const refuse = async (file: Parameters<typeof pickFile>[1], cause: string) => {
-    await pickFile(page, file);
-    await expect(page.getByRole('alert')).toContainText(cause);
-    expect(await scratchFiles()).toBe(0);
-  };
-  await openImport(page);
-  for (const [name, [reason, make]] of Object.entries(REFUSED_FILES))
-    await refuse(asFile(name, await make()), causes[reason]);
-  await refuse(await heicFile(), 'cannot open this HEIC');
-
-  const scrambled = await drawPlan().png().toBuffer();
-  await refuse(asFile('scrambled.png', scrambled.fill(7, 3000, 3400)), causes.damaged);
-
-  const heavy = testInfo.outputPath('heavy.png');
-  await writeFile(heavy, await fileOfBytes(LIMITS.fileBytes + 1));
-  await refuse(heavy, 'larger than 50 MB');
-  await expectNothingStored(page);
-
-  await pickFile(page, await planFile());
-  await createProject(page);
 });
 
 test('import: cancelling at each step leaves nothing behind', async ({ page }) => {

@@ -111,8 +111,12 @@ function describeIos() {
   const INFO = 'VastuFloorPlan/Info.plist';
   const flag = (plist: string, key: string) => new RegExp(`<key>${key}</key>\\s*<(true|false)/>`).exec(plist)?.[1];
 
-  it('names no use but that of photos, and has no entitlement', () => {
-    expect(release(INFO).match(/\w+UsageDescription/g)).toEqual(['NSPhotoLibraryUsageDescription']);
+  it('names no use but to pick a photo and to save a shared picture, and has no entitlement', () => {
+    expect(
+      release(INFO)
+        .match(/\w+UsageDescription/g)
+        .sort(),
+    ).toEqual(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
     expect(release('VastuFloorPlan/VastuFloorPlan.entitlements')).not.toContain('<key>');
   });
 

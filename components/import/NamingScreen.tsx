@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,32 +11,38 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/lib/constants/limits';
 import type { Saving } from '@/lib/hooks/use-import';
-import { themedStyles } from '@/lib/hooks/use-palette';
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
 import type { NamingStep } from '@/lib/import/import-flow';
 import { suggestedName } from '@/lib/import/suggested-name';
 import { RADIUS, SPACE } from '@/lib/theme/measures';
+import { LIGHT } from '@/lib/theme/palette';
 import { projectNameSchema } from '@/lib/validations/project-name';
 
 /** Of the window's height. */
 const PREVIEW_MOST = 0.4;
 
-type Props = { step: NamingStep; saving: Saving; onCancel: () => void };
+type Props = {
+  step: NamingStep;
+  /** What was typed before the page was changed. */
+  typedName?: string;
+  saving: Saving;
+  onCancel: (typedName: string) => void;
+};
 
 /** The name comes first and the buttons last, so that the keyboard covers only the preview. */
-export function NamingScreen({ step: { file, plan, before }, saving, onCancel }: Props): ReactElement {
+export function NamingScreen({ step: { file, plan, before }, typedName, saving, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const window = useWindowDimensions();
   const suggestion = suggestedName(file.name) || t('import.naming.untitled');
-  const { input, submit } = useTypedValue(projectNameSchema, suggestion, saving.create);
+  const { input, submit } = useTypedValue(projectNameSchema, typedName ?? suggestion, saving.create);
+  const cancel = (): void => onCancel(input.value);
   const hasPages = before.step === 'pages';
   const facts = { page: plan.pdfPage ?? 1, width: plan.planWidthPx, height: plan.planHeightPx };
   const previewHeight = Math.min(window.height * PREVIEW_MOST, (window.width * facts.height) / facts.width);
 
   return (
     <Screen
-      back={hasPages && !saving.isBusy ? { onPress: onCancel } : true}
+      back={hasPages && !saving.isBusy ? { onPress: cancel } : true}
       title={t('import.naming.title')}
       footer={
         <View style={styles.buttons}>
@@ -44,7 +50,7 @@ export function NamingScreen({ step: { file, plan, before }, saving, onCancel }:
             kind="plain"
             label={t(hasPages ? 'import.naming.changePage' : 'common.cancel')}
             disabled={saving.isBusy}
-            onPress={onCancel}
+            onPress={cancel}
           />
           <Button label={t('import.naming.create')} busy={saving.isBusy} onPress={submit} style={styles.create} />
         </View>
@@ -76,10 +82,10 @@ export function NamingScreen({ step: { file, plan, before }, saving, onCancel }:
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 10 },
   create: { flex: 1 },
   preview: { gap: SPACE.between },
-  picture: { borderRadius: RADIUS.segment, backgroundColor: palette.fill },
+  picture: { borderRadius: RADIUS.segment, backgroundColor: LIGHT.card },
   facts: { textAlign: 'center' },
-}));
+});

@@ -40,7 +40,7 @@ export function PagesScreen({ step: { file, pdf, lastChosen = 1, refusal }, onCh
       caption={t('import.pages.caption', { pages: pdf.pageCount, name: file.name })}
       footer={
         <>
-          {refusal && <RefusalNotice reason={refusal} />}
+          {refusal && <RefusalNotice refusal={refusal} />}
           <Button kind="plain" label={t('import.pages.anotherFile')} onPress={onCancel} />
         </>
       }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { RefusalReason } from '@/lib/utils/refusal';
+import type { ImportRefusal } from '@/lib/utils/import-refusal';
 
 import { STATED_LIMITS } from './stated-limits';
 
-export function RefusalNotice({ reason }: { reason: RefusalReason }): ReactElement {
+export function RefusalNotice({ refusal: { reason, details } }: { refusal: ImportRefusal }): ReactElement {
   const { t } = useTranslation();
-  return <Notice tone="danger" message={t(`import.refusal.${reason}`, STATED_LIMITS)} />;
+  const refusal = t(`import.refusal.${reason}`, { ...STATED_LIMITS, format: details.format ?? '' });
+  return <Notice tone="danger" message={details.needsRestart ? t('import.restartFirst', { refusal }) : refusal} />;
 }

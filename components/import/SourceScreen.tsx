@@ -28,7 +28,7 @@ export function SourceScreen({ step: { picking, refusal }, onPick }: Props): Rea
   const palette = usePalette();
   return (
     <Screen back title={t('import.source.title')} caption={t('import.source.caption')}>
-      {refusal && <RefusalNotice reason={refusal} />}
+      {refusal && <RefusalNotice refusal={refusal} />}
       {SOURCES.map(({ source, icon, tone }) => (
         <Touchable
           key={source}

@@ -1,7 +1,11 @@
 // Files as people really have them, and files that must be refused. The browser's and the phone's tests share them.
 import { crc32 } from 'node:zlib';
 
+import { zipSync } from 'fflate';
 import sharp from 'sharp';
+
+import { reportJson } from '@/lib/report/json';
+import { STORED_PROJECT } from '@/testing/stored-project';
 
 import { asFile, drawPlan, pdfFile, planFile } from './fixtures';
 
@@ -43,19 +47,30 @@ async function jpegClaiming(width: number, height: number) {
   return jpeg;
 }
 
+/** 24 bits, bottom row first. */
+async function bmpFile() {
+  const rows = (await sheet().removeAlpha().flop().raw().toBuffer()).reverse();
+  const header = Buffer.alloc(54);
+  header.write('BM');
+  Object.entries({ 2: 54 + rows.length, 10: 54, 14: 40, 18: SHEET.width, 22: SHEET.height, 26: 1, 28: 24 }).forEach(
+    ([at, value]) => header.writeUInt32LE(value, Number(at)),
+  );
+  return Buffer.concat([header, rows]);
+}
+
+const svgImage = (width: number, height: number, shapes: string) =>
+  sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`));
+
+const clearSheet = () => drawPlan({ ...SHEET, paper: 'none' });
+const opaqueSheet = () => sheet().removeAlpha();
+const text = (content: string) => async () => Buffer.from(content, 'latin1');
 const firstHalf = (file: Buffer) => file.subarray(0, file.length / 2);
 const withTail = (file: Buffer) => Buffer.concat([file, Buffer.alloc(5000, 'more data ')]);
 
-/** Each is a 400×300 plan on white, whose left wall passes through (50, 150). */
+/** Each is a 400×300 plan on white, whose left wall passes through (50, 150). A name with "JPEG" or ".jpg" is stored as one. */
 export const AWKWARD_IMAGES: Record<string, () => Promise<Buffer>> = {
-  'transparent.png': () =>
-    drawPlan({ ...SHEET, paper: 'none' })
-      .png()
-      .toBuffer(),
-  'transparent palette.png': () =>
-    drawPlan({ ...SHEET, paper: 'none' })
-      .png({ palette: true })
-      .toBuffer(),
+  'transparent.png': () => clearSheet().png().toBuffer(),
+  'transparent palette.png': () => clearSheet().png({ palette: true }).toBuffer(),
   '16 bits.png': () => sheet().toColourspace('rgb16').png().toBuffer(),
   'grey 16 bits.png': () => sheet().toColourspace('grey16').png().toBuffer(),
   'CMYK.jpg': () => sheet().flatten().toColourspace('cmyk').jpeg({ quality: 95 }).toBuffer(),
@@ -65,13 +80,54 @@ export const AWKWARD_IMAGES: Record<string, () => Promise<Buffer>> = {
   'UPPER.JPEG': () => sheet().jpeg().toBuffer(),
   'no extension': () => sheet().png().toBuffer(),
   'really a PNG.pdf': () => sheet().png().toBuffer(),
+  'really a WebP.jpg': () => opaqueSheet().webp().toBuffer(),
+  'lossless.webp': () => sheet().webp({ lossless: true }).toBuffer(),
+  'transparent.webp': () => clearSheet().webp().toBuffer(),
+  'transparent.gif': () => clearSheet().gif({ effort: 1 }).toBuffer(),
+  'scan.bmp': () => bmpFile(),
+  'really an AVIF.jpg': () => opaqueSheet().avif({ effort: 0 }).toBuffer(),
+  'transparent.avif': () => clearSheet().avif({ effort: 0 }).toBuffer(),
+  'no end.jpg': async () => (await sheet().jpeg().toBuffer()).subarray(0, -2),
+  'half an end, progressive.jpg': async () => (await sheet().jpeg({ progressive: true }).toBuffer()).subarray(0, -1),
 };
 
-/** Each with the reason for its refusal. */
+const ROOM = (size: number, stroke: string) =>
+  `<path d="M900.5 60.5h${size}v${size}h-${size}Z" fill="none" stroke="${stroke}"/>`;
+
+/** There is little to see on these, but there is something. */
+export const FAINT_IMAGES: Record<string, () => Promise<Buffer>> = {
+  'pencil sketch.jpg': () =>
+    svgImage(3000, 800, ROOM(600, '#d8d8d4')).flatten({ background: '#ecece8' }).jpeg().toBuffer(),
+  'small drawing on a large sheet.png': () => svgImage(4096, 800, ROOM(40, '#888')).png().toBuffer(),
+};
+
+/** Each with the reason for its refusal, and the format that it must name. */
 export const REFUSED_FILES = {
-  'empty.png': ['empty', async () => Buffer.alloc(0)],
-  'letter.pdf': ['notAPlan', async () => Buffer.from('Dear client, the plan will follow.')],
-  'moving.gif': ['notAPlan', () => sheet().gif().toBuffer()],
+  'empty.png': ['empty', text('')],
+  'letter.pdf': ['notAPlan', text('Dear client, the plan will follow.')],
+  'scan.jpg': ['otherPicture', () => sheet().tiff().toBuffer(), 'TIFF'],
+  'plan.svg': ['otherPicture', text('<?xml version="1.0"?>\n<svg width="9"/>'), 'SVG'],
+  'plan.dwg': ['drawing', text('AC1032\0\0\0\0\0'), 'DWG'],
+  'plan.dxf': ['drawing', text('999\r\nA comment\r\n  0\r\nSECTION\r\n'), 'DXF'],
+  'plans.zip': ['archive', async () => Buffer.from(zipSync({ 'plan.pdf': pdfFile([{}]).buffer }, { level: 0 })), 'ZIP'],
+  'plan.docx': [
+    'document',
+    async () => Buffer.from(zipSync({ '[Content_Types].xml': Buffer.from('<Types/>') })),
+    'Office',
+  ],
+  'download.pdf': ['webPage', text('<!DOCTYPE html><html><svg></svg>Sign in'), 'HTML'],
+  'report.json': [
+    'jsonReport',
+    async () => Buffer.from(reportJson(STORED_PROJECT, STORED_PROJECT.exportChoices)),
+    'JSON',
+  ],
+  'white on transparent.png': ['blankImage', () => svgImage(1200, 600, ROOM(200, 'white')).png().toBuffer()],
+  'grey.jpg': ['blankImage', () => svgImage(400, 300, '').flatten({ background: '#999' }).jpeg().toBuffer()],
+  'blank.pdf': ['blankPage', async () => pdfFile([{ blank: true }]).buffer],
+  'dot.png': ['tooFewPixels', () => svgImage(1, 1, '').png().toBuffer()],
+  'strip.png': ['tooFewPixels', () => svgImage(6000, 3, '<path d="M9 0h99v3H9Z"/>').png().toBuffer()],
+  'nearly whole.jpg': ['damaged', async () => (await sheet().jpeg().toBuffer()).subarray(0, -40)],
+  'cut.webp': ['damaged', async () => firstHalf(await sheet().webp().toBuffer())],
   'cut.jpg': ['damaged', async () => firstHalf(await sheet().jpeg().toBuffer())],
   'cut progressive.jpg': ['damaged', async () => firstHalf(await sheet().jpeg({ progressive: true }).toBuffer())],
   'cut.png': ['damaged', async () => firstHalf(await sheet().png().toBuffer())],

@@ -83,16 +83,21 @@ type PdfPage = {
   rotate?: 0 | 90 | 180 | 270;
   /** Red, green and blue, 0 to 255. Without it the page has no background at all. */
   paper?: [number, number, number];
+  blank?: boolean;
 };
 
-function pageContent({ width, height, paper }: Required<Pick<PdfPage, 'width' | 'height'>> & PdfPage, number: number) {
+function pageContent(
+  { width, height, paper, blank }: Required<Pick<PdfPage, 'width' | 'height'>> & PdfPage,
+  number: number,
+) {
   const [x, y] = [width / 8, height / 8];
-  return [
+  const [background, ...drawing] = [
     paper ? `${paper.map((level) => (level / 255).toFixed(4)).join(' ')} rg 0 0 ${width} ${height} re f` : '',
     `0 g ${width / 120} w ${x} ${y} ${6 * x} ${6 * y} re S`,
     `0.25 w ${3 * x} ${y} m ${3 * x} ${7 * y} l ${3 * x} ${3 * y} m ${7 * x} ${3 * y} l S`,
     `BT /F1 ${y / 2} Tf ${x} ${y / 3} Td (Floor ${number}) Tj ET`,
-  ].join('\n');
+  ];
+  return [background, ...(blank ? [] : drawing)].join('\n');
 }
 
 /** A vector PDF. Each page has outer walls an eighth in from its edges, two hairlines and its number. */
@@ -101,8 +106,8 @@ export function pdfFile(pages: PdfPage[], { name = 'Brochure.pdf', locked = fals
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, index) => `${4 + 2 * index} 0 R`).join(' ')}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
-    ...pages.flatMap(({ width = 842, height = 595, rotate = 0, paper }, index) => {
-      const content = pageContent({ width, height, paper }, index + 1);
+    ...pages.flatMap(({ width = 842, height = 595, rotate = 0, ...look }, index) => {
+      const content = pageContent({ width, height, ...look }, index + 1);
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Rotate ${rotate} ` +
           `/Resources << /Font << /F1 3 0 R >> >> /Contents ${5 + 2 * index} 0 R >>`,

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import { planFile, type PlanFile } from './fixtures';
 
@@ -20,6 +21,21 @@ export const pageButton = (page: Page, number: number) =>
   page.getByRole('button', { name: `Page ${number}`, exact: true });
 
 export const nameField = (page: Page) => page.getByRole('textbox', { name: 'Name', exact: true });
+
+/** The file behind the preview, which is the one that will be stored. */
+export async function previewed(page: Page) {
+  const base64 = await page
+    .getByRole('img', { name: 'Preview of the plan' })
+    .evaluate(async (image: HTMLImageElement) => {
+      const reader = new FileReader();
+      reader.readAsDataURL(await (await fetch(image.src)).blob());
+      await new Promise((done) => (reader.onload = done));
+      return String(reader.result).split(',')[1];
+    });
+  const image = Buffer.from(base64, 'base64');
+  const { width, height, format, exif } = await sharp(image).metadata();
+  return { image, size: [width, height], format, exif };
+}
 
 /** From the naming step to the Editor. Without a name, the suggested one stays. */
 export async function createProject(page: Page, name?: string) {

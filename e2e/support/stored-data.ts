@@ -82,6 +82,10 @@ export async function storedProjects(page: Page): Promise<Project[]> {
   return values.filter(([key]) => key.startsWith('vastu:project:')).map(([, text]) => JSON.parse(text).project);
 }
 
+export async function expectNothingStored(page: Page) {
+  expect([await storedProjects(page), await storedFileSizes(page)]).toEqual([[], {}]);
+}
+
 /**
  * Fails every write as a full store does, until the page is reloaded. Returns the way to give the room back.
  * Lowering the real quota would take too long: Chromium trusts its last figure for half a minute.

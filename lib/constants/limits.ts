@@ -8,4 +8,5 @@ export const LIMITS = {
   fileBytes: 50 * 1024 * 1024,
   imagePixels: 250_000_000,
   planSidePx: 4096,
+  leastPlanSidePx: 32,
 } as const;

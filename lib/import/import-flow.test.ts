@@ -1,11 +1,12 @@
 import '@/testing/mock-media';
 
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 
 import {
   AWKWARD_IMAGES,
   colourNameAt,
+  FAINT_IMAGES,
   fileOfBytes,
   heicFile,
   RED_GREEN_BLUE_PAGES,
@@ -36,7 +37,11 @@ afterEach(() => {
   expect(media.unreleased.size).toBe(0);
 });
 
-const now = () => flow.steps.getState();
+/** The step, with a refusal as its reason and details. */
+function now() {
+  const { refusal, ...step } = flow.steps.getState();
+  return refusal ? { ...step, refusal: refusal.reason, ...refusal.details } : step;
+}
 
 async function pick(file: Pick, source: 'files' | 'photos' = 'files') {
   media.picks.push(file);
@@ -67,8 +72,20 @@ describe('an image', () => {
     await pick(asFile(name, await AWKWARD_IMAGES[name]()));
     const { size, image, thumbnail, imageFormat, sourceType } = prepared();
     expect([size, sourceType, imageFormat]).toEqual([[400, 300], 'image', /jpe?g/i.test(name) ? 'jpg' : 'png']);
-    const colours = [colourNameAt(image, 10, 10), colourNameAt(image, 50, 150), colourNameAt(thumbnail, 5, 5)];
+    const shown = await sharp(image).flatten({ background: 'white' }).toBuffer();
+    const colours = [colourNameAt(shown, 10, 10), colourNameAt(shown, 50, 150), colourNameAt(thumbnail, 5, 5)];
     expect(await Promise.all(colours)).toEqual(['white', 'dark', 'white']);
+  });
+
+  it.each(Object.keys(FAINT_IMAGES))('%s is not taken for blank', async (name) => {
+    expect(await pick(asFile(name, await FAINT_IMAGES[name]()))).toMatchObject({ step: 'naming' });
+  });
+
+  it('that is large and transparent reaches JavaScript only as a thumbnail', async () => {
+    const decode = jest.spyOn(jest.requireActual('@/lib/platform/pixels-png'), 'decodePng');
+    await pick(await planFile({ width: 2400, height: 1800, paper: 'none' }));
+    expect(prepared().size).toEqual([2400, 1800]);
+    expect(Math.max(...decode.mock.results.map(({ value }) => value.width))).toBe(300);
   });
 
   it('is a HEIC by its bytes, though the picker calls it a JPEG and gives no name', async () => {
@@ -78,7 +95,7 @@ describe('an image', () => {
 
   it('says so when the phone has no HEIC decoder', async () => {
     media.onCall = () => Promise.reject(new Error('Failed to load an image'));
-    expect(await pick(await heicFile())).toEqual({ step: 'source', refusal: 'heicUnsupported' });
+    expect(await pick(await heicFile())).toEqual({ step: 'source', refusal: 'noDecoder', format: 'HEIC' });
   });
 
   it('is stored upright and without its metadata', async () => {
@@ -114,9 +131,36 @@ describe('a PDF', () => {
     expect(prepared()).toMatchObject({ pdfPage: 1, size: [1684, 1190] });
   });
 
+  it('of a tiny page is drawn 1200 px long', async () => {
+    await pick(pdfFile([{ width: 108, height: 61 }]));
+    expect(prepared().size).toEqual([1200, 678]);
+  });
+
+  it('draws only the thumbnails that are still in view, each when it is asked for', async () => {
+    const { pdf } = (await pick(pdfFile(Array(200).fill({})))) as PagesStep;
+    const [inView, scrolledPast] = [new AbortController(), new AbortController()];
+    const asked = [
+      pdf.thumbnail(1, inView.signal),
+      pdf.thumbnail(2, scrolledPast.signal),
+      pdf.thumbnail(200, inView.signal),
+    ];
+    scrolledPast.abort();
+    await Promise.allSettled(asked);
+    expect(leftoverFiles().flatMap((path) => /-thumbnail-(\d+)/.exec(path)?.[1] ?? [])).toEqual(['0', '199']);
+  });
+
+  it('that is locked asks for a restart only where the next would fail too', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(27);
+    const { needsRestart } = await pick(pdfFile([{}], { locked: true }));
+    const next = await pick(RED_GREEN_BLUE_PAGES);
+    version.mockRestore();
+    const isAndroid = Platform.OS === 'android';
+    expect([needsRestart, next]).toMatchObject([isAndroid, isAndroid ? { needsRestart: true } : { step: 'pages' }]);
+  });
+
   it('lets a page be chosen before the thumbnails come, and removes those that come too late', async () => {
     const { pdf } = (await pick(RED_GREEN_BLUE_PAGES)) as PagesStep;
-    const held = holdCall('generateAllPages');
+    const held = holdCall('generateThumbnail');
     const thumbnail = pdf.thumbnail(1, new AbortController().signal);
     const goOn = await held;
     await flow.choosePage(3);
@@ -144,11 +188,15 @@ describe('a PDF', () => {
 });
 
 describe('a refusal', () => {
-  it.each(Object.entries(REFUSED_FILES))('of %s names the cause and leaves no file', async (name, [refusal, make]) => {
-    expect(await pick(asFile(name, await make()))).toEqual({ step: 'source', refusal });
-    expect(leftoverFiles()).toEqual([]);
-    expect(media.largestBitmap).toBe(0);
-  });
+  it.each(Object.entries(REFUSED_FILES))(
+    'of %s names the cause and leaves no file',
+    async (name, [refusal, make, format]) => {
+      const step = await pick(asFile(name, await make()));
+      expect([step.step, step.refusal, step.format]).toEqual(['source', refusal, format]);
+      expect(leftoverFiles()).toEqual([]);
+      if (refusal === 'tooManyPixels') expect(media.largestBitmap).toBe(0);
+    },
+  );
 
   it('comes at one byte over 50 MB, whatever size the picker states', async () => {
     const over = await pick(asFile('over.png', await fileOfBytes(LIMITS.fileBytes + 1)), 'photos');
@@ -182,7 +230,7 @@ describe('cancelling', () => {
     ['renderAsync', transparent],
     ['saveAsync', transparent],
     ['saveAsync', heicFile],
-    ['generate past the end', onePage],
+    ['countPages', onePage],
     ['generate', onePage],
     ['saveAsync', onePage],
   ])('during %s answers at once, and removes what arrives later', async (call, make) => {

@@ -5,17 +5,18 @@ import type { PdfPages } from '@/lib/platform/pdf-pages.types';
 import { pickers } from '@/lib/platform/pickers';
 import type { PickedFile, PickSource } from '@/lib/platform/pickers.types';
 import { scratch } from '@/lib/platform/scratch';
-import { Refusal, refuseAs, type RefusalReason } from '@/lib/utils/refusal';
+import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
 
-import { formatOfFile, holdFileUntil, holdUntil, preparePlan, readImage, type PreparedPlan } from './prepare-plan';
+import { holdFileUntil, holdUntil, inspectPicked, preparePlan, type PreparedPlan } from './prepare-plan';
+import { readPicture } from './read-picture';
 
-export type SourceStep = { step: 'source'; picking?: PickSource; refusal?: RefusalReason };
+export type SourceStep = { step: 'source'; picking?: PickSource; refusal?: ImportRefusal };
 export type PagesStep = {
   step: 'pages';
   file: PickedFile;
   pdf: PdfPages;
   lastChosen?: number;
-  refusal?: RefusalReason;
+  refusal?: ImportRefusal;
 };
 /** `before` is where cancelling, or a refusal, leads back to. */
 type Underway = { file: PickedFile; before: SourceStep | PagesStep };
@@ -57,7 +58,8 @@ export function createImportFlow(): ImportFlow {
     try {
       await work();
     } catch (error) {
-      if (!signal.aborted) returnTo({ ...before, refusal: error instanceof Refusal ? error.reason : 'failed' });
+      const refusal = error instanceof ImportRefusal ? error : new ImportRefusal('failed', { cause: error });
+      if (!signal.aborted) returnTo({ ...before, refusal });
     }
   }
 
@@ -70,15 +72,15 @@ export function createImportFlow(): ImportFlow {
   async function readFile(file: PickedFile, signal: AbortSignal): Promise<void> {
     const underway = { file, before: START };
     show({ ...underway, step: 'working', task: 'checking' }, signal);
-    const format = await formatOfFile(file.uri);
+    const found = await inspectPicked(file.uri);
     if (signal.aborted) return;
-    show({ ...underway, step: 'working', task: format === 'pdf' ? 'pdf' : 'image' });
-    if (format !== 'pdf') {
-      const plan = await preparePlan(await readImage(file.uri, format, signal), null, signal);
+    show({ ...underway, step: 'working', task: found.format === 'PDF' ? 'pdf' : 'image' });
+    if (found.format !== 'PDF') {
+      const plan = await preparePlan(await readPicture(file.uri, found), null, signal);
       return show({ ...underway, step: 'naming', plan }, signal);
     }
     const pdf = holdUntil(signal, await openPdf(file.uri), ({ close }) => close());
-    if (pdf.pageCount === 0) throw new Refusal('damaged');
+    if (pdf.pageCount === 0) throw new ImportRefusal('damaged');
     return pdf.pageCount === 1 ? readPage(pdf, 1, underway, signal) : show({ step: 'pages', file, pdf });
   }
 

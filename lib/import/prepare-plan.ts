@@ -1,11 +1,13 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { normaliseImage, thumbnailOf } from '@/lib/platform/images';
+import { thumbnailOf } from '@/lib/platform/images';
 import type { ScratchImage } from '@/lib/platform/images.types';
 import { scratch } from '@/lib/platform/scratch';
 import type { NewPlan } from '@/lib/storage/project-store';
-import { Refusal, refuseAs } from '@/lib/utils/refusal';
+import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
 
-import { inspectFile, type PlanFormat } from './inspect-file';
+import { formatOf, HEAD_BYTES } from './file-format';
+import { inspectFile, inspectStoredImage } from './inspect-file';
+import { isBlank } from './is-blank';
 
 export type PreparedPlan = Omit<NewPlan, 'name' | 'labelLang'>;
 
@@ -23,18 +25,13 @@ export function holdFileUntil<File extends { uri: string }>(signal: AbortSignal,
   return holdUntil(signal, file, ({ uri }) => scratch.remove(uri));
 }
 
-export async function formatOfFile(uri: string): Promise<PlanFormat> {
+export async function inspectPicked(uri: string): Promise<ReturnType<typeof inspectFile>> {
   const size = await scratch.sizeOf(uri);
-  if (size === 0) throw new Refusal('empty');
-  if (size > LIMITS.fileBytes) throw new Refusal('tooLarge');
+  if (size === 0) throw new ImportRefusal('empty');
+  // A smaller copy is no help if the format cannot be read.
+  formatOf(await scratch.bytesOf(uri, { at: 0, length: HEAD_BYTES }));
+  if (size > LIMITS.fileBytes) throw new ImportRefusal('tooLarge');
   return inspectFile(await scratch.bytesOf(uri));
-}
-
-export function readImage(uri: string, format: Exclude<PlanFormat, 'pdf'>, signal: AbortSignal): Promise<ScratchImage> {
-  return normaliseImage(uri, format === 'png' ? 'png' : 'jpg', signal).catch((cause: unknown) => {
-    // The file's outline is whole, so what is missing is most likely a decoder.
-    throw format === 'heic' && cause instanceof Refusal ? new Refusal('heicUnsupported', { cause }) : cause;
-  });
 }
 
 /** Its files last until the signal aborts. */
@@ -44,9 +41,12 @@ export async function preparePlan(
   signal: AbortSignal,
 ): Promise<PreparedPlan> {
   holdFileUntil(signal, image);
+  if (Math.min(image.width, image.height) < LIMITS.leastPlanSidePx) throw new ImportRefusal('tooFewPixels');
   const thumbnail = holdFileUntil(signal, await thumbnailOf(image.uri));
   // On a full disk, Android's encoder reports success and leaves half a file.
-  for (const { uri } of [image, thumbnail]) await scratch.bytesOf(uri).then(inspectFile).catch(refuseAs('failed'));
+  for (const { uri } of [image, thumbnail])
+    await scratch.bytesOf(uri).then(inspectStoredImage).catch(refuseAs('failed'));
+  if (await isBlank(image.uri, thumbnail.uri)) throw new ImportRefusal(pdfPage === null ? 'blankImage' : 'blankPage');
   return {
     sourceType: pdfPage === null ? 'image' : 'pdf',
     pdfPage,

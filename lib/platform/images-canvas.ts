@@ -1,7 +1,8 @@
 import type { Box, Size } from '@/lib/geometry/box';
+import type { Pixels } from '@/types/pixels';
 
 import { pixelRegion } from './images-region';
-import type { ImageFormat, ScratchImage } from './images.types';
+import { MIME_TYPES, type ImageFormat, type ScratchImage } from './images.types';
 import { blobAt, holdBlob } from './scratch-blobs';
 
 export function whiteCanvas({ width, height }: Size): CanvasRenderingContext2D {
@@ -38,13 +39,17 @@ export function drawShrunk(
   }
 }
 
+export function pixelsOf(context: CanvasRenderingContext2D): Pixels {
+  const { width, height, data } = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+  return { width, height, data };
+}
+
 export async function saveCanvas(
   canvas: HTMLCanvasElement,
   format: ImageFormat,
   quality: number,
 ): Promise<ScratchImage> {
-  const type = format === 'png' ? 'image/png' : 'image/jpeg';
-  const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, type, quality));
+  const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, MIME_TYPES[format], quality));
   if (!blob) throw new Error('The browser could not encode the image.');
   return { uri: holdBlob(blob), width: canvas.width, height: canvas.height, format };
 }

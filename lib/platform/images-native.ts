@@ -8,24 +8,42 @@ import { pixelRegion } from './images-region';
 import type { ImageFormat, ScratchImage } from './images.types';
 import { scratch } from './scratch';
 
+type Source = string | SharedRef<'image'>;
 type Change = { region?: Box; steps?: Size[] };
 
-/** Lends `work` a bitmap, cropped and then resized through each step, and frees its memory straight after. */
-export async function withBitmap<Result>(
-  source: string | SharedRef<'image'>,
-  { region, steps = [] }: Change,
-  work: (bitmap: ImageRef) => Promise<Result>,
-): Promise<Result> {
+/** A bitmap, cropped and then resized through each step. */
+export async function renderBitmap(source: Source, { region, steps = [] }: Change): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
-  let bitmap: ImageRef | undefined;
   try {
     if (region) context.crop({ originX: region.x, originY: region.y, width: region.width, height: region.height });
     for (const size of steps) context.resize(size);
-    bitmap = await context.renderAsync();
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/** Lends `work` such a bitmap, and frees its memory straight after. */
+export async function withBitmap<Result>(
+  source: Source,
+  change: Change,
+  work: (bitmap: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  const bitmap = await renderBitmap(source, change);
+  try {
     return await work(bitmap);
   } finally {
-    bitmap?.release();
-    context.release();
+    bitmap.release();
+  }
+}
+
+/** Android loads a GIF, an AVIF or any animation as a drawable with no bitmap, and says so only by refusing it here. */
+export function holdsBitmap(image: SharedRef<'image'>): boolean {
+  try {
+    ImageManipulator.manipulate(image).release();
+    return true;
+  } catch {
+    return false;
   }
 }
 

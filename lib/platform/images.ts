@@ -1,42 +1,55 @@
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
+import type { ImageRef } from 'expo-image-manipulator';
 
 import { LIMITS } from '@/lib/constants/limits';
 import { halvingSteps } from '@/lib/geometry/halving';
-import { refuseAs } from '@/lib/utils/refusal';
+import { refuseAs } from '@/lib/utils/import-refusal';
 
-import { saveBitmap, withBitmap, withShrunk } from './images-native';
-import { hasTransparency, saveOnWhite } from './images-on-white';
-import { JPEG_QUALITY, THUMBNAIL_SIDE, type Images } from './images.types';
+import { holdsBitmap, saveBitmap, withBitmap, withShrunk } from './images-native';
+import { hasTransparency, pixelsOnWhite, withOpaque } from './images-on-white';
+import { JPEG_QUALITY, MIME_TYPES, THUMBNAIL_SIDE, type Images, type ScratchImage } from './images.types';
 import { scratch } from './scratch';
 
-export const normaliseImage: Images['normaliseImage'] = async (uri, format, signal) => {
+const mayBeTransparent = (imageUri: string): boolean => imageUri.endsWith('.png');
+
+export const normaliseImage: Images['normaliseImage'] = async (uri, format) => {
+  const side = LIMITS.planSidePx;
+  const save = (bitmap: ImageRef): Promise<ScratchImage> => saveBitmap(bitmap, format, JPEG_QUALITY.plan);
   try {
     // The manipulator alone would decode at full size, which is 432 MB for a 108 MP photo.
-    const limit = { maxWidth: LIMITS.planSidePx, maxHeight: LIMITS.planSidePx };
-    const image = await Image.loadAsync(uri, limit).catch(refuseAs('damaged'));
-    return await withBitmap(image, {}, async (bitmap) =>
-      format === 'png' && (await hasTransparency(bitmap))
-        ? saveOnWhite(bitmap, signal)
-        : saveBitmap(bitmap, format, JPEG_QUALITY.plan),
-    ).finally(() => image.release());
+    const image = await Image.loadAsync(uri, { maxWidth: side, maxHeight: side }).catch(refuseAs('damaged'));
+    const saving = holdsBitmap(image)
+      ? withBitmap(image, {}, save)
+      : withShrunk(uri, { stepsFor: (size) => halvingSteps(size, side) }, save);
+    return await saving.finally(() => image.release());
   } finally {
     // Loading leaves a copy of the user's photo there.
     await Image.clearDiskCache();
   }
 };
 
-export const thumbnailOf: Images['thumbnailOf'] = (imageUri) =>
-  withShrunk(imageUri, { stepsFor: (size) => halvingSteps(size, THUMBNAIL_SIDE) }, (bitmap) =>
-    saveBitmap(bitmap, 'jpg', JPEG_QUALITY.thumbnail),
+export const thumbnailOf: Images['thumbnailOf'] = (imageUri) => {
+  const save = (bitmap: ImageRef): Promise<ScratchImage> => saveBitmap(bitmap, 'jpg', JPEG_QUALITY.thumbnail);
+  return withShrunk(imageUri, { stepsFor: (size) => halvingSteps(size, THUMBNAIL_SIDE) }, (bitmap) =>
+    mayBeTransparent(imageUri) ? withOpaque(bitmap, save) : save(bitmap),
   );
+};
+
+export const overviewOf: Images['overviewOf'] = (imageUri, maxSide) =>
+  withShrunk(imageUri, { stepsFor: (size) => halvingSteps(size, maxSide) }, pixelsOnWhite);
 
 export const reportImage: Images['reportImage'] = async (imageUri, region, maxSide) => {
-  const { uri } = await withShrunk(imageUri, { region, stepsFor: (size) => halvingSteps(size, maxSide) }, (bitmap) =>
-    saveBitmap(bitmap, 'jpg', JPEG_QUALITY.report),
+  const { uri, format } = await withShrunk(
+    imageUri,
+    { region, stepsFor: (size) => halvingSteps(size, maxSide) },
+    async (bitmap) => {
+      const isTransparent = mayBeTransparent(imageUri) && (await hasTransparency(bitmap));
+      return saveBitmap(bitmap, isTransparent ? 'png' : 'jpg', JPEG_QUALITY.report);
+    },
   );
   try {
-    return `data:image/jpeg;base64,${await new File(uri).base64()}`;
+    return `data:${MIME_TYPES[format]};base64,${await new File(uri).base64()}`;
   } finally {
     scratch.remove(uri);
   }

@@ -1,8 +1,8 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { halvingSteps } from '@/lib/geometry/halving';
-import { refuseAs } from '@/lib/utils/refusal';
+import { refuseAs } from '@/lib/utils/import-refusal';
 
-import { decodeImage, drawShrunk, saveCanvas } from './images-canvas';
+import { decodeImage, drawShrunk, pixelsOf, saveCanvas } from './images-canvas';
 import { JPEG_QUALITY, THUMBNAIL_SIDE, type Images } from './images.types';
 
 export const normaliseImage: Images['normaliseImage'] = async (uri, format) => {
@@ -15,6 +15,9 @@ export const thumbnailOf: Images['thumbnailOf'] = async (imageUri) => {
   const { canvas } = drawShrunk(await decodeImage(imageUri), (size) => halvingSteps(size, THUMBNAIL_SIDE));
   return saveCanvas(canvas, 'jpg', JPEG_QUALITY.thumbnail);
 };
+
+export const overviewOf: Images['overviewOf'] = async (imageUri, maxSide) =>
+  pixelsOf(drawShrunk(await decodeImage(imageUri), (size) => halvingSteps(size, maxSide)));
 
 export const reportImage: Images['reportImage'] = async (imageUri, region, maxSide) => {
   const { canvas } = drawShrunk(await decodeImage(imageUri), (size) => halvingSteps(size, maxSide), region);

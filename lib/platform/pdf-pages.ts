@@ -1,51 +1,27 @@
-import { NativeModules } from 'react-native';
-import PdfThumbnail, { type ThumbnailResult } from 'react-native-pdf-thumbnail';
+import { NativeModules, Platform } from 'react-native';
+import PdfThumbnail from 'react-native-pdf-thumbnail';
 
-import { Refusal } from '@/lib/utils/refusal';
+import { ImportRefusal } from '@/lib/utils/import-refusal';
 
 import { JPEG_QUALITY } from './images.types';
 import type { OpenPdf } from './pdf-pages.types';
-import { scratch } from './scratch';
+import { thumbnailsBy } from './pdf-thumbnails';
 
-type NativeError = Error & { code?: string };
-
-const PAST_THE_LAST_PAGE = 2 ** 31 - 1;
 const FULL_QUALITY = 100;
+/** Android 8.1. Up to here, once a PDF has failed to open, every later one fails in the same way until a restart. */
+const LAST_API_WITH_LASTING_ERRORS = 27;
 
-/** The library has no call for the count, but gives it on refusing a page, without drawing any. */
-async function countPages(uri: string): Promise<number> {
-  const refused: NativeError | null = await PdfThumbnail.generate(uri, PAST_THE_LAST_PAGE).then(
-    () => null,
-    (error) => error,
-  );
-  const count = refused?.code === 'INVALID_PAGE' && /has (\d+) pages/.exec(refused.message)?.[1];
-  if (count) return Number(count);
-  throw new Refusal(refused?.code === 'PASSWORD_PROTECTED' ? 'encrypted' : 'damaged', { cause: refused });
+function refuseUnopened(cause: Error & { code?: string }): never {
+  const needsRestart = Platform.OS === 'android' && Platform.Version <= LAST_API_WITH_LASTING_ERRORS;
+  throw new ImportRefusal(cause.code === 'PASSWORD_PROTECTED' ? 'encrypted' : 'damaged', { needsRestart, cause });
 }
 
+// The library counts pages from 0.
 export const openPdf: OpenPdf = async (uri) => {
-  if (!NativeModules.PdfThumbnail) throw new Refusal('needsFullApp');
-  let thumbnails: Promise<ThumbnailResult[]> | undefined;
-
+  if (!NativeModules.PdfThumbnail) throw new ImportRefusal('needsFullApp');
   return {
-    pageCount: await countPages(uri),
-
-    async thumbnail(page) {
-      thumbnails ??= PdfThumbnail.generateAllPages(uri, JPEG_QUALITY.thumbnail * FULL_QUALITY);
-      return (await thumbnails)[page - 1].uri;
-    },
-
-    async render(page) {
-      return { ...(await PdfThumbnail.generate(uri, page - 1, FULL_QUALITY)), format: 'jpg' };
-    },
-
-    close() {
-      // The library cannot be stopped, so thumbnails still being drawn are removed when they arrive.
-      // Those of a run that fails are left for the next sweep.
-      void thumbnails?.then(
-        (pages) => pages.forEach((page) => scratch.remove(page.uri)),
-        () => undefined,
-      );
-    },
+    pageCount: await PdfThumbnail.countPages(uri).catch(refuseUnopened),
+    render: async (page) => ({ ...(await PdfThumbnail.generate(uri, page - 1, FULL_QUALITY)), format: 'jpg' }),
+    ...thumbnailsBy((page) => PdfThumbnail.generateThumbnail(uri, page - 1, JPEG_QUALITY.thumbnail * FULL_QUALITY)),
   };
 };

@@ -1,16 +1,18 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import { LIMITS } from '@/lib/constants/limits';
-import { oneAtATime } from '@/lib/utils/one-at-a-time';
-import { Refusal, refuseAs } from '@/lib/utils/refusal';
+import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
 
 import { saveCanvas, whiteCanvas } from './images-canvas';
 import { JPEG_QUALITY, THUMBNAIL_SIDE, type ScratchImage } from './images.types';
 import type { OpenPdf } from './pdf-pages.types';
+import { thumbnailsBy } from './pdf-thumbnails';
 import { scratch } from './scratch';
 
 const PDFJS = '/pdfjs/';
 const PAGE_SCALE = 2;
+/** A scan may be laid on a page of any size, and twice a small one would lose its lettering. */
+const LEAST_PAGE_SIDE = 1200;
 
 async function loadDocument(uri: string): Promise<PDFDocumentProxy> {
   // pdf.js is served beside the app, so the bundler must leave this import to the browser.
@@ -25,7 +27,7 @@ async function loadDocument(uri: string): Promise<PDFDocumentProxy> {
   });
   return task.promise.catch((cause: Error) => {
     void task.destroy();
-    throw new Refusal(cause.name === 'PasswordException' ? 'encrypted' : 'damaged', { cause });
+    throw new ImportRefusal(cause.name === 'PasswordException' ? 'encrypted' : 'damaged', { cause });
   });
 }
 
@@ -37,7 +39,10 @@ async function drawPage(
 ): Promise<ScratchImage> {
   const page = await pdf.getPage(number).catch(refuseAs('damaged'));
   const points = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.min(PAGE_SCALE, maxSide / Math.max(points.width, points.height)) });
+  const longSide = Math.max(points.width, points.height);
+  const viewport = page.getViewport({
+    scale: Math.min(Math.max(longSide * PAGE_SCALE, LEAST_PAGE_SIDE), maxSide) / longSide,
+  });
   const pixels = (length: number): number => Math.max(1, Math.round(length));
   const { canvas } = whiteCanvas({ width: pixels(viewport.width), height: pixels(viewport.height) });
   await page.render({ canvas, viewport }).promise.catch(refuseAs('damaged'));
@@ -47,28 +52,15 @@ async function drawPage(
 
 export const openPdf: OpenPdf = async (uri) => {
   const pdf = await loadDocument(uri);
-  const thumbnails = new Map<number, string>();
-  const queue = oneAtATime();
-
-  async function drawThumbnail(page: number, signal: AbortSignal): Promise<string> {
-    signal.throwIfAborted();
-    const drawn = thumbnails.get(page) ?? (await drawPage(pdf, page, THUMBNAIL_SIDE, JPEG_QUALITY.thumbnail)).uri;
-    thumbnails.set(page, drawn);
-    if (pdf.loadingTask.destroyed) scratch.remove(drawn);
-    return drawn;
-  }
-
+  const { thumbnail, close } = thumbnailsBy((page) => drawPage(pdf, page, THUMBNAIL_SIDE, JPEG_QUALITY.thumbnail));
   return {
     pageCount: pdf.numPages,
-
-    // One at a time, so that pages scrolled past are skipped and the chosen page has the worker to itself.
-    thumbnail: async (page, signal) => thumbnails.get(page) ?? queue(() => drawThumbnail(page, signal)),
-
+    thumbnail,
     render: (page) => drawPage(pdf, page, LIMITS.planSidePx, 1),
 
     close() {
       void pdf.destroy();
-      thumbnails.forEach((thumbnail) => scratch.remove(thumbnail));
+      close();
     },
   };
 };

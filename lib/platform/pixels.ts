@@ -1,7 +1,8 @@
 import { shrinkSteps } from '@/lib/detect/working-size';
 
-import { pixelsOf, withShrunk } from './images-native';
+import { withShrunk } from './images-native';
+import { pixelsOnWhite } from './images-on-white';
 import type { ReadPixels } from './pixels.types';
 
 export const readPixels: ReadPixels = (imageUri, region) =>
-  withShrunk(imageUri, { region, stepsFor: shrinkSteps }, pixelsOf);
+  withShrunk(imageUri, { region, stepsFor: shrinkSteps }, pixelsOnWhite);

@@ -1,10 +1,7 @@
 import { shrinkSteps } from '@/lib/detect/working-size';
 
-import { decodeImage, drawShrunk } from './images-canvas';
+import { decodeImage, drawShrunk, pixelsOf } from './images-canvas';
 import type { ReadPixels } from './pixels.types';
 
-export const readPixels: ReadPixels = async (imageUri, region) => {
-  const context = drawShrunk(await decodeImage(imageUri), shrinkSteps, region);
-  const { width, height, data } = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
-  return { width, height, data };
-};
+export const readPixels: ReadPixels = async (imageUri, region) =>
+  pixelsOf(drawShrunk(await decodeImage(imageUri), shrinkSteps, region));

@@ -1,7 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { removeIfPossible, SCRATCH_FOLDER } from './scratch-folder';
+import { newScratchFile, removeIfPossible, SCRATCH_FOLDER } from './scratch-folder';
 import type { Scratch } from './scratch.types';
 
 // Where each library puts its output in the cache. PDF pages and Android's captured views lie loose.
@@ -11,7 +11,30 @@ const LOOSE_FILE = /-thumbnail-\d+-\d+\.jpg$|^ReactNative-snapshot-image/;
 export const scratch: Scratch = {
   sizeOf: async (uri) => new File(uri).size,
 
-  bytesOf: (uri) => new File(uri).bytes(),
+  async bytesOf(uri, part) {
+    if (!part) return new File(uri).bytes();
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = part.at;
+      return handle.readBytes(part.length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async write(fill) {
+    const file = newScratchFile();
+    try {
+      // Through a handle, because appending with `write` crashes iOS when the disk is full.
+      file.create();
+      const handle = file.open();
+      await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+      return file.uri;
+    } catch (error) {
+      removeIfPossible(file);
+      throw error;
+    }
+  },
 
   remove: (uri) => removeIfPossible(new File(uri)),
 

@@ -1,3 +1,5 @@
+import missing from './missing-in-hermes.json';
+
 /** Libraries are left to choose their own .web files: Reanimated holds some on every platform. */
 const OWN_WEB_FILE = /^(?!.*\/node_modules\/).*\.web\.tsx?$/;
 const OWN_TOOLING =
@@ -5,21 +7,11 @@ const OWN_TOOLING =
 const UNWANTED_PACKAGE =
   /\/node_modules\/(pdfjs-dist|idb-keyval|react-native-web|react-dom|html2canvas|@testing-library|jest[\w-]*|fast-check|sharp)\//;
 
-/** What neither Hermes 250829098 (React Native 0.86) nor Expo provides, though Node and browsers may. */
 const MISSING_IN_HERMES = [
-  /\.(toSorted|toBase64|toHex|getOrInsert\w*|transferToFixedLength)\(/,
-  /\b(Object\.groupBy|Map\.groupBy|Array\.fromAsync|Promise\.try|RegExp\.escape|Math\.(sumPrecise|f16round))\(/,
-  /\b(Uint8Array\.from(Base64|Hex)|Iterator\.from)\(/,
-  /\bnew (FinalizationRegistry|SharedArrayBuffer|Float16Array)\b/,
-  /\bIntl\.(?!Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)\w+\(/,
-];
-
-/** Sought in the app's own code only: libraries look before they use a global, and have a `keys()` that is an array. */
-const MISSING_FOR_OWN_CODE = [
-  /(?<![.\w])(crypto|Buffer|WebAssembly|localStorage|indexedDB|navigator)\.\w+/,
-  /(?<![.\w])(document\.(create|body|query)\w*|createImageBitmap)/,
-  /\.(keys|values|entries|matchAll)\((\/.*\/\w*)?\)\.(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)\(/,
-];
+  `\\.(${missing.methods})\\(`,
+  `\\bnew (${missing.constructors})\\b`,
+  ...Object.entries(missing.functions).map(([owner, name]) => `\\b(${owner})\\.(${name})\\(`),
+].map((pattern) => new RegExp(pattern));
 
 /** Uses that were read and are harmless, by package. */
 const HARMLESS: Record<string, RegExp> = {
@@ -30,9 +22,9 @@ const HARMLESS: Record<string, RegExp> = {
 function missingBuiltIns(path: string, source: string): string[] {
   const library = /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1];
   const code = source.replace(/^\s*(\/\/|\/?\*).*$/gm, '');
-  return [...MISSING_IN_HERMES, ...(library ? [] : MISSING_FOR_OWN_CODE)]
-    .flatMap((pattern) => pattern.exec(code)?.[0] ?? [])
-    .filter((use) => !(library && HARMLESS[library]?.test(use)));
+  return MISSING_IN_HERMES.flatMap((pattern) => pattern.exec(code)?.[0] ?? []).filter(
+    (use) => !(library && HARMLESS[library]?.test(use)),
+  );
 }
 
 /** Why this module, by its path in a source map, must not be in a phone's bundle. */

@@ -1,3 +1,5 @@
+import { spawnSync } from 'node:child_process';
+
 import { faultsOfModule } from '@/scripts/support/bundle-faults';
 
 test.each([
@@ -8,8 +10,6 @@ test.each([
   ['/node_modules/pdfjs-dist/legacy/build/pdf.mjs', ''],
   ['/node_modules/react-native-view-shot/node_modules/html2canvas/index.js', ''],
   ['/lib/a.ts', 'doors.toSorted(byEdge)'],
-  ['/lib/a.ts', 'padas.values().map(area)'],
-  ['/lib/a.ts', 'crypto.randomUUID()'],
   ['/lib/a.ts', 'new Intl.Segmenter()'],
   ['/node_modules/any/index.js', 'Object.groupBy(rows, side)'],
 ])('%s with "%s" is refused in a phone’s bundle', (path, source) => {
@@ -23,4 +23,17 @@ test.each([
   ['/node_modules/i18next/index.js', 'new Intl.PluralRules(code)'],
 ])('%s with "%s" is allowed', (path, source) => {
   expect(faultsOfModule(path, source)).toEqual([]);
+});
+
+test('the linter refuses what Hermes lacks in the app’s own code, and nothing like it', () => {
+  const refused = [
+    'doors.toSorted()',
+    'Object.groupBy(doors, side)',
+    'padas.values().map(area)',
+    'crypto.randomUUID()',
+  ];
+  const input = [...refused, 'Object.values(padas).map(area)', '[...padas.values()].map(area)'].join(';\n');
+  const { stdout } = spawnSync('npx', ['eslint', '--stdin', '--stdin-filename=lib/a.ts', '--format=json'], { input });
+  const faults = JSON.parse(stdout)[0].messages.filter(({ ruleId }) => ruleId.startsWith('no-restricted'));
+  expect(faults.map(({ line }) => line)).toEqual([1, 2, 3, 4]);
 });

@@ -1,6 +1,6 @@
 // jest.mock('expo-image', () => jest.requireActual('@/testing/doubles/expo-image'));
 import { useEffect } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Directory, File, Paths } from './file-system';
 import { BitmapRef, decodeFile, media, newCacheFile } from './phone-media';
@@ -8,7 +8,7 @@ import { BitmapRef, decodeFile, media, newCacheFile } from './phone-media';
 const DISK_CACHE = 'image_manager_disk_cache';
 
 type Props = ViewProps & {
-  source?: string | { uri?: string } | null;
+  source?: string | { uri?: string } | BitmapRef | null;
   onLoad?: (event: { source: { url: string } }) => void;
   onDisplay?: () => void;
   onError?: (event: { error: string }) => void;
@@ -16,14 +16,16 @@ type Props = ViewProps & {
 
 /** Draws nothing, but says whether its file is there. */
 export function Image({ source, onLoad, onDisplay, onError, ...view }: Props) {
+  const bitmap = source instanceof BitmapRef && source;
   const url = typeof source === 'string' ? source : source?.uri;
   useEffect(() => {
+    if (bitmap) void Promise.resolve(media.onCall('display')).then(onDisplay);
     if (!url) return;
     if (url.startsWith('file:') && !new File(url).exists) return onError?.({ error: `No file at ${url}` });
     onLoad?.({ source: { url } });
     onDisplay?.();
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an image loads once for each source
-  }, [url]);
+  }, [url, bitmap]);
   return <View {...view} {...{ source }} />;
 }
 
@@ -31,8 +33,10 @@ export function Image({ source, onLoad, onDisplay, onError, ...view }: Props) {
 Image.loadAsync = async (uri: string, { maxWidth, maxHeight }: { maxWidth?: number; maxHeight?: number } = {}) => {
   await media.onCall('loadAsync');
   newCacheFile(DISK_CACHE, '').write(new File(uri).bytesSync());
+  const head = Buffer.from(new File(uri).bytesSync()).toString('latin1', 0, 64);
   return new BitmapRef(
     await decodeFile(uri, maxWidth && maxHeight ? { width: maxWidth, height: maxHeight } : undefined),
+    Platform.OS === 'android' && /^GIF8|^[^]{4}ftypavif|ANIM|acTL/.test(head),
   );
 };
 

@@ -9,6 +9,8 @@ import { assertRunning, disk, writeToDisk } from './phone-disk';
 
 type Part = string | Entry;
 
+export const FileMode = { ReadOnly: 'r' };
+
 const uriOf = (path: string) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 abstract class Entry {
@@ -71,9 +73,19 @@ export class File extends Entry {
     this.store('');
   }
 
-  open() {
+  /** It reads from its offset, and writes at the end. */
+  open(mode = 'rw') {
     this.assertExists();
-    return { writeBytes: (bytes: Uint8Array) => this.store(bytes, this.bytesSync()), close() {} };
+    const handle = {
+      offset: 0,
+      readBytes: (length: number) => this.bytesSync().slice(handle.offset, (handle.offset += length)),
+      writeBytes: (bytes: Uint8Array) => {
+        if (mode === FileMode.ReadOnly) throw new Error('File opened read-only');
+        this.store(bytes, this.bytesSync());
+      },
+      close() {},
+    };
+    return handle;
   }
 
   /** iOS appends with a call whose failure is an exception that nothing catches. */

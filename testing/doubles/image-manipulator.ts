@@ -78,5 +78,9 @@ class Context {
 }
 
 export const ImageManipulator = {
-  manipulate: (source: string | BitmapRef) => new Context(typeof source === 'string' ? source : source.bitmap),
+  manipulate(source: string | BitmapRef) {
+    if (typeof source === 'string') return new Context(source);
+    if (source.isDrawable) throw new Error('The drawable cannot be converted to a bitmap');
+    return new Context(source.bitmap);
+  },
 };

@@ -20,6 +20,7 @@ function freshMedia() {
     largestBitmap: 0,
     /** Awaited at the start of each slow native call, so that a test can hold it up or fail it. */
     onCall: (_call: string): unknown => undefined,
+    lastingPdfError: undefined as Error | undefined,
     filesMade: 0,
   };
 }
@@ -42,7 +43,11 @@ export function newCacheFile(folder: string, ending: string) {
 }
 
 export class BitmapRef {
-  constructor(private readonly held: Bitmap) {
+  /** Android can load an image as a drawable that has no bitmap to hand on. */
+  constructor(
+    private readonly held: Bitmap,
+    readonly isDrawable = false,
+  ) {
     media.unreleased.add(this);
     media.largestBitmap = Math.max(media.largestBitmap, held.width * held.height);
   }
@@ -85,7 +90,7 @@ function readBmp(file: Buffer) {
 /** Upright. A cut-off file decodes without complaint, as on a phone. The tests' HEIC files hold a JPEG. */
 export async function decodeFile(uri: string, fit?: { width: number; height: number }) {
   const file = Buffer.from(new File(uri).bytesSync());
-  const coded = file.toString('latin1', 4, 8) === 'ftyp' ? file.subarray(file.indexOf('mdat') + 4) : file;
+  const coded = file.toString('latin1', 4, 12) === 'ftypmif1' ? file.subarray(file.indexOf('mdat') + 4) : file;
   const image = file.toString('latin1', 0, 2) === 'BM' ? readBmp(file) : sharp(coded, { failOn: 'none' }).autoOrient();
   if (fit) image.resize({ ...fit, fit: 'inside', withoutEnlargement: true });
   return toBitmap(image, (await image.metadata()).hasAlpha);
