@@ -2,10 +2,25 @@ import { roundDegrees } from '@/lib/geometry/angle';
 
 import { plainTyping } from './typed-text';
 
-const ANGLE = /^([+-]?) ?(\d{1,6}[.,]?|\d{0,6}[.,]\d+) ?(?:[°º˚]|deg(?:rees?)?)?$/;
+const NUMBER = String.raw`(\d{1,6}[.,]?|\d{0,6}[.,]\d+)`;
+const DEGREES = String.raw`(?:°|d|degs?\.?|degrees?|डिग्री|अंश)`;
+const MINUTES = String.raw`(?:'|m|mins?\.?|minutes?)`;
+const SECONDS = String.raw`(?:"|secs?\.?|seconds?)`;
+const ANGLE = new RegExp(
+  String.raw`^([+-]?) ?${NUMBER}(?: ?${DEGREES}(?: ?${NUMBER}(?: ?${MINUTES}(?: ?${NUMBER} ?${SECONDS}?)?)?)?)?$`,
+);
+
+/** Degrees as typed, with any minutes and seconds, or null if the text is no angle. */
+export function readDegrees(text: string): number | null {
+  const match = ANGLE.exec(plainTyping(text));
+  if (!match) return null;
+  const [degrees, minutes, seconds] = match.slice(2).map((digits = '0') => Number(digits.replace(',', '.')));
+  if (minutes >= 60 || seconds >= 60) return null;
+  return (match[1] === '-' ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
+}
 
 /** Degrees in [0, 360) to 0.1°, or null if the text is no angle. */
 export function parseAngle(text: string): number | null {
-  const match = ANGLE.exec(plainTyping(text));
-  return match && roundDegrees(Number(match[1] + match[2].replace(',', '.')));
+  const degrees = readDegrees(text);
+  return degrees === null ? null : roundDegrees(degrees);
 }
