@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +14,7 @@ import { LIGHT } from '@/lib/theme/palette';
 import type { PlanTouch, PlanView } from '@/types/plan-touch';
 
 import { seenThrough } from './camera-style';
+import { CameraLayer } from './CameraLayer';
 import { PlanImage } from './PlanImage';
 import { useCamera } from './use-camera';
 
@@ -26,17 +27,26 @@ export type SceneView = PlanView & { overdraw: number; reserved: Box<'screen'>[]
 type Props = {
   /** The fitted camera for a viewport. */
   frame: (viewport: Size) => Camera;
+  /** A change of this gives up the user's own zoom for the fitted one. */
+  refitKey?: number | string;
   touch: PlanTouch;
   onRefit?: () => void;
   /** Draws over the plan, in screen coordinates. */
   children: (view: SceneView) => ReactNode;
 };
 
-function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport: Size }): ReactElement {
+function SizedViewport({
+  viewport,
+  frame,
+  refitKey,
+  touch,
+  onRefit,
+  children,
+}: Props & { viewport: Size }): ReactElement {
   const { t } = useTranslation();
   const { page, missing } = usePlanPage();
   const fitted = useMemo(() => frame(viewport), [frame, viewport]);
-  const { live, settled, refit, gesture, surface } = useCamera(fitted, page, viewport, touch);
+  const { live, settled, refit, gesture, surface } = useCamera({ fitted, refitKey, page, viewport, touch });
   const moved = refit !== null;
 
   const view = useMemo((): SceneView => {
@@ -53,10 +63,10 @@ function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport
     <>
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
-          <Animated.View style={[styles.layer, viewport, throughLive]}>
+          <CameraLayer style={[styles.layer, viewport, throughLive]} settled={seenThrough(settled, viewport)}>
             <PlanImage />
             <View style={[styles.layer, viewport, seenThrough(undoSettled, viewport)]}>{children(view)}</View>
-          </Animated.View>
+          </CameraLayer>
         </View>
       </GestureDetector>
       {missing && (
@@ -80,7 +90,7 @@ function Stage({ viewport, frame, touch, onRefit, children }: Props & { viewport
 }
 
 /** The open project's plan, to pan, pinch and touch. */
-export function PlanViewport({ style, ...stage }: Props & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function PlanViewport({ style, ...props }: Props & { style?: StyleProp<ViewStyle> }): ReactElement {
   const [viewport, setViewport] = useState<Size>();
   return (
     <View
@@ -90,7 +100,7 @@ export function PlanViewport({ style, ...stage }: Props & { style?: StyleProp<Vi
         layout.width * layout.height > 0 && setViewport({ width: layout.width, height: layout.height })
       }
     >
-      {viewport && <Stage viewport={viewport} {...stage} />}
+      {viewport && <SizedViewport viewport={viewport} {...props} />}
     </View>
   );
 }

@@ -38,7 +38,9 @@ type LabelProps = Omit<WordsProps, 'lineHeight'> & Box<'screen'> & Pick<Label, '
 const PlacedLabel = memo(function PlacedLabel({ x, y, width, height, background, ...words }: LabelProps): ReactElement {
   return (
     <View style={[styles.label, { left: x, top: y, width, height, backgroundColor: background }]}>
-      <LabelWords lineHeight={height / words.text.split('\n').length} {...words} />
+      <View style={[styles.words, { width: 2 * width }]}>
+        <LabelWords lineHeight={height / words.text.split('\n').length} {...words} />
+      </View>
     </View>
   );
 });
@@ -75,5 +77,7 @@ export function SceneLayer({
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   placed: { position: 'absolute' },
+  // Wider than the label: Android rounds a font's size up and a box's width down, and cuts what then does not fit.
+  words: { alignItems: 'center' },
   label: { position: 'absolute', alignItems: 'center', borderRadius: LABEL_RADIUS },
 });

@@ -5,8 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { followFingers, type CameraLimits } from '@/lib/editor/camera-moves';
 import { TAP_SLOP } from '@/lib/editor/stroke';
 import { toPlan, type Camera } from '@/lib/geometry/camera';
-import type { Point } from '@/lib/geometry/point';
+import type { Point, ScreenPoint } from '@/lib/geometry/point';
 import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/touches';
+import { echoesLastTap, noteTap } from '@/lib/stores/last-tap';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 type Finger = { id: number; x: number; y: number };
@@ -18,7 +19,8 @@ type Wiring = {
   camera: SharedValue<Camera>;
   limits: SharedValue<CameraLimits>;
   touch: PlanTouch;
-  onSettle: (camera: Camera) => void;
+  onCameraStart: () => void;
+  onCameraEnd: (camera: Camera) => void;
 };
 
 function fingersOf(touches: TouchData[]): Finger[] {
@@ -30,7 +32,7 @@ function fingersOf(touches: TouchData[]): Finger[] {
  * One gesture for all that fingers do on the plan. Pan and pinch stay on the UI thread until they end.
  * Whether a finger has taken hold of something is asked of the JS thread, and the plan waits for the answer.
  */
-export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): ManualGesture {
+export function createPlanGesture({ camera, limits, touch, onCameraStart, onCameraEnd }: Wiring): ManualGesture {
   const touches = makeMutable<Touches>({
     serial: 0,
     fingers: [],
@@ -41,18 +43,24 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
   const freeSerial = makeMutable(0);
 
   let held: HeldTouch | null = null;
-  const press = (at: Point, zoom: number, serial: number): void => {
+  let landing = { at: { x: 0, y: 0 }, target: 'plan' };
+  let isEcho = false;
+  const press = (at: Point, zoom: number, serial: number, inWindow: ScreenPoint): void => {
+    landing = { ...landing, at: inWindow };
+    isEcho = echoesLastTap(landing, TAP_SLOP);
     held = touch.press?.(at, zoom) ?? null;
     if (!held) freeSerial.set(serial);
   };
-  const move = (at: Point): void => held?.move(at);
-  const release = (at: Point, zoom: number, strayed: boolean): void => {
-    if (held) held.release(at);
-    else if (!strayed) touch.tap(at, zoom);
-    held = null;
-  };
   const cancel = (): void => {
     held?.cancel();
+    held = null;
+  };
+  const move = (at: Point): void => held?.move(at);
+  const release = (at: Point, zoom: number, strayed: boolean): void => {
+    if (isEcho && !strayed) return cancel();
+    if (!strayed) noteTap(landing);
+    if (held) held.release(at);
+    else if (!strayed) touch.tap(at, zoom);
     held = null;
   };
 
@@ -63,8 +71,13 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
       const fingers = fingersOf(event.allTouches);
       const serial = touches.get().serial + 1;
       touches.set({ serial, fingers, origin: fingers[0], strayed: false, movingCamera: fingers.length > 1 });
-      if (fingers.length > 1) scheduleOnRN(cancel);
-      else scheduleOnRN(press, toPlan(camera.get(), fingers[0]), camera.get().zoom, serial);
+      if (fingers.length > 1) {
+        scheduleOnRN(cancel);
+        scheduleOnRN(onCameraStart);
+      } else {
+        const [{ absoluteX: x, absoluteY: y }] = event.allTouches;
+        scheduleOnRN(press, toPlan(camera.get(), fingers[0]), camera.get().zoom, serial, { x, y });
+      }
     })
     .onTouchesMove((event) => {
       'worklet';
@@ -78,6 +91,7 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
       const movingCamera = before.movingCamera || (free && strayed);
       touches.set({ ...before, fingers, strayed, movingCamera });
       if (movingCamera) {
+        if (!before.movingCamera) scheduleOnRN(onCameraStart);
         camera.set(
           followFingers(camera.get(), limits.get(), before.movingCamera ? before.fingers : [before.origin], fingers),
         );
@@ -105,7 +119,7 @@ export function createPlanGesture({ camera, limits, touch, onSettle }: Wiring): 
       'worklet';
       const before = touches.get();
       touches.set({ ...before, fingers: [], movingCamera: false });
-      if (before.movingCamera) scheduleOnRN(onSettle, camera.get());
+      if (before.movingCamera) scheduleOnRN(onCameraEnd, camera.get());
       scheduleOnRN(cancel);
     });
 }

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import type { ManualGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { cameraLimits, moveCamera } from '@/lib/editor/camera-moves';
+import { cameraLimits, moveCamera, type CameraLimits } from '@/lib/editor/camera-moves';
 import type { Size } from '@/lib/geometry/box';
 import type { Camera } from '@/lib/geometry/camera';
 import { takePointer } from '@/lib/platform/plan-pointer';
@@ -12,6 +12,8 @@ import type { PlanTouch } from '@/types/plan-touch';
 import { createPlanGesture } from './plan-gesture';
 
 const WHEEL_REST_MS = 150;
+/** Twice this is under the second after which Reanimated hands a still value back to React. */
+const FINGER_REST_MS = 300;
 
 type PlanCamera = {
   /** Follows the fingers, outside React. */
@@ -24,8 +26,49 @@ type PlanCamera = {
   surface: RefObject<View | null>;
 };
 
-export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: PlanTouch): PlanCamera {
+type Setup = { fitted: Camera; refitKey: unknown; page: Size; viewport: Size; touch: PlanTouch };
+
+/** Reports the camera each time that it has moved and then stood still. Returns the way to stop. */
+function watchForRest(live: SharedValue<Camera>, onRest: (camera: Camera) => void): () => void {
+  let [before, reported] = ['', ''];
+  const timer = setInterval(() => {
+    const camera = live.get();
+    const now = JSON.stringify(camera);
+    if (now === before && now !== reported) {
+      reported = now;
+      onRest(camera);
+    }
+    before = now;
+  }, FINGER_REST_MS);
+  return () => clearInterval(timer);
+}
+
+function cameraGesture(
+  camera: SharedValue<Camera>,
+  limits: SharedValue<CameraLimits>,
+  touch: PlanTouch,
+  settle: (camera: Camera) => void,
+): [ManualGesture, () => void] {
+  let stopWatch: (() => void) | undefined;
+  const stop = (): void => stopWatch?.();
+  const onCameraStart = (): void => {
+    stop();
+    stopWatch = watchForRest(camera, settle);
+  };
+  const onCameraEnd = (last: Camera): void => {
+    stop();
+    settle(last);
+  };
+  return [createPlanGesture({ camera, limits, touch, onCameraStart, onCameraEnd }), stop];
+}
+
+export function useCamera({ fitted, refitKey, page, viewport, touch }: Setup): PlanCamera {
   const [moved, setMoved] = useState<Camera | null>(null);
+  const [fittedFor, setFittedFor] = useState(refitKey);
+  if (fittedFor !== refitKey) {
+    setFittedFor(refitKey);
+    setMoved(null);
+  }
   const settled = moved ?? fitted;
   const live = useSharedValue(settled);
   const limits = useSharedValue(cameraLimits(page, viewport, fitted));
@@ -46,9 +89,7 @@ export function useCamera(fitted: Camera, page: Size, viewport: Size, touch: Pla
     });
   }, [live, limits]);
 
-  const gesture = useMemo(
-    () => createPlanGesture({ camera: live, limits, touch, onSettle: setMoved }),
-    [live, limits, touch],
-  );
+  const [gesture, stopWatching] = useMemo(() => cameraGesture(live, limits, touch, setMoved), [live, limits, touch]);
+  useEffect(() => stopWatching, [stopWatching]);
   return { live, settled, refit: moved && (() => setMoved(null)), gesture, surface };
 }

@@ -17,5 +17,5 @@ export function BackButton({ parent = '/', onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const leave = (): void => (router.canGoBack() ? router.back() : router.replace(parent));
   useEffect(() => onPress && takeBackButton(onPress), [onPress]);
-  return <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? leave} />;
+  return <IconButton icon="arrow-left" label={t('common.back')} tapGroup="back" onPress={onPress ?? leave} />;
 }

@@ -19,6 +19,9 @@ type Props = {
   hint?: string;
   disabled?: boolean;
   busy?: boolean;
+  /** For a narrow place: smaller words, which may wrap. */
+  compact?: boolean;
+  tapGroup?: string;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -30,8 +33,9 @@ export function Button({
   hint,
   disabled,
   busy,
+  compact,
   style,
-  onPress,
+  ...touchable
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -39,15 +43,15 @@ export function Button({
   return (
     <Touchable
       label={label}
-      onPress={() => onPress()}
+      {...touchable}
       disabled={disabled || busy}
       aria-busy={busy}
       accessibilityHint={hint}
-      style={[styles.button, styles[kind], !iconOnly && styles.worded, style]}
+      style={[styles.button, styles[kind], !iconOnly && (compact ? styles.compact : styles.worded), style]}
     >
       {busy ? <ActivityIndicator color={palette[ink]} aria-hidden /> : icon && <Icon name={icon} ink={ink} />}
       {!iconOnly && (
-        <Text variant="button" ink={ink} style={styles.label}>
+        <Text variant={compact ? 'strong' : 'button'} ink={ink} style={styles.label}>
           {label}
         </Text>
       )}
@@ -58,6 +62,7 @@ export function Button({
 const useStyles = themedStyles((palette) => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, borderRadius: RADIUS.card },
   worded: { paddingHorizontal: 14, paddingVertical: 6 },
+  compact: { paddingHorizontal: 4 },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: palette.primary },
   danger: { backgroundColor: palette.danger },

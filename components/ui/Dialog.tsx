@@ -17,6 +17,7 @@ type Props = {
   destructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  onShow?: () => void;
   children?: ReactNode;
 };
 
@@ -28,12 +29,13 @@ export function Dialog({
   destructive,
   onConfirm,
   onCancel,
+  onShow,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} place="center" onRequestClose={onCancel}>
+    <Overlay label={title} place="center" onShow={onShow} onRequestClose={onCancel}>
       <Card style={[styles.dialog, { marginTop: top + 8, marginBottom: bottom + 8 }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading">

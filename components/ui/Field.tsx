@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
+import { selectText } from '@/lib/platform/text-selection';
 import { RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
 
 import { LiveText } from './LiveText';
 import { fontOf, Text } from './Text';
 
 type Props = TextInputProps & {
+  ref?: RefObject<TextInput | null>;
   label: string;
   value: string;
   error?: string;
@@ -19,11 +21,18 @@ type Props = TextInputProps & {
 };
 
 /** A labelled input. With `maxLength` it has a counter, and with `multiline` it fills its parent. */
-export function Field({ label, error, help, beside, style, ...input }: Props): ReactElement {
+export function Field({ label, error, help, beside, style, ref, selectTextOnFocus, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const { fontFamily, fontSize } = fontOf('input', input.value);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  // With React Native's own prop, Android selects again at the next layout, and the second digit replaces the first.
+  const onFocus: Props['onFocus'] = (event) => {
+    if (selectTextOnFocus && inputRef.current) selectText(inputRef.current, input.value.length);
+    input.onFocus?.(event);
+  };
   return (
     <View style={[styles.field, input.multiline && styles.filling]}>
       <View style={styles.row}>
@@ -43,6 +52,8 @@ export function Field({ label, error, help, beside, style, ...input }: Props): R
           placeholderTextColor={palette.mutedText}
           style={[styles.input, { fontFamily, fontSize }, error !== undefined && styles.refused, style]}
           {...input}
+          ref={inputRef}
+          onFocus={onFocus}
         />
         {beside}
       </View>

@@ -1,10 +1,11 @@
 import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePalette } from '@/lib/hooks/use-palette';
 import type { Ink } from '@/lib/theme/palette';
+import type { IconName } from '@/types/icon';
 
-export type IconName = ComponentProps<typeof Glyph>['name'];
+export type { IconName };
 
 export const ICON_FONT = Glyph.font;
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSingleTap } from '@/lib/hooks/use-single-tap';
 import { BACKDROP } from '@/lib/theme/palette';
 
 type Props = {
@@ -12,12 +13,14 @@ type Props = {
   onBackdrop?: () => void;
   /** Android's back button, or Escape. */
   onRequestClose: () => void;
+  onShow?: () => void;
   onDismiss?: () => void;
   children: ReactNode;
 };
 
 export function Overlay({ label, place, onBackdrop, children, ...modal }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const pressBackdrop = useSingleTap(onBackdrop, label);
   return (
     <Modal
       transparent
@@ -36,7 +39,7 @@ export function Overlay({ label, place, onBackdrop, children, ...modal }: Props)
       >
         {children}
         {/* Last, because a browser focuses the first thing in a modal. */}
-        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onBackdrop} style={styles.backdrop} />
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={pressBackdrop} style={styles.backdrop} />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,21 +1,21 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION } from '@/lib/theme/measures';
 
-/** Fades in while rising, once. `sheet` springs up from further down. */
+// Only the start is given. The end is the view's own style, so it shows even if the animation is lost.
+const CONTENT = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: MOTION.entranceRise }] } },
+  animationDuration: MOTION.entranceMs,
+};
+const SHEET = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: MOTION.sheetRise }] } },
+  animationDuration: 220,
+};
+
+/** Fades in while rising, once. `sheet` comes faster, from further down. */
 export function RiseIn({ sheet, style, ...rest }: ViewProps & { sheet?: boolean }): ReactElement {
-  const shown = useSharedValue(0);
-  const rise = sheet ? MOTION.sheetRise : MOTION.entranceRise;
-  useEffect(() => {
-    shown.set(
-      sheet ? withSpring(1, { duration: 260, dampingRatio: 1 }) : withTiming(1, { duration: MOTION.entranceMs }),
-    );
-  }, [sheet, shown]);
-  const motion = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * rise }],
-  }));
-  return <Animated.View style={[style, motion]} {...rest} />;
+  const still = useReducedMotion();
+  return <Animated.View style={[style, !still && (sheet ? SHEET : CONTENT)]} {...rest} />;
 }

@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 
 import { useTypedValue } from '@/lib/hooks/use-typed-value';
@@ -27,12 +28,16 @@ export function TextPrompt<Value>(props: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const { input, submit } = useTypedValue(schema, initial, onSubmit);
   const understood = schema.safeParse(input.value);
+  const { autoFocus = true, ...shown } = field;
+  const inputRef = useRef<TextInput>(null);
+  // Android may not raise the keyboard for a field that takes the focus before its modal is shown.
+  const focus = (): void => inputRef.current?.focus();
   return (
-    <Dialog {...dialog} confirmLabel={t('common.save')} onConfirm={submit}>
+    <Dialog {...dialog} confirmLabel={t('common.save')} onConfirm={submit} onShow={autoFocus ? focus : undefined}>
       <Field
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
-        {...field}
+        {...shown}
         {...input}
         help={understood.success ? echo?.(understood.data) : undefined}
       />

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_MS } from '@/lib/stores/last-tap';
+
 import { SQUARE_FLAT, type Corner } from './fixtures';
 import { importPlan } from './import-plan';
 
@@ -10,6 +12,9 @@ export const hint = (page: Page) => page.getByRole('status');
 export const northField = (page: Page) => page.getByRole('textbox', { name: 'North angle' });
 export const chooseTool = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
+
+/** Waits until a tap where the last one was would no longer be taken for its second half. */
+export const afterDoubleTap = (page: Page) => nextFrames(page).then(() => page.waitForTimeout(DOUBLE_TAP_MS));
 
 export const nextFrames = (page: Page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
