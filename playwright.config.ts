@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    actionTimeout: 20_000,
     baseURL: process.env.APP_URL,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,

@@ -12,6 +12,7 @@ import {
   tapPlan,
   tapRound,
   toggle,
+  workEnded,
 } from './support/editor';
 import { pdfFile, rectangle } from './support/fixtures';
 import { createProject, nameField, openImport, pageButton, pickFile } from './support/import-plan';
@@ -43,20 +44,30 @@ async function tour(page: Page, look: (where: string) => Promise<void>) {
   await button(page, 'Discard').tap();
   await look('draft');
   await tapRound(page, WALLS);
+  await workEnded(page);
   await look('north');
+  await button(page, 'From the arrow').tap();
+  await tapPlan(page, { x: 842, y: 1100 }, { x: 850, y: 100 });
+  await look('arrow');
+  await button(page, 'Cancel').tap();
   await button(page, 'From a wall').tap();
   await look('facing');
   await toggle(page, 'Scale').tap();
   await tapPlan(page, WALLS[0], WALLS[1]);
-  await lengthField(page).fill('40');
+  await lengthField(page).fill('12200');
   await look('length');
   await button(page, 'Save').tap();
+  await look('doubt');
+  await button(page, 'Yes, use that').tap();
   await addDoor(page, { x: 700, y: 149 }, { x: 900, y: 149 });
   await look('door');
   await chooseTool(page, 'Detail');
   await look('detail tool');
   await tapPlan(page, { x: 850, y: 560 });
-  await page.getByRole('radio', { name: 'Toilet' }).tap();
+  await look('category');
+  await button(page, 'Toilet').tap();
+  await look('placed');
+  await button(page, 'Edit label').tap();
   await look('detail');
   await button(page, 'Save').tap();
   await openAnalysis(page);

@@ -22,4 +22,5 @@ export type LengthUnit = 'feet' | 'metres';
 export type Plan = Pick<Project, 'northDeg' | 'points' | 'doors' | 'exclusions' | 'details'>;
 
 /** All that the Editor changes, and so all that undo restores. */
-export type Drawing = Plan & Pick<Project, 'boundary' | 'northSet' | 'scaleMetresPerPx'>;
+export type Drawing = Plan &
+  Pick<Project, 'boundary' | 'northSet' | 'northFacingDeg' | 'scaleMetresPerPx' | 'openShapes'>;

@@ -1,46 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { useEditorState } from '@/lib/hooks/use-workspace';
+import type { Controls } from '@/lib/editor/tool';
 import { SPACE, WIDE_SCREEN } from '@/lib/theme/measures';
 
-import { FacingPanel } from './FacingPanel';
 import { HintActions } from './HintActions';
 import { HintLine } from './HintLine';
-import { NorthPanel } from './NorthPanel';
 import { ToolBar } from './ToolBar';
+import { ToolPanelView } from './ToolPanelView';
 
-/** Three lines of text. It never changes with the hint, since that would move the plan under a finger. */
-const HINT_HEIGHT = 62;
+// No hint changes the height, nor does a small panel, since that would move the plan under a finger.
+const HINT_HEIGHT = 64;
+const TOOLBAR_HEIGHT = 72;
 
-export function EditorFooter({ onDetect }: { onDetect: () => void }): ReactElement {
-  const tool = useEditorState((state) => state.tool);
+export function EditorFooter({ controls }: { controls: Controls<unknown> }): ReactElement {
   const { fontScale } = useWindowDimensions();
-
-  if (tool === 'north' || tool === 'facing') {
-    return (
-      <View style={styles.column}>
-        <Card style={styles.panel}>
-          <HintLine />
-          {tool === 'north' ? <NorthPanel /> : <FacingPanel />}
-        </Card>
-      </View>
-    );
-  }
+  const hintHeight = HINT_HEIGHT * Math.max(1, fontScale);
   return (
-    <View style={styles.column}>
-      <View style={[styles.hint, { height: HINT_HEIGHT * Math.max(1, fontScale) }]}>
-        <HintLine />
-        <HintActions />
-      </View>
-      <ToolBar onDetect={onDetect} />
+    <View style={[styles.column, { minHeight: hintHeight + TOOLBAR_HEIGHT }]}>
+      {controls.panel ? (
+        <ToolPanelView panel={controls.panel} />
+      ) : (
+        <>
+          <View style={[styles.hint, { height: hintHeight }]}>
+            <HintLine />
+            <HintActions controls={controls} />
+          </View>
+          <ToolBar />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: WIDE_SCREEN, alignSelf: 'center' },
-  panel: { margin: 8, padding: SPACE.between, gap: 8 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.between },
 });

@@ -1,60 +1,42 @@
-import { useEffect, type ReactElement, type RefObject } from 'react';
+import { useCallback, useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
-import type { SceneView } from '@/components/plan/PlanViewport';
+import { MovingScene } from '@/components/plan/MovingScene';
 import { SceneLayer } from '@/components/plan/SceneLayer';
-import { INTEREST } from '@/lib/editor/editor-frame';
-import { shownWork } from '@/lib/editor/editor-state';
-import { cornersInHand, handleShapes } from '@/lib/editor/handles';
-import { gridIsMoving, shownGrid } from '@/lib/editor/shown-grid';
-import { useEditorState, useLabelWords, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
-import { buildScene } from '@/lib/scene/build-scene';
+import { heldBy, movingScene, stillScene, type EditorSight } from '@/lib/editor/editor-scene';
+import { useToolContext } from '@/lib/hooks/use-tool';
+import { useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
+import { watchPreview } from '@/lib/stores/editor-touch';
+import type { SceneView } from '@/types/plan-touch';
+import type { Scene } from '@/types/scene';
 
 import { Magnifier } from './Magnifier';
 
-const NO_LAYERS = { directions: false, padas: false, brahmasthan: false };
-
-/** Drawn again in every frame of a drag. */
-export function EditorOverlay({
-  view,
-  viewRef,
-}: {
-  view: SceneView;
-  viewRef: RefObject<SceneView | null>;
-}): ReactElement {
+/** React draws this when a drag begins and when it ends, and not in between. */
+export function EditorOverlay({ view }: { view: SceneView }): ReactElement {
   const { editor } = useWorkspace();
-  const state = useEditorState((whole) => whole);
-  const words = useLabelWords();
+  const { state, context } = useToolContext();
   const layers = useOpenProject(({ project }) => project.layers);
-  useEffect(() => {
-    viewRef.current = view;
-  }, [view, viewRef]);
+  const held = useStore(editor.preview, useShallow(heldBy));
+  useLayoutEffect(() => editor.setView(view), [editor, view]);
 
-  const work = shownWork(state);
-  const context = editor.contextFor(work, view.camera.zoom);
-  // Close up, the directions' names would have to stand on the plan.
-  const gridLayers = { ...layers, padas: true, directions: layers.directions && INTEREST[state.tool] !== 'floor' };
-  const { shapes, labels } = buildScene({
-    ...view,
-    words,
-    plan: work.drawing,
-    closed: work.drawing.boundary.closed,
-    grid: shownGrid(state),
-    layers: state.gridShown ? gridLayers : NO_LAYERS,
-    moving: gridIsMoving(state),
-    // Both are read off the page, often just outside the walls.
-    wholePage: state.tool === 'north' || state.tool === 'scale',
-    inHand: cornersInHand(state, context),
-  });
-  const handles = handleShapes(state, context, view);
+  const sight = useMemo(
+    (): EditorSight => ({ state, view, layers, context: { ...context, zoom: view.camera.zoom } }),
+    [state, context, view, layers],
+  );
+  const still = useMemo(() => stillScene(sight, held), [sight, held]);
+  const watch = useCallback(
+    (draw: (scene: Scene) => void) => watchPreview(editor, (preview) => draw(movingScene(sight, preview))),
+    [editor, sight],
+  );
 
+  const sheet = { viewport: view.viewport, overdraw: view.overdraw };
   return (
     <>
-      <SceneLayer
-        scene={{ shapes: [...shapes, ...handles], labels }}
-        viewport={view.viewport}
-        overdraw={view.overdraw}
-      />
-      <Magnifier state={state} view={view} />
+      <SceneLayer scene={still} {...sheet} />
+      {held.part !== 'nothing' && <MovingScene watch={watch} viewport={view.viewport} />}
+      <Magnifier sight={sight} />
     </>
   );
 }

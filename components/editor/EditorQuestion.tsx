@@ -1,71 +1,69 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
+import { Segmented } from '@/components/ui/Segmented';
 import { TextPrompt } from '@/components/ui/TextPrompt';
-import { LIMITS } from '@/lib/constants/limits';
-import { putItem } from '@/lib/editor/items';
-import { saveDetail } from '@/lib/editor/tools/areas';
-import { acceptBoundary, clearBoundary } from '@/lib/editor/tools/boundary';
-import { setScale } from '@/lib/editor/tools/scale';
+import { ToggleChip } from '@/components/ui/ToggleChip';
+import type { Question } from '@/lib/editor/tool';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
-import { typedLabel } from '@/lib/validations/typed-values';
+import { MEASURE_KEYPAD } from '@/lib/platform/keypad';
 
-import { DetailDialog } from './DetailDialog';
-import { LengthDialog } from './LengthDialog';
+/** So few options stand beside the field. More go beneath, and are then often all that is wanted. */
+const MOST_BESIDE = 2;
+
+function TextQuestion({ question }: { question: Extract<Question<unknown>, { kind: 'text' }> }): ReactElement {
+  const { editor } = useWorkspace();
+  const { title, message, initial, choice } = question;
+  const [chosen, setChosen] = useState(choice?.value ?? '');
+  const { measure, ...field } = question.field(chosen);
+  const isBeneath = choice !== undefined && choice.options.length > MOST_BESIDE;
+  const beside = choice && !isBeneath && <Segmented compact {...choice} value={chosen} onChange={setChosen} />;
+  return (
+    <TextPrompt
+      {...{ title, message, initial }}
+      field={{ ...field, ...(measure && MEASURE_KEYPAD), beside, autoFocus: !isBeneath }}
+      schema={question.answer(chosen)}
+      echo={({ echo }) => echo}
+      onSubmit={({ outcome }) => editor.apply(outcome)}
+      onCancel={() => editor.apply({})}
+    >
+      {isBeneath && (
+        <View role="radiogroup" aria-label={choice.label} style={styles.options}>
+          {choice.options.map(({ value, label }) => (
+            <ToggleChip
+              key={value}
+              role="radio"
+              label={label}
+              caption={label}
+              on={value === chosen}
+              onChange={() => setChosen(value)}
+              style={styles.option}
+            />
+          ))}
+        </View>
+      )}
+    </TextPrompt>
+  );
+}
 
 /** The dialog for whatever the tool needs to know. */
-export function EditorQuestion(): ReactElement | undefined {
-  const { t } = useTranslation();
+export function EditorQuestion(): ReactElement | null {
   const { editor } = useWorkspace();
   const question = useEditorState((state) => state.question);
-  const work = useEditorState(({ history }) => history.present);
-  const dismiss = (): void => editor.apply({});
-  const doorsLost = t('editor.doorsLost', { count: work.drawing.doors.length });
-
-  switch (question?.about) {
-    case 'detail':
-      return (
-        <DetailDialog
-          detail={question.detail}
-          onSave={(detail) => editor.apply(saveDetail(work, detail))}
-          onCancel={dismiss}
-        />
-      );
-    case 'length':
-      return <LengthDialog onSave={(metres) => editor.apply(setScale(work, metres))} onCancel={dismiss} />;
-    case 'label':
-      return (
-        <TextPrompt
-          title={t('editor.edit')}
-          field={{ label: t('editor.label.field'), maxLength: LIMITS.labelLength }}
-          initial={question.item.label}
-          schema={typedLabel}
-          onSubmit={(label) => editor.apply(putItem(work, question.list, { ...question.item, label }))}
-          onCancel={dismiss}
-        />
-      );
-    case 'clearing-boundary':
-      return (
-        <Dialog
-          title={t('editor.clear.title')}
-          message={doorsLost}
-          confirmLabel={t('editor.clear.confirm')}
-          destructive
-          onConfirm={() => editor.apply(clearBoundary)}
-          onCancel={dismiss}
-        />
-      );
-    case 'replacing-boundary':
-      return (
-        <Dialog
-          title={t('editor.replace.title')}
-          message={`${t('editor.replace.message')} ${doorsLost}`}
-          confirmLabel={t('editor.replace.confirm')}
-          destructive
-          onConfirm={() => editor.apply(acceptBoundary(work, question.proposal))}
-          onCancel={dismiss}
-        />
-      );
-  }
+  if (question?.kind !== 'confirm') return question && <TextQuestion question={question} />;
+  const { title, message, confirmLabel, confirmed } = question;
+  return (
+    <Dialog
+      {...{ title, message, confirmLabel }}
+      destructive
+      onConfirm={() => editor.apply(confirmed)}
+      onCancel={() => editor.apply({})}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  option: { flexGrow: 1, minWidth: '30%' },
+});

@@ -1,12 +1,12 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
-import { PlanViewport, type SceneView } from '@/components/plan/PlanViewport';
+import { fitClearOfCorner, PlanViewport } from '@/components/plan/PlanViewport';
 import { Page } from '@/components/ui/Page';
-import { editorFrame, framedOutline, INTEREST } from '@/lib/editor/editor-frame';
-import { useBackToDrawing } from '@/lib/hooks/use-back-to-drawing';
-import { usePlanPage } from '@/lib/hooks/use-plan-page';
-import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
-import { autoDetect } from '@/lib/stores/auto-detect';
+import type { Size } from '@/lib/geometry/box';
+import { fitCamera } from '@/lib/geometry/camera';
+import { useToolControls } from '@/lib/hooks/use-tool';
+import { useWaysOut } from '@/lib/hooks/use-ways-out';
+import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { createEditorTouch } from '@/lib/stores/editor-touch';
 
 import { EditorFooter } from './EditorFooter';
@@ -14,35 +14,35 @@ import { EditorHeader } from './EditorHeader';
 import { EditorOverlay } from './EditorOverlay';
 import { EditorQuestion } from './EditorQuestion';
 import { PlanControls } from './PlanControls';
+import { ToolButtonView } from './ToolButtonView';
 
 export function EditorScreen(): ReactElement {
-  const { editor, openProject } = useWorkspace();
-  const { page } = usePlanPage();
-  const framed = useEditorState(framedOutline);
-  const northDeg = useOpenProject(({ project }) => project.northDeg);
-  const interest = useEditorState(({ tool }) => INTEREST[tool]);
-  const viewRef = useRef<SceneView>(null);
-  useBackToDrawing();
-
+  const { editor } = useWorkspace();
+  const { mayGoBack, toAnalysis } = useWaysOut();
+  const controls = useToolControls();
+  const { box, margin } = useEditorState((state) => state.framing);
+  const refits = useEditorState((state) => state.refits);
   const touch = useMemo(() => createEditorTouch(editor), [editor]);
-  const frame = useMemo(() => editorFrame(page, framed, northDeg, interest), [page, framed, northDeg, interest]);
-
-  const detect = (): void => {
-    if (!viewRef.current) return;
-    const { camera, viewport, moved } = viewRef.current;
-    // A fitted view is about to be fitted again, for this tool.
-    const seen = moved ? camera : editorFrame(page, editor.getState().framed, northDeg, INTEREST.detect)(viewport);
-    void autoDetect(editor, openProject.getState().project, { camera: seen, viewport });
-  };
+  const hasCorner = controls.overPlan !== undefined;
+  const frame = useCallback(
+    (viewport: Size) => (hasCorner ? fitClearOfCorner : fitCamera)(box, viewport, margin),
+    [box, margin, hasCorner],
+  );
 
   return (
     <Page>
-      <EditorHeader />
-      <PlanControls />
-      <PlanViewport frame={frame} touch={touch} onRefit={() => editor.showGrid(editor.getState().gridShown)}>
-        {(view) => <EditorOverlay view={view} viewRef={viewRef} />}
+      <EditorHeader mayLeave={mayGoBack} />
+      <PlanControls onAnalysis={toAnalysis} />
+      <PlanViewport
+        frame={frame}
+        refitKey={refits}
+        touch={touch}
+        onRefit={editor.refit}
+        corner={controls.overPlan && <ToolButtonView button={controls.overPlan} />}
+      >
+        {(view) => <EditorOverlay view={view} />}
       </PlanViewport>
-      <EditorFooter onDetect={detect} />
+      <EditorFooter controls={controls} />
       <EditorQuestion />
     </Page>
   );

@@ -1,21 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { shownWork } from '@/lib/editor/editor-state';
-import { setNorth } from '@/lib/editor/tools/north';
-import type { Outcome } from '@/lib/editor/work';
-import { imageAngle, pointAtAngle, roundDegrees } from '@/lib/geometry/angle';
+import type { Outcome } from '@/lib/editor/tool';
+import { imageAngle, pointAtAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
 import type { ScreenPoint } from '@/lib/geometry/point';
 import { usePalette } from '@/lib/hooks/use-palette';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { formatDegrees } from '@/lib/units/format';
 import { oncePerFrame } from '@/lib/utils/once-per-frame';
 
-const SIZE = 116;
+const SIZE = 112;
 const RADIUS = SIZE / 2;
 const MIDDLE: ScreenPoint = { x: RADIUS, y: RADIUS };
 const KNOB = 26;
@@ -32,25 +31,27 @@ const TICKS = Array.from(
 ).join('');
 const needle = (angle: number): string => `M${at(angle, RADIUS - KNOB - 2)}L${at(angle + 90, 6)}L${at(angle - 90, 6)}Z`;
 
-/** Its contents are drawn once, pointing up, and only turned as the finger moves. */
-function Turned({ back = false, style, children }: ViewProps & { back?: boolean }): ReactElement {
-  const northDeg = useEditorState((state) => shownWork(state).drawing.northDeg);
-  return <View style={[style, { transform: [{ rotate: `${back ? -northDeg : northDeg}deg` }] }]}>{children}</View>;
-}
-
-export function NorthDial(): ReactElement {
+export function NorthDial({ turnTo }: { turnTo: (angle: ImageAngle) => Outcome<unknown> }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { editor } = useWorkspace();
-  const northDeg = useEditorState(({ history }) => history.present.drawing.northDeg);
+  const northDeg = useEditorState(({ history }) => history.present.northDeg);
+
+  // How far a finger has turned it beyond the drawing's north, which is React's to draw.
+  const ahead = useSharedValue(0);
+  useLayoutEffect(
+    () => editor.preview.subscribe((preview) => ahead.set((preview?.changes?.northDeg ?? northDeg) - northDeg)),
+    [editor, ahead, northDeg],
+  );
+  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${ahead.get()}deg` }] }));
 
   const gesture = useMemo(() => {
     const nextFrame = oncePerFrame();
-    const pointAt = (finger: ScreenPoint): Outcome => {
+    const pointAt = (finger: ScreenPoint): Outcome<unknown> => {
       const angle = Math.round(imageAngle(MIDDLE, finger) / STEP_DEG) * STEP_DEG;
-      return setNorth(editor.getState().history.present, roundDegrees(angle));
+      return turnTo(roundDegrees(angle));
     };
-    const show = (finger: ScreenPoint): void => nextFrame.run(() => editor.preview(pointAt(finger)));
+    const show = (finger: ScreenPoint): void => nextFrame.run(() => editor.show(pointAt(finger)));
     const keep = (finger: ScreenPoint, completed: boolean): void => {
       if (completed) editor.apply(pointAt(finger));
     };
@@ -62,10 +63,10 @@ export function NorthDial(): ReactElement {
       .onEnd(keep)
       .onFinalize(() => {
         nextFrame.cancel();
-        editor.preview(null);
+        editor.show(null);
       });
     return Gesture.Exclusive(turn, Gesture.Tap().runOnJS(true).onEnd(keep));
-  }, [editor]);
+  }, [editor, turnTo]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -81,26 +82,28 @@ export function NorthDial(): ReactElement {
         aria-valuetext={formatDegrees(northDeg)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          editor.apply((work) =>
-            setNorth(work, roundDegrees(northDeg + (nativeEvent.actionName === 'increment' ? 1 : -1))),
-          )
+          editor.apply(turnTo(roundDegrees(northDeg + (nativeEvent.actionName === 'increment' ? 1 : -1))))
         }
       >
         <Svg width={SIZE} height={SIZE} style={styles.inert}>
           <Circle cx={RADIUS} cy={RADIUS} r={RADIUS - 1} fill={palette.fill} stroke={palette.border} />
           <Path d={TICKS} stroke={palette.mutedText} />
         </Svg>
-        <Turned style={[StyleSheet.absoluteFill, styles.inert]}>
-          <Svg width={SIZE} height={SIZE}>
-            <Path d={needle(180)} fill={palette.border} />
-            <Path d={needle(0)} fill={palette.primary} />
-          </Svg>
-          <Turned back style={[styles.knob, { backgroundColor: palette.primary }]}>
-            <Text variant="strong" ink="onSolid" allowFontScaling={false}>
-              {t('editor.north.letter')}
-            </Text>
-          </Turned>
-        </Turned>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.inert, turned]}>
+          <View style={{ transform: [{ rotate: `${northDeg}deg` }] }}>
+            <Svg width={SIZE} height={SIZE}>
+              <Path d={needle(180)} fill={palette.border} />
+              <Path d={needle(0)} fill={palette.primary} />
+            </Svg>
+            <View
+              style={[styles.knob, { backgroundColor: palette.primary, transform: [{ rotate: `${-northDeg}deg` }] }]}
+            >
+              <Text variant="strong" ink="onSolid" allowFontScaling={false}>
+                {t('editor.north.letter')}
+              </Text>
+            </View>
+          </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,53 +1,43 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ToggleChip } from '@/components/ui/ToggleChip';
-import { backToOpenShape } from '@/lib/editor/editor-state';
-import type { ToolName } from '@/lib/editor/work';
-import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
+import { toolSwitches } from '@/lib/editor/tool-switches';
+import { useToolContext } from '@/lib/hooks/use-tool';
+import { useWorkspace } from '@/lib/hooks/use-workspace';
 import { SPACE } from '@/lib/theme/measures';
-import { formatDegrees } from '@/lib/units/format';
 
 /** What holds for the whole plan, and the way on to Analysis. */
-export function PlanControls(): ReactElement {
+export function PlanControls({ onAnalysis }: { onAnalysis: () => void }): ReactElement {
   const { t } = useTranslation();
   const { editor } = useWorkspace();
-  const { id, northDeg, northSet, boundary } = useOpenProject(({ project }) => project);
-  const tool = useEditorState((state) => state.tool);
-  const gridShown = useEditorState((state) => state.gridShown);
-  const toggle = (name: ToolName) => (on: boolean) => editor.chooseTool(on ? name : editor.getState().drawingTool);
-  const angle = formatDegrees(northDeg);
-  const analyse = (): void => {
-    const unfinished = backToOpenShape(editor.getState());
-    if (unfinished) editor.setState(unfinished);
-    else router.navigate(`/projects/${id}/analysis`);
-  };
+  const { state, context } = useToolContext();
+  const { closed } = context.drawing.boundary;
+  const switches = toolSwitches(state, context).filter(({ place }) => place === 'top');
 
   return (
     <View style={styles.row}>
-      <ToggleChip
-        icon="compass-outline"
-        label={northSet ? t('editor.north.is', { angle }) : t('editor.north.set')}
-        caption={northSet ? angle : t('editor.north.set')}
-        on={tool === 'north' || tool === 'facing'}
-        onChange={toggle('north')}
-      />
-      <ToggleChip icon="ruler" label={t('editor.scale.title')} on={tool === 'scale'} onChange={toggle('scale')} />
+      {switches.map(({ name, icon, label, caption, on, chooses }) => (
+        <ToggleChip
+          key={name}
+          {...{ icon, label, caption, on }}
+          onChange={() => editor.chooseTool(on ? 'previous' : chooses)}
+        />
+      ))}
       <ToggleChip
         icon="grid"
         label={t('editor.grid')}
-        on={gridShown && boundary.closed}
-        disabled={!boundary.closed}
+        on={state.gridShown && closed}
+        disabled={!closed}
         onChange={editor.showGrid}
       />
       <Button
         label={t('editor.analysis')}
-        hint={boundary.closed ? undefined : t('project.draftReason')}
-        disabled={!boundary.closed}
-        onPress={analyse}
+        hint={closed ? undefined : t('project.draftReason')}
+        disabled={!closed}
+        onPress={onAnalysis}
         style={styles.onward}
       />
     </View>

@@ -2,50 +2,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ToolName } from '@/lib/editor/work';
+import { toolSwitches } from '@/lib/editor/tool-switches';
 import { themedStyles } from '@/lib/hooks/use-palette';
-import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
+import { useToolContext } from '@/lib/hooks/use-tool';
+import { useWorkspace } from '@/lib/hooks/use-workspace';
 import { FLOATING_SHADOW, RADIUS } from '@/lib/theme/measures';
 
-const BUTTONS = [
-  { name: 'boundary', tools: ['boundary'], icon: 'vector-polygon', activeIcon: 'vector-polygon' },
-  { name: 'detect', tools: ['detect'], icon: 'auto-fix', activeIcon: 'auto-fix' },
-  { name: 'door', tools: ['door'], icon: 'door-open', activeIcon: 'door' },
-  { name: 'exclusion', tools: ['exclusion'], icon: 'texture-box', activeIcon: 'texture-box' },
-  { name: 'detail', tools: ['pin', 'room'], icon: 'map-marker-outline', activeIcon: 'map-marker' },
-] as const satisfies { name: string; tools: ToolName[]; icon: IconName; activeIcon: IconName }[];
-
-export function ToolBar({ onDetect }: { onDetect: () => void }): ReactElement {
+export function ToolBar(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { editor } = useWorkspace();
-  const tool = useEditorState((state) => state.tool);
+  const { state, context } = useToolContext();
+  const switches = toolSwitches(state, context).filter(({ place }) => place === 'toolbar');
   return (
-    <View role="radiogroup" aria-label={t('editor.tools.title')} style={styles.bar}>
-      {BUTTONS.map(({ name, tools, icon, activeIcon }) => {
-        const active = tools.some((each) => each === tool);
-        const label = t(`editor.tools.${name}`);
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={active}
-            label={label}
-            onPress={() => (name === 'detect' ? onDetect() : editor.chooseTool(active ? tool : tools[0]))}
-            style={[styles.tool, active && styles.active]}
-          >
-            <Icon name={active ? activeIcon : icon} size={active ? 20 : 22} ink={active ? 'onSolid' : 'mutedText'} />
-            {active && (
-              <Text variant="chip" ink="onSolid" numberOfLines={1} maxFontSizeMultiplier={1}>
-                {label}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={t('editor.tools')} style={styles.bar}>
+      {switches.map(({ name, icon, label, on, chooses }) => (
+        <Touchable
+          key={name}
+          role="radio"
+          aria-checked={on}
+          label={label}
+          onPress={() => editor.chooseTool(chooses)}
+          style={[styles.tool, on && styles.active]}
+        >
+          <Icon name={icon} size={on ? 20 : 22} ink={on ? 'onSolid' : 'mutedText'} />
+          {on && (
+            <Text variant="chip" ink="onSolid" numberOfLines={1} maxFontSizeMultiplier={1}>
+              {label}
+            </Text>
+          )}
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -7,11 +7,11 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import type { Box, Size } from '@/lib/geometry/box';
-import type { Camera } from '@/lib/geometry/camera';
+import { fitCamera, toScreen, type Camera } from '@/lib/geometry/camera';
 import { usePlanPage } from '@/lib/hooks/use-plan-page';
-import { FLOATING_SHADOW, TOUCH_TARGET } from '@/lib/theme/measures';
+import { FLOATING_SHADOW, RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
 import { LIGHT } from '@/lib/theme/palette';
-import type { PlanTouch, PlanView } from '@/types/plan-touch';
+import type { PlanTouch, SceneView } from '@/types/plan-touch';
 
 import { seenThrough } from './camera-style';
 import { CameraLayer } from './CameraLayer';
@@ -21,8 +21,13 @@ import { useCamera } from './use-camera';
 const INSET = 8;
 const OVERDRAW = 96;
 
-/** A view, with what a scene needs in order to be drawn in it. Until it is `moved`, it is the fitted one. */
-export type SceneView = PlanView & { overdraw: number; reserved: Box<'screen'>[]; moved: boolean };
+/** As `fitCamera`, but the box does not reach under a button in the viewport's `corner`. */
+export function fitClearOfCorner(box: Box, viewport: Size, margin: number): Camera {
+  const room = TOUCH_TARGET + INSET;
+  const fitted = fitCamera(box, viewport, margin);
+  const { x, y } = toScreen(fitted, { x: box.x + box.width, y: box.y });
+  return y < room && x > viewport.width - room ? fitCamera(box, viewport, room) : fitted;
+}
 
 type Props = {
   /** The fitted camera for a viewport. */
@@ -31,6 +36,8 @@ type Props = {
   refitKey?: number | string;
   touch: PlanTouch;
   onRefit?: () => void;
+  /** Floats in the top right corner. */
+  corner?: ReactNode;
   /** Draws over the plan, in screen coordinates. */
   children: (view: SceneView) => ReactNode;
 };
@@ -41,6 +48,7 @@ function SizedViewport({
   refitKey,
   touch,
   onRefit,
+  corner,
   children,
 }: Props & { viewport: Size }): ReactElement {
   const { t } = useTranslation();
@@ -74,6 +82,7 @@ function SizedViewport({
           <Notice tone="warning" message={t('project.planMissing')} />
         </View>
       )}
+      {corner && <View style={styles.corner}>{corner}</View>}
       {refit && (
         <IconButton
           icon="fit-to-screen-outline"
@@ -111,5 +120,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   fit: { position: 'absolute', right: INSET, bottom: INSET, boxShadow: FLOATING_SHADOW },
+  corner: { position: 'absolute', top: INSET, right: INSET, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
   missing: { position: 'absolute', top: INSET, left: INSET, right: INSET, pointerEvents: 'none' },
 });

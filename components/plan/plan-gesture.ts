@@ -3,11 +3,11 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { followFingers, type CameraLimits } from '@/lib/editor/camera-moves';
-import { TAP_SLOP } from '@/lib/editor/stroke';
+import { TAP_SLOP } from '@/lib/editor/finger';
 import { toPlan, type Camera } from '@/lib/geometry/camera';
 import type { Point, ScreenPoint } from '@/lib/geometry/point';
 import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/touches';
-import { echoesLastTap, noteTap } from '@/lib/stores/last-tap';
+import { DOUBLE_TAP_MS, echoesLastTap, noteTap } from '@/lib/stores/last-tap';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 type Finger = { id: number; x: number; y: number };
@@ -44,10 +44,11 @@ export function createPlanGesture({ camera, limits, touch, onCameraStart, onCame
 
   let held: HeldTouch | null = null;
   let landing = { at: { x: 0, y: 0 }, target: 'plan' };
-  let isEcho = false;
+  let echoUntil = 0;
   const press = (at: Point, zoom: number, serial: number, inWindow: ScreenPoint): void => {
     landing = { ...landing, at: inWindow };
-    isEcho = echoesLastTap(landing, TAP_SLOP);
+    // A finger that stays down is aiming or holding, wherever it has landed.
+    echoUntil = echoesLastTap(landing, TAP_SLOP) ? Date.now() + DOUBLE_TAP_MS : 0;
     held = touch.press?.(at, zoom) ?? null;
     if (!held) freeSerial.set(serial);
   };
@@ -57,7 +58,7 @@ export function createPlanGesture({ camera, limits, touch, onCameraStart, onCame
   };
   const move = (at: Point): void => held?.move(at);
   const release = (at: Point, zoom: number, strayed: boolean): void => {
-    if (isEcho && !strayed) return cancel();
+    if (!strayed && Date.now() < echoUntil) return cancel();
     if (!strayed) noteTap(landing);
     if (held) held.release(at);
     else if (!strayed) touch.tap(at, zoom);

@@ -8,10 +8,10 @@ import { SPACE } from '@/lib/theme/measures';
 type Props = ComponentProps<typeof BackButton> & { title: string; under: ReactNode; children: ReactNode };
 
 /** One low row, which leaves the height to the plan. `children` are its actions. */
-export function ProjectHeader({ title, under, parent, children }: Props): ReactElement {
+export function ProjectHeader({ title, under, children, ...back }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <BackButton parent={parent} />
+      <BackButton {...back} />
       <View style={styles.titles}>
         <Text variant="heading" role="heading" numberOfLines={1}>
           {title}

@@ -11,11 +11,17 @@ type Props = {
   parent?: Href;
   /** Goes back a step within the screen, in place of leaving it. */
   onPress?: () => void;
+  /** Asked before the screen is left. */
+  mayLeave?: () => boolean;
 };
 
-export function BackButton({ parent = '/', onPress }: Props): ReactElement {
+export function BackButton({ parent = '/', onPress, mayLeave }: Props): ReactElement {
   const { t } = useTranslation();
-  const leave = (): void => (router.canGoBack() ? router.back() : router.replace(parent));
+  const leave = (): void => {
+    if (mayLeave?.() === false) return;
+    if (router.canGoBack()) router.back();
+    else router.replace(parent);
+  };
   useEffect(() => onPress && takeBackButton(onPress), [onPress]);
   return <IconButton icon="arrow-left" label={t('common.back')} tapGroup="back" onPress={onPress ?? leave} />;
 }

@@ -16,7 +16,7 @@ type Props<Value> = {
   /** Turns the text into a value; its first issue's message is shown under the field. */
   schema: z.ZodType<Value, string>;
   /** Says what was understood, as the user types. */
-  echo?: (value: Value) => string;
+  echo?: (value: Value) => string | undefined;
   onSubmit: (value: Value) => void;
   onCancel: () => void;
   children?: ReactNode;

@@ -10,11 +10,19 @@ export const toggle = (page: Page, name: string | RegExp) => page.getByRole('swi
 export const planArea = (page: Page) => page.getByRole('group', { name: 'Plan', exact: true });
 export const hint = (page: Page) => page.getByRole('status');
 export const northField = (page: Page) => page.getByRole('textbox', { name: 'North angle' });
-export const chooseTool = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 
 /** Waits until a tap where the last one was would no longer be taken for its second half. */
 export const afterDoubleTap = (page: Page) => nextFrames(page).then(() => page.waitForTimeout(DOUBLE_TAP_MS));
+
+/** The toolbar lies where a panel's buttons were, so a test's instant tap may be taken for a double one. */
+export async function chooseTool(page: Page, name: string) {
+  const tool = page.getByRole('radio', { name, exact: true });
+  await tool.tap();
+  if (await tool.isChecked()) return;
+  await afterDoubleTap(page);
+  await tool.tap();
+}
 
 export const nextFrames = (page: Page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
@@ -109,10 +117,20 @@ export async function setNorth(page: Page, text: string) {
   await expect(northField(page)).toBeHidden();
 }
 
+export const workEnded = (page: Page) => expect(hint(page)).toHaveAttribute('aria-busy', 'false');
+
+/** Closes a boundary that stays on the points tapped. */
+export async function closeAsTapped(page: Page, corners: Corner[]) {
+  await tapRound(page, corners);
+  await expect(button(page, 'Analysis')).toBeEnabled();
+  await workEnded(page);
+  if ((await hint(page).textContent()).includes('walls were moved')) await button(page, 'Undo').tap();
+}
+
 /** Imports a plan, closes its boundary and confirms that north is up. */
 export async function readyPlan(page: Page, options: Parameters<typeof importPlan>[1] & { outline?: Corner[] } = {}) {
   await importPlan(page, options);
-  await tapRound(page, options.outline ?? SQUARE_FLAT);
+  await closeAsTapped(page, options.outline ?? SQUARE_FLAT);
   await button(page, 'North is up').tap();
   await expect(northField(page)).toBeHidden();
 }
@@ -134,10 +152,12 @@ export async function addDetail(page: Page, points: Corner[], category: string, 
   await chooseTool(page, 'Detail');
   await chooseTool(page, points.length > 1 ? 'Room' : 'Pin');
   await (points.length > 1 ? tapRound(page, points) : tapPlan(page, ...points));
-  await page.getByRole('radio', { name: category }).tap();
+  await button(page, category).tap();
+  await expect(button(page, 'Edit label')).toBeVisible();
+  if (!label) return;
+  await button(page, 'Edit label').tap();
   await page.getByRole('textbox', { name: 'Label (optional)' }).fill(label);
   await button(page, 'Save').tap();
-  await expect(button(page, 'Edit label')).toBeVisible();
 }
 
 export const lengthField = (page: Page) => page.getByRole('textbox', { name: 'Real length' });

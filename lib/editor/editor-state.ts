@@ -1,105 +1,162 @@
-import type { ImageAngle } from '@/lib/geometry/angle';
-import type { Point } from '@/lib/geometry/point';
 import type { Drawing } from '@/types/project';
 
-import { record, startHistory, type History } from './history';
-import { setNorth } from './tools/north';
+import { frameFloorOrPage } from './framing';
+import { amend, record, redo, startHistory, undo, type History } from './history';
 import {
   isRefused,
   refuse,
-  type Message,
+  type Framing,
+  type ItemRef,
+  type Notice,
   type Outcome,
   type Question,
-  type Selection,
+  type Surroundings,
+  type Task,
+  type ToolContext,
   type ToolName,
-  type Work,
-} from './work';
-
-/** What a finger is doing now. It is drawn, and neither saved nor undone. */
-export type Live = Outcome & { focus?: Point; deleting?: boolean };
-
-export type Detection = { progress: number } | { proposal: Point[] };
+} from './tool';
+import { TOOL_NAMES, toolNamed } from './toolbox';
 
 export type EditorState = {
-  history: History<Work>;
+  history: History<Drawing>;
   tool: ToolName;
-  /** Where the north and scale controls return to. */
-  drawingTool: ToolName;
-  selection: Selection | null;
-  facingWall: number | null;
-  live: Live | null;
-  message: Message | null;
-  question: Question | null;
-  detection: Detection | null;
+  toolStates: Partial<Record<ToolName, unknown>>;
+  /** The tools that have been in hand, latest first, but for passing ones. */
+  recentTools: ToolName[];
+  selected: ItemRef | null;
+  notice: Notice | null;
+  question: Question<unknown> | null;
+  /** The latest task, and whose it is. */
+  running: { task: Task<unknown>; owner: ToolName } | null;
   gridShown: boolean;
-  /** The outline whose grid the view fits, or null for the page. It ignores edits, so the plan stays under the finger. */
-  framed: Point[] | null;
+  /** It ignores edits, so that the plan stays under the finger. */
+  framing: Framing;
+  /** Counts the times that the user's zoom has been given up for the fitted view. */
+  refits: number;
+  /** The tool has just refused to be left. */
+  leaveRefused: boolean;
 };
 
-const SIDE_TOOLS: ToolName[] = ['north', 'facing', 'scale', 'detect'];
+export type WayOut = 'tool' | 'analysis' | 'back' | 'background';
 
-const AT_REST = { selection: null, facingWall: null, live: null, message: null, question: null, detection: null };
+/** With fewer, an open shape encloses nothing that Analysis could miss. */
+const ENCLOSING_CORNERS = 3;
+
+const AT_REST = { notice: null, question: null, leaveRefused: false };
+
+export function contextOf(state: EditorState, around: Surroundings): ToolContext {
+  const { history, selected, toolStates, tool } = state;
+  return { ...around, drawing: history.present, selected, state: toolStates[tool] };
+}
+
+/** The context as it would be after an outcome that a finger has not let go of yet. */
+export function contextAfter(context: ToolContext, outcome: Outcome<unknown>): ToolContext {
+  const { changes, state = context.state, selected = context.selected } = outcome;
+  return { ...context, drawing: { ...context.drawing, ...changes }, state, selected };
+}
+
+function withFreshState(state: EditorState, tool: ToolName): EditorState {
+  const fresh = toolNamed(tool).freshState(state.history.present, state.toolStates[tool]);
+  return { ...state, toolStates: { ...state.toolStates, [tool]: fresh } };
+}
+
+/** Fits the view to what the tool needs. Unless `forced`, the user's zoom stays while the subject is the same. */
+export function reframe(state: EditorState, around: Surroundings, forced: boolean): EditorState {
+  const framing = toolNamed(state.tool).framing(contextOf(state, around));
+  if (!framing) return state;
+  return { ...state, framing, refits: state.refits + Number(forced || framing.subject !== state.framing.subject) };
+}
+
+function takeUp(state: EditorState, around: Surroundings, tool: ToolName): EditorState {
+  const { passing, enter } = toolNamed(tool);
+  const recentTools = passing ? state.recentTools : [...new Set([tool, ...state.recentTools])];
+  const putDown = { ...withFreshState(state, state.tool), ...AT_REST, selected: null };
+  const taken = reframe(withFreshState({ ...putDown, tool, recentTools }, tool), around, false);
+  return enter ? applyOutcome(taken, around, enter(contextOf(taken, around))) : taken;
+}
+
+const openCorners = (tool: ToolName, drawing: Drawing): number =>
+  toolNamed(tool).openShape?.(drawing)?.points.length ?? 0;
 
 /** A finished plan opens with no tool in hand, so that a swipe to look round it cannot move a corner. */
-export function openEditor(drawing: Drawing): EditorState {
-  const history = startHistory<Work>({ drawing, sketch: null });
-  const tool = drawing.boundary.closed ? 'look' : 'boundary';
-  return showGrid(
-    { ...AT_REST, history, tool, drawingTool: tool, gridShown: false, framed: null },
-    drawing.boundary.closed,
+export function openEditor(drawing: Drawing, around: Surroundings): EditorState {
+  const tool = TOOL_NAMES.find((name) => toolNamed(name).openShape?.(drawing)) ?? 'look';
+  const framing = frameFloorOrPage({ ...around, drawing });
+  const unused = { toolStates: {}, recentTools: [], selected: null, running: null, gridShown: true, refits: 0 };
+  return takeUp({ ...unused, ...AT_REST, history: startHistory(drawing), tool, framing }, around, tool);
+}
+
+/** `owner` is the tool whose outcome it is: not the one in hand, if a task has outlived it. */
+export function applyOutcome(
+  before: EditorState,
+  around: Surroundings,
+  outcome: Outcome<unknown>,
+  owner = before.tool,
+): EditorState {
+  const { changes, next, task, notice = null, question = null } = outcome;
+  if (isRefused(outcome)) return { ...before, ...AT_REST, notice };
+
+  let state: EditorState = { ...before, ...AT_REST };
+  if (changes) {
+    const { history } = state;
+    state.history = (outcome.completesStep ? amend : record)(history, { ...history.present, ...changes });
+  }
+  if (outcome.state !== undefined) state.toolStates = { ...state.toolStates, [owner]: outcome.state };
+  if (task) state.running = { task, owner };
+  if (next) state = takeUp(state, around, next === 'previous' ? state.recentTools[0] : next);
+  if (outcome.refit) state = reframe(state, around, true);
+  return { ...state, notice, question, selected: outcome.selected === undefined ? state.selected : outcome.selected };
+}
+
+/**
+ * Asks the tool in hand what leaving does. If it refuses, `leaveRefused` is set and the way is closed, though a second
+ * Back always gets out. An open shape closes the way to Analysis too, so that it is not left out unseen.
+ */
+export function leaveTool(state: EditorState, around: Surroundings, way: WayOut): EditorState {
+  const outcome = toolNamed(state.tool).leave?.(contextOf(state, around)) ?? {};
+  if (way === 'background') return outcome.changes ? applyOutcome(state, around, outcome) : state;
+  const left = applyOutcome(state, around, outcome);
+  if (isRefused(outcome)) return { ...left, leaveRefused: !(way === 'back' && state.leaveRefused) };
+  const unfinished = TOOL_NAMES.find((name) => openCorners(name, left.history.present) >= ENCLOSING_CORNERS);
+  if (way !== 'analysis' || !unfinished) return left;
+  const refusal = refuse(around.t('editor.outline.unfinished'));
+  return { ...applyOutcome(takeUp(left, around, unfinished), around, refusal), leaveRefused: true };
+}
+
+export function chooseTool(
+  state: EditorState,
+  around: Surroundings,
+  next: ToolName | 'previous',
+  way: WayOut = 'tool',
+): EditorState {
+  const left = leaveTool(state, around, way);
+  return left.leaveRefused ? left : applyOutcome(left, around, { next });
+}
+
+/** Moves to another step of history, and to the tool whose shape that step has opened or changed. */
+function stepTo(state: EditorState, around: Surroundings, history: History<Drawing>): EditorState {
+  if (history === state.history) return state;
+  const shapeIn = (name: ToolName, { present }: History<Drawing>): unknown =>
+    toolNamed(name).openShape?.(present)?.points;
+  const reopened = TOOL_NAMES.find(
+    (name) => shapeIn(name, history) && shapeIn(name, history) !== shapeIn(name, state.history),
   );
+  const moved = { ...state, ...AT_REST, history };
+  if (reopened && reopened !== state.tool) return takeUp(moved, around, reopened);
+  const { passing, enter } = toolNamed(state.tool);
+  // Its work began from the step that has gone.
+  return passing && enter ? takeUp(moved, around, state.recentTools[0]) : withFreshState(moved, state.tool);
 }
 
-export function shownWork({ live, history }: EditorState): Work {
-  return live?.work ?? history.present;
+export function canUndo(state: EditorState, around: Surroundings): boolean {
+  return state.history.past.length > 0 || Boolean(toolNamed(state.tool).undo?.(contextOf(state, around)));
 }
 
-export function showGrid(state: EditorState, gridShown: boolean): EditorState {
-  const { points, boundary } = state.history.present.drawing;
-  return { ...state, gridShown, framed: gridShown && boundary.closed ? points : null };
+export function undoStep(state: EditorState, around: Surroundings): EditorState {
+  const own = toolNamed(state.tool).undo?.(contextOf(state, around));
+  return own ? applyOutcome(state, around, own) : stepTo(state, around, undo(state.history));
 }
 
-export function chooseTool(state: EditorState, tool: ToolName): EditorState {
-  const chosen = { ...state, ...AT_REST, tool, drawingTool: SIDE_TOOLS.includes(tool) ? state.drawingTool : tool };
-  return tool === 'north' ? showGrid(chosen, true) : chosen;
-}
-
-/** A view that fits an outline must not outlive it, nor miss its return. */
-function withHistory(state: EditorState, history: History<Work>): EditorState {
-  const isEmpty = ({ present }: History<Work>): boolean => present.drawing.points.length === 0;
-  const next = { ...state, history };
-  return isEmpty(history) === isEmpty(state.history) ? next : showGrid(next, state.gridShown);
-}
-
-/** Goes back to an exclusion or room that is still open, so that it is not left out unseen. Null without one. */
-export function backToOpenShape(state: EditorState): EditorState | null {
-  const { sketch } = state.history.present;
-  if (!sketch || sketch.points.length < 3) return null;
-  return applyOutcome(chooseTool(state, sketch.tool), refuse('unfinished-shape'));
-}
-
-export function applyOutcome(state: EditorState, outcome: Outcome): EditorState {
-  const { work, message = null, question = null, selection = state.selection, facingWall = state.facingWall } = outcome;
-  if (isRefused(outcome)) return { ...state, live: null, message };
-  const { sketch } = state.history.present;
-  const displaced = work && work.sketch !== sketch && state.tool !== sketch?.tool ? backToOpenShape(state) : null;
-  if (displaced) return displaced;
-  const recorded = work ? withHistory(state, record(state.history, work)) : state;
-  const applied = { ...recorded, selection, facingWall, live: null, message, question };
-  return outcome.tool ? chooseTool(applied, outcome.tool) : applied;
-}
-
-/** Takes a north that was typed and left, without disturbing whatever took its control's place. */
-export function keepNorth(state: EditorState, northDeg: ImageAngle): EditorState {
-  const { history } = applyOutcome(state, setNorth(state.history.present, northDeg));
-  return { ...state, history, tool: state.tool === 'facing' ? 'north' : state.tool };
-}
-
-/** Moves to another step of history, and to the tool that shows it. */
-export function travel(state: EditorState, history: History<Work>): EditorState {
-  const { sketch, drawing } = history.present;
-  const reopened = state.history.present.drawing.boundary.closed && !drawing.boundary.closed;
-  const moved = { ...withHistory(state, history), ...AT_REST, selection: state.selection };
-  if (sketch && sketch !== state.history.present.sketch) return chooseTool(moved, sketch.tool);
-  return reopened || state.tool === 'detect' ? chooseTool(moved, 'boundary') : moved;
+export function redoStep(state: EditorState, around: Surroundings): EditorState {
+  return stepTo(state, around, redo(state.history));
 }

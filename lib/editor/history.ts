@@ -11,6 +11,11 @@ export function record<Step>({ past, present }: History<Step>, step: Step): Hist
   return { past: [...past.slice(1 - MOST_STEPS), present], present: step, future: [] };
 }
 
+/** Takes the place of the present step. */
+export function amend<Step>({ past }: History<Step>, step: Step): History<Step> {
+  return { past, present: step, future: [] };
+}
+
 export function undo<Step>(history: History<Step>): History<Step> {
   const { past, present, future } = history;
   return past.length

@@ -26,7 +26,7 @@ export function nearestPoint(points: readonly Point[], at: Point, reach: number)
 }
 
 /** The indexes of the edges within `reach`, nearest first. */
-export function wallsNear(points: Point[], at: Point, reach: number): number[] {
+export function edgesNear(points: Point[], at: Point, reach: number): number[] {
   return edgesOf(points)
     .map((edge, index) => ({ index, gap: distanceToSegment(edge, at) }))
     .filter(({ gap }) => gap <= reach)

@@ -1,11 +1,8 @@
 import { BackHandler, Platform } from 'react-native';
 
-/** Makes Android's back button do this instead of leaving the screen. Returns the way to give it back. */
-export function takeBackButton(action: () => void): (() => void) | undefined {
+/** Offers Android's back button to `take`, and leaves the screen only if that gives false. Returns the way to stop. */
+export function takeBackButton(take: () => boolean | void): (() => void) | undefined {
   if (Platform.OS !== 'android') return undefined;
-  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-    action();
-    return true;
-  });
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => take() !== false);
   return () => listener.remove();
 }

@@ -1,54 +1,83 @@
-import { beginStroke, dragOutcome, endStroke, hasMoved, HOLD_MS, moveStroke, type Stroke } from '@/lib/editor/stroke';
-import { TOOLS } from '@/lib/editor/toolbox';
+import {
+  dragOutcome,
+  HOLD_MS,
+  isDragging,
+  isHolding,
+  landFinger,
+  liftFinger,
+  moveFinger,
+  type HeldFinger,
+} from '@/lib/editor/finger';
+import { isRefused, type Outcome, type Preview } from '@/lib/editor/tool';
+import { toolNamed } from '@/lib/editor/toolbox';
 import { haptics } from '@/lib/platform/haptics';
 import { oncePerFrame } from '@/lib/utils/once-per-frame';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 import type { Editor } from './editor';
 
-function follow(editor: Editor, first: Stroke): HeldTouch {
-  const { history, tool } = editor.getState();
-  const startedAt = Date.now();
-  const nextFrame = oncePerFrame();
-  let stroke = first;
+function applyTouch(editor: Editor, outcome: Outcome<unknown>): void {
+  if (!isRefused(outcome) && !outcome.next && (outcome.changes || outcome.state || outcome.selected)) haptics.tick();
+  editor.apply(outcome);
+}
 
-  const holdTimer = setTimeout(() => {
-    if (hasMoved(stroke)) return;
-    const deleting = stroke.grip.hold !== undefined;
-    if (deleting) haptics.tick();
-    editor.preview({ focus: stroke.grip.anchor, deleting });
-  }, HOLD_MS);
+function follow(editor: Editor, landed: HeldFinger): HeldTouch {
+  const stateAtLanding = editor.getState();
+  const landedAt = Date.now();
+  const elapsed = (): number => Date.now() - landedAt;
+  const nextFrame = oncePerFrame();
+  let finger = landed;
+  editor.show({});
+
+  const show = (elapsedMs: number): void => {
+    const shown = editor.preview.getState();
+    const preview: Preview = isDragging(finger, elapsedMs)
+      ? dragOutcome(finger)
+      : { focus: finger.grip.anchor, deleting: isHolding(finger, elapsedMs) };
+    if ((preview.clickedSquare && !shown?.clickedSquare) || (preview.deleting && !shown?.deleting)) haptics.tick();
+    editor.show(preview);
+  };
+  const holdTimer = setTimeout(() => show(HOLD_MS), HOLD_MS);
 
   const cancel = (): void => {
     clearTimeout(holdTimer);
     nextFrame.cancel();
-    editor.preview(null);
+    editor.show(null);
   };
 
   return {
     cancel,
     move(at) {
-      stroke = moveStroke(stroke, at);
-      if (hasMoved(stroke)) nextFrame.run(() => editor.preview(dragOutcome(stroke)));
+      finger = moveFinger(finger, at);
+      if (elapsed() >= HOLD_MS || isDragging(finger, elapsed())) nextFrame.run(() => show(elapsed()));
     },
     release(at) {
       cancel();
       // The other thumb may have pressed Undo, or another tool, in the meantime.
-      const now = editor.getState();
-      if (now.history === history && now.tool === tool)
-        editor.apply(endStroke(moveStroke(stroke, at), Date.now() - startedAt));
+      if (editor.getState() === stateAtLanding) applyTouch(editor, liftFinger(moveFinger(finger, at), elapsed()));
     },
   };
 }
 
-/** Hands the fingers on the plan to the chosen tool. */
+/** Hands the fingers on the plan to the tool in hand. */
 export function createEditorTouch(editor: Editor): PlanTouch {
   return {
     press(at, zoom) {
-      const { tool, history } = editor.getState();
-      const grip = TOOLS[tool].grip(editor.contextFor(history.present, zoom), at);
-      return grip && follow(editor, beginStroke(grip, at, zoom));
+      const grip = toolNamed(editor.getState().tool).grip?.({ ...editor.context(), zoom }, at);
+      return grip ? follow(editor, landFinger(grip, at, zoom)) : null;
     },
-    tap: (at, zoom) => editor.apply((work) => TOOLS[editor.getState().tool].tap(editor.contextFor(work, zoom), at)),
+    tap(at, zoom) {
+      const outcome = toolNamed(editor.getState().tool).tap?.({ ...editor.context(), zoom }, at);
+      if (outcome) applyTouch(editor, outcome);
+    },
   };
+}
+
+/** Gives the finger's preview now, and again at each change. Returns the way to stop. */
+export function watchPreview({ preview }: Editor, onPreview: (preview: Preview) => void): () => void {
+  const pass = (latest: Preview | null): void => {
+    if (latest) onPreview(latest);
+  };
+  pass(preview.getState());
+  return preview.subscribe(pass);
 }

@@ -2,72 +2,141 @@ import { createStore, type StoreApi } from 'zustand';
 
 import {
   applyOutcome,
+  canUndo,
   chooseTool,
+  contextOf,
+  leaveTool,
   openEditor,
-  showGrid,
-  travel,
+  redoStep,
+  reframe,
+  undoStep,
   type EditorState,
-  type Live,
+  type WayOut,
 } from '@/lib/editor/editor-state';
-import { redo, undo } from '@/lib/editor/history';
-import { isRefused, type Outcome, type ToolContext, type ToolName, type Work } from '@/lib/editor/work';
+import type { Outcome, Preview, Surroundings, ToolContext, ToolName } from '@/lib/editor/tool';
+import { visibleRegion } from '@/lib/geometry/visible-region';
+import { i18n, wordsFor } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { newId } from '@/lib/utils/new-id';
+import type { SceneView } from '@/types/plan-touch';
 import type { Drawing, Project } from '@/types/project';
 
+import { planPixelsOf, runTask } from './editor-task';
 import type { OpenProject } from './open-project';
+import { usePreferences } from './preferences';
 
-export type Editor = StoreApi<EditorState> & {
-  /** What a tool needs in order to act on this work at this zoom. */
-  contextFor(work: Work, zoom: number): ToolContext;
-  apply(action: Outcome | ((work: Work) => Outcome)): void;
-  preview(live: Live | null): void;
-  chooseTool(tool: ToolName): void;
+type Readable<State> = Omit<StoreApi<State>, 'setState'>;
+
+/** Its state changes only through these calls, and each change of the drawing is saved. */
+export type Editor = Readable<EditorState> & {
+  /** Apart from the state, since it changes in every frame of a drag. Null while no finger holds anything. */
+  preview: Readable<Preview | null>;
+  /** How far the running task has come, from 0 to 1. */
+  progress: Readable<number | null>;
+  context(): ToolContext;
+  canUndo(): boolean;
+  setView(view: SceneView): void;
+  show(preview: Preview | null): void;
+  apply(outcome: Outcome<unknown>): void;
+  chooseTool(tool: ToolName | 'previous', way?: WayOut): void;
+  /** Asks the tool in hand, and says whether the way is open. */
+  leave(way: WayOut): boolean;
+  /** The screen has gone: the tool is left, and no task's result is taken. */
+  close(): void;
   showGrid(shown: boolean): void;
+  refit(): void;
   undo(): void;
   redo(): void;
 };
 
 function drawingOf(project: Project): Drawing {
-  const { points, boundary, doors, exclusions, details, northDeg, northSet, scaleMetresPerPx } = project;
-  return { points, boundary, doors, exclusions, details, northDeg, northSet, scaleMetresPerPx };
+  const { points, boundary, doors, exclusions, details, openShapes } = project;
+  const { northDeg, northSet, northFacingDeg, scaleMetresPerPx } = project;
+  return {
+    points,
+    boundary,
+    doors,
+    exclusions,
+    details,
+    openShapes,
+    northDeg,
+    northSet,
+    northFacingDeg,
+    scaleMetresPerPx,
+  };
 }
 
-function feel(outcome: Outcome, before: Drawing): void {
-  if (isRefused(outcome)) haptics.error();
-  else if (outcome.work?.drawing.boundary.closed && !before.boundary.closed) haptics.success();
-  else if (outcome.work || outcome.selection || outcome.facingWall !== undefined) haptics.tick();
+function surroundingsOf(project: Project, view: SceneView | null): Surroundings {
+  const page = { width: project.planWidthPx, height: project.planHeightPx };
+  return {
+    page,
+    zoom: view?.camera.zoom ?? 1,
+    seen: (view?.moved && visibleRegion(view.camera, view.viewport, page)) || { x: 0, y: 0, ...page },
+    padaMethod: project.padaMethod,
+    unit: usePreferences.getState().lengthUnit,
+    t: i18n.t,
+    words: wordsFor(project.labelLang),
+    newId,
+  };
+}
+
+function vibrateFor(state: EditorState, before: EditorState): void {
+  if (state.notice !== before.notice && state.notice?.kind === 'refusal') haptics.error();
+  else if (state.history.present.boundary.closed && !before.history.present.boundary.closed) haptics.success();
+  else if (state.tool !== before.tool) haptics.tick();
 }
 
 export function createEditor(openProject: StoreApi<OpenProject>): Editor {
   const { project, change } = openProject.getState();
-  const store = createStore<EditorState>(() => openEditor(drawingOf(project)));
-  store.subscribe(({ history: { present } }, { history: { present: previous } }) => {
-    if (present.drawing !== previous.drawing) change(present.drawing);
+  let view: SceneView | null = null;
+  let openedTimes = 0;
+  const around = (): Surroundings => surroundingsOf(openProject.getState().project, view);
+  const { setState, ...store } = createStore(() => openEditor(drawingOf(project), around()));
+  const preview = createStore<Preview | null>(() => null);
+  const progress = createStore<number | null>(() => null);
+  const update = (change: (state: EditorState, around: Surroundings) => EditorState): void =>
+    setState((state) => change(state, around()), true);
+
+  function start({ task, owner }: NonNullable<EditorState['running']>): void {
+    const startedIn = openedTimes;
+    void runTask(task, planPixelsOf(project), {
+      isWanted() {
+        const { history, toolStates } = store.getState();
+        return openedTimes === startedIn && task.isWanted(history.present, toolStates[owner]);
+      },
+      isUserBusy: () => preview.getState() !== null || store.getState().question !== null,
+      report: (done) => progress.setState(done, true),
+      finish: (action) => update((state, now) => applyOutcome(state, now, action(state.history.present), owner)),
+    });
+  }
+
+  store.subscribe((state, before) => {
+    vibrateFor(state, before);
+    if (state.history.present !== before.history.present) change(state.history.present);
+    if (state.running && state.running !== before.running) start(state.running);
   });
 
   return {
     ...store,
-    contextFor: (work, zoom) => ({
-      work,
-      zoom,
-      selection: store.getState().selection,
-      page: { width: project.planWidthPx, height: project.planHeightPx },
-      newId,
-    }),
-    apply(action) {
-      const { present } = store.getState().history;
-      const outcome = typeof action === 'function' ? action(present) : action;
-      feel(outcome, present.drawing);
-      store.setState((state) => applyOutcome(state, outcome));
+    preview,
+    progress,
+    context: () => contextOf(store.getState(), around()),
+    canUndo: () => canUndo(store.getState(), around()),
+    setView: (shown) => void (view = shown),
+    show: (shown) => preview.setState(shown, true),
+    apply: (outcome) => update((state, now) => applyOutcome(state, now, outcome)),
+    chooseTool: (tool, way) => update((state, now) => chooseTool(state, now, tool, way)),
+    leave(way) {
+      update((state, now) => leaveTool(state, now, way));
+      return !store.getState().leaveRefused;
     },
-    preview: (live) => store.setState({ live }),
-    chooseTool(tool) {
-      haptics.tick();
-      store.setState((state) => chooseTool(state, tool));
+    close() {
+      openedTimes++;
+      update((state, now) => leaveTool(state, now, 'background'));
     },
-    showGrid: (shown) => store.setState((state) => showGrid(state, shown)),
-    undo: () => store.setState((state) => travel(state, undo(state.history))),
-    redo: () => store.setState((state) => travel(state, redo(state.history))),
+    showGrid: (gridShown) => setState({ gridShown }),
+    refit: () => update((state, now) => reframe(state, now, true)),
+    undo: () => update(undoStep),
+    redo: () => update(redoStep),
   };
 }

@@ -68,9 +68,12 @@ export function parseLength(typed: string, unit: LengthUnit): number | LengthFau
   return metres === 0 ? 'zero' : metres;
 }
 
-/** What else the typed number may have meant, in metres: the same digits in another unit, or 12.6 for 12'6". */
-export function otherLengths(typed: string): number[] {
+/** What else the typed number may have meant, in metres: 12.6 for 12'6", or the same digits in another unit. */
+export function otherLengths(typed: string): { feetAndInches: number | undefined; inOtherUnits: number[] } {
   const [digits = ''] = new RegExp(NUMBER).exec(plainTyping(typed)) ?? [];
-  const readings = [`${digits.replace(/[.,]/, "'")}"`, ...['mm', 'cm', 'in', 'ft', 'm'].map((name) => digits + name)];
-  return readings.map((text) => parseLength(text, 'feet')).filter((metres) => typeof metres === 'number');
+  const read = (text: string): number[] => [parseLength(text, 'feet')].filter((metres) => typeof metres === 'number');
+  return {
+    feetAndInches: read(digits.replace(/[.,]|$/, "'"))[0],
+    inOtherUnits: ['mm', 'cm', 'in', 'ft', 'm'].flatMap((unit) => read(digits + unit)),
+  };
 }

@@ -12,7 +12,9 @@ import { eventually, fire } from './launch';
 type Spot = { x: number; y: number };
 type Touch = Spot & { id: number };
 
-const VIEWPORT = { width: 390, height: 480 };
+const inWindow = (touch: Touch) => ({ ...touch, absoluteX: touch.x, absoluteY: touch.y });
+
+export const VIEWPORT = { width: 390, height: 480 };
 
 /** Jest lays nothing out. */
 export async function layOutPlan() {
@@ -32,7 +34,7 @@ export function fingers() {
   let resting: Touch[] = [];
   const finalize = () => handlers.onFinalize({});
   const send = (name: string, changedTouches: Touch[], manager = { end: finalize, fail: finalize }) =>
-    act(async () => handlers[name]({ changedTouches, allTouches: resting }, manager));
+    act(async () => handlers[name]({ changedTouches, allTouches: resting.map(inWindow) }, manager));
 
   return {
     down(spot: Spot) {

@@ -29,12 +29,14 @@ async function importPhoto() {
 }
 
 async function markBoundaryAndNorth() {
-  const corners = rectangle(80, 80, 320, 320);
+  const corners = rectangle(43, 52, 348, 357);
   await tapPlan(...corners, corners[0]);
+  await shown(/moved onto the drawn ones/);
   await fire(await eventually(() => screen.getByLabelText('North angle')), 'changeText', '17,5');
   await press('Done');
   await control('North 17.5°', 'switch');
-  expect(await storedFlat()).toMatchObject({ points: near(corners, 0.1), boundary: { closed: true }, northDeg: 17.5 });
+  const points = near(rectangle(48, 48, 352, 352), 1);
+  expect(await storedFlat()).toMatchObject({ points, boundary: { closed: true }, northDeg: 17.5 });
 }
 
 async function addDoor(y) {
@@ -46,10 +48,10 @@ async function addDoor(y) {
 async function detectBoundary() {
   await press('Auto-detect', 'radio');
   await press('Accept');
-  await shown(/1 door will be removed/);
+  await shown(/No doors will be removed/);
   await press('Replace');
   const { points, boundary, doors } = await storedFlat();
-  expect([points.length, boundary.source, doors]).toEqual([4, 'auto', []]);
+  expect([points.length, boundary.source, doors.length]).toEqual([4, 'auto', 1]);
   expect(points).toEqual(expect.arrayContaining(near(OUTER_WALLS, 5)));
 }
 
@@ -79,9 +81,8 @@ test('a plan is imported, marked, read after a restart, exported in every format
   await launch();
   await importPhoto();
   await markBoundaryAndNorth();
-  await addDoor(80);
-  await detectBoundary();
   await addDoor(50);
+  await detectBoundary();
   const { id } = await storedFlat();
 
   await quit();

@@ -1,12 +1,13 @@
 // A browser has one thread, so there a worklet may call anything. On a phone, calling a plain function crashes the app.
-import './launch';
+import { eventually, press } from './launch';
 
 import { screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { isSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { editFlat } from './flat';
+import { fingers, onScreen } from './fingers';
+import { editFlat, OUTER_WALLS } from './flat';
 
 const isWorklet = (value) => value?.__workletHash !== undefined;
 const count = (pattern, code) => code.match(new RegExp(pattern, 'g'))?.length ?? 0;
@@ -30,12 +31,23 @@ function faultsInClosure({ __closure, __initData }, path: string) {
   });
 }
 
+const updatersShown = () =>
+  screen.UNSAFE_root.findAll(() => true)
+    .flatMap(({ props }) => [props.style, props.animatedProps].flat())
+    .flatMap((animated) => animated?.initial?.updater ?? []);
+
 test('the gesture and the animated styles call only worklets', async () => {
   await editFlat();
+  await press(/^North/, 'switch');
+  const withDial = updatersShown();
+  await press('Done');
+  const touch = fingers();
+  await touch.down(onScreen(OUTER_WALLS[0]));
+  await touch.move({ x: 90, y: 90 });
+  await eventually(() => screen.getByTestId('corners', { hidden: true }).props.jestAnimatedProps.value);
   const callbacks = Object.entries((getByGestureTestId('plan') as any).handlers).filter(([name]) => /^on/.test(name));
-  const styles = screen.UNSAFE_root.findAll(({ props }) => props.style)
-    .flatMap(({ props }) => props.style)
-    .flatMap((style) => style?.initial?.updater ?? []);
+  const styles = [...withDial, ...updatersShown()];
+  await touch.up();
 
   expect(callbacks.map(([name]) => name)).toContain('onTouchesMove');
   expect(styles.some(({ __closure }: any) => 'seenThrough' in __closure)).toBe(true);
