@@ -72,7 +72,7 @@ function SizedViewport({
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} role="group" aria-label={t('project.plan')} style={styles.fill}>
           <CameraLayer style={[styles.layer, viewport, throughLive]} settled={seenThrough(settled, viewport)}>
-            <PlanImage />
+            <PlanImage zoom={settled.zoom} />
             <View style={[styles.layer, viewport, seenThrough(undoSettled, viewport)]}>{children(view)}</View>
           </CameraLayer>
         </View>
