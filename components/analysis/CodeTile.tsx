@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/lib/hooks/use-palette';
-import { COLOUR, SIDE_TINTS } from '@/lib/scene/styles';
 import { RADIUS } from '@/lib/theme/measures';
-import type { Side } from '@/lib/vastu/names';
 
-/** A pada's code has its side's tint, as on the plan. A direction's is grey. */
-export function CodeTile({ code, side }: { code: string; side?: Side }): ReactElement {
-  const palette = usePalette();
+type Props = { code: string; colour: string; background: string; small?: boolean };
+
+/** A code or a number in the colours that it has on the plan, whatever the theme. */
+export function CodeTile({ code, colour, background, small }: Props): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: side ? SIDE_TINTS[side][0] : palette.fill }]}>
-      <Text variant="strong" style={side && styles.onTint}>
+    <View style={[styles.tile, small && styles.small, { backgroundColor: background }]}>
+      <Text variant={small ? 'chip' : 'strong'} style={{ color: colour }}>
         {code}
       </Text>
     </View>
@@ -22,11 +20,11 @@ export function CodeTile({ code, side }: { code: string; side?: Side }): ReactEl
 const styles = StyleSheet.create({
   tile: {
     minWidth: 44,
-    minHeight: 36,
-    paddingHorizontal: 4,
+    minHeight: 32,
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.input,
   },
-  onTint: { color: COLOUR.ink },
+  small: { minWidth: 20, minHeight: 20, borderRadius: 5 },
 });

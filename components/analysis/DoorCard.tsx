@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -7,53 +7,53 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/lib/hooks/use-palette';
-import type { DoorReading } from '@/lib/readings/readings';
+import type { DoorReading } from '@/lib/readings/door-reading';
+import { SEPARATOR, spoken } from '@/lib/readings/wording';
+import { SPACE } from '@/lib/theme/measures';
 
-/** Which pada the door is in, and how sure that is. A tap opens that pada. */
-export function DoorCard({ door, onPress }: { door: DoorReading; onPress: () => void }): ReactElement {
+import { ShareBar } from './ShareBar';
+import type { OnPick } from './use-analysis-view';
+
+/** Which pada the door is in, where on its wall, and how sure that is. A tap opens that pada. */
+export const DoorCard = memo(function DoorCard({ door, onPick }: { door: DoorReading; onPick: OnPick }): ReactElement {
   const styles = useStyles();
-  const pada = `${door.pada} ${door.padaName}`;
-  const place = `${door.directionName} (${door.direction}) · ${door.sideName}`;
-  const notes = [door.northRange, door.onLine, door.chakra].filter((note) => note !== null);
+  const { label, headline, zone, shares, facing, place, closeTo, certainty, pada } = door;
   return (
     <Touchable
-      label={[door.label, pada, place, door.shares, door.closeTo, ...notes].filter(Boolean).join('. ')}
-      onPress={onPress}
+      label={spoken(label, headline, ...zone, shares.text, facing, place, closeTo, ...certainty)}
+      onPress={() => onPick({ kind: 'pada', code: pada ?? shares.parts[0].code })}
     >
-      <Card style={styles.card}>
-        <View style={styles.row}>
-          <Text variant="strong" ink="mutedText" style={styles.fill}>
-            {door.label}
-          </Text>
-          {door.closeTo && <Chip label={door.closeTo} tone="info" />}
-          <Icon name="chevron-right" size={18} ink="mutedText" />
-        </View>
-        <Text variant="hero">{pada}</Text>
-        <Text>{place}</Text>
-        <View style={styles.bar}>
-          {door.shareParts.map((part) => (
-            <View
-              key={part.pada}
-              style={[styles.part, part.pada === door.pada && styles.ownPart, { flex: part.percent }]}
-            />
+      <Card flush>
+        <View style={styles.part}>
+          <View style={styles.row}>
+            <Text variant="strong" ink="mutedText" style={styles.fill}>
+              {label}
+            </Text>
+            {closeTo && <Chip label={closeTo} tone="info" />}
+            <Icon name="chevron-right" size={18} ink="mutedText" />
+          </View>
+          <Text variant="heading">{headline}</Text>
+          <Text>{zone.join(SEPARATOR)}</Text>
+          <ShareBar shares={shares} main={pada} />
+          <Text variant="strong">{shares.text}</Text>
+          {certainty.map((line) => (
+            <Text key={line} ink="mutedText">
+              {line}
+            </Text>
           ))}
         </View>
-        <Text variant="strong">{door.shares}</Text>
-        {notes.map((note) => (
-          <Text key={note} ink="mutedText">
-            {note}
-          </Text>
-        ))}
+        <View style={[styles.part, styles.ruled]}>
+          <Text variant="strong">{facing}</Text>
+          <Text ink="mutedText">{place}</Text>
+        </View>
       </Card>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
-  card: { gap: 2 },
+  part: { gap: 2, paddingHorizontal: SPACE.card, paddingVertical: 10 },
+  ruled: { borderTopWidth: 1, borderColor: palette.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
-  bar: { flexDirection: 'row', gap: 2, height: 6, marginTop: 8, marginBottom: 4 },
-  part: { borderRadius: 3, backgroundColor: palette.border },
-  ownPart: { backgroundColor: palette.primary },
 }));

@@ -1,68 +1,103 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
+import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import type { PadaReading, Readings } from '@/lib/readings/readings';
-import type { PadaCode } from '@/lib/vastu/names';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/lib/hooks/use-palette';
+import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
+import type { PadaReading } from '@/lib/readings/readings';
+import { SEPARATOR, spoken } from '@/lib/readings/wording';
+import { COLOUR, PADA_TONES } from '@/lib/scene/styles';
+import { RADIUS, SPACE } from '@/lib/theme/measures';
+import { PADA_METHODS } from '@/lib/validations/project';
+import { indexOnSide, sideOf } from '@/lib/vastu/names';
 
+import { CodeTile } from './CodeTile';
 import { PadaCard } from './PadaCard';
-import { ReadingList } from './ReadingList';
-import { ReadingRow } from './ReadingRow';
+import { ReadingList, type ListProps } from './ReadingList';
+import { Remark } from './Remark';
+import type { OnPick } from './use-analysis-view';
 
-type Select = (pada: PadaCode | null) => void;
-type Props = { readings: Readings; selected: PadaCode | null; onSelect: Select };
-
-const PadaRow = memo(function PadaRow({ pada, onSelect }: { pada: PadaReading; onSelect: Select }): ReactElement {
-  const { code, side, name, bearings, doors, area, share } = pada;
+const PadaRow = memo(function PadaRow({ pada, onPick }: { pada: PadaReading; onPick: OnPick }): ReactElement {
+  const styles = useStyles();
+  const { code, name, bearings, doors, area, share } = pada;
+  const tile = doors.length
+    ? { colour: COLOUR.paper, background: COLOUR.door }
+    : { colour: PADA_TONES.dark, background: PADA_TONES.pale };
   return (
-    <ReadingRow
-      code={code}
-      side={side}
-      title={name}
-      caption={[bearings, ...doors].join(' · ')}
-      values={[area, share]}
-      onPress={() => onSelect(code)}
-    />
+    <Touchable
+      label={spoken(`${code} ${name}`, bearings, ...doors, area ?? share)}
+      onPress={() => onPick({ kind: 'pada', code })}
+      style={styles.row}
+    >
+      <CodeTile code={code} {...tile} />
+      <View style={styles.fill}>
+        <Text variant="cardTitle">{name}</Text>
+        <Text variant="caption" ink="mutedText">
+          {[bearings, ...doors].join(SEPARATOR)}
+        </Text>
+      </View>
+      <Text variant="strong">{area ?? share}</Text>
+    </Touchable>
   );
 });
 
-/** The selected row opens into its card, which is brought to the top so that Next stays under the thumb. */
-export function PadaList({ readings, selected, onSelect }: Props): ReactElement {
-  const list = useRef<ScrollView>(null);
-  const rows = useRef<View>(null);
+/** The highlighted row opens into its card, which is brought to the top so that Next stays under the thumb. */
+export function PadaList({ readings, highlight, onPick }: ListProps): ReactElement {
+  const styles = useStyles();
+  const words = useLabelWords();
+  const method = useOpenProject(({ project }) => project.padaMethod);
+  const change = useOpenProject((open) => open.change);
   const card = useRef<View>(null);
-  const showCard = (): void => {
-    if (rows.current)
-      card.current?.measureLayout(rows.current, (_x, y) => list.current?.scrollTo({ y, animated: false }));
-  };
-  useLayoutEffect(showCard, [selected]);
 
   return (
-    <ReadingList ref={list} onContentSizeChange={showCard}>
-      <View ref={rows} collapsable={false} style={styles.rows}>
-        <Text variant="caption" ink="mutedText">
-          {readings.method}
-        </Text>
-        {readings.padas.flatMap((pada, index, all) => [
-          pada.side !== all[index - 1]?.side && <GroupHeading key={pada.side}>{pada.sideName}</GroupHeading>,
-          // One key for every pada's card, so that a screen reader's focus stays on Next.
-          pada.code === selected ? (
-            <View key="card" ref={card} collapsable={false}>
-              <PadaCard pada={pada} onSelect={onSelect} />
-            </View>
-          ) : (
-            <PadaRow key={pada.code} pada={pada} onSelect={onSelect} />
-          ),
-        ])}
-      </View>
-      {selected && <View style={styles.runOut} />}
+    <ReadingList highlight={highlight} rowRef={card} rowAtTop>
+      <Segmented
+        label={words('method.title')}
+        options={PADA_METHODS.map((value) => ({ value, label: words(`method.${value}.name`) }))}
+        value={method}
+        onChange={(padaMethod) => {
+          // An open card would draw the list away from this choice.
+          if (highlight) onPick(null);
+          change({ padaMethod });
+        }}
+      />
+      <Remark>{`${words('explanation.pada')} ${readings.aboutMethod}`}</Remark>
+      {readings.padas.flatMap((pada) => [
+        indexOnSide(pada.code) === 1 && (
+          <GroupHeading key={sideOf(pada.code)}>
+            {words('reading.sidePadas', { side: words(`directionName.${sideOf(pada.code)}`) })}
+          </GroupHeading>
+        ),
+        // One key for every pada's card, so that a screen reader's focus stays on Next.
+        highlight?.kind === 'pada' && highlight.code === pada.code ? (
+          <View key="card" ref={card} collapsable={false}>
+            <PadaCard pada={pada} onPick={onPick} />
+          </View>
+        ) : (
+          <PadaRow key={pada.code} pada={pada} onPick={onPick} />
+        ),
+      ])}
+      {highlight && <View style={styles.runOut} />}
     </ReadingList>
   );
 }
 
-const styles = StyleSheet.create({
-  rows: { gap: 6 },
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 8,
+    paddingRight: SPACE.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  fill: { flex: 1 },
   // Lets the last card reach the top too.
-  runOut: { height: 160 },
-});
+  runOut: { height: 200 },
+}));

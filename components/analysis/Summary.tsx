@@ -1,88 +1,94 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import type { ToolName } from '@/lib/editor/work';
 import { useLabelWords, useWorkspace } from '@/lib/hooks/use-workspace';
-import type { Readings } from '@/lib/readings/readings';
-import type { PadaCode } from '@/lib/vastu/names';
 
+import { CentreCard } from './CentreCard';
+import { DetailRow } from './DetailRow';
 import { DoorCard } from './DoorCard';
-import { Figures } from './Figures';
+import { HeadCard } from './HeadCard';
 import { Legend } from './Legend';
-import { ReadingList } from './ReadingList';
-import { ReadingRow } from './ReadingRow';
+import { ReadingList, type ListHandle, type ListProps } from './ReadingList';
+import { Remark } from './Remark';
+import { Warnings } from './Warnings';
 
-type Props = { readings: Readings; onSelect: (pada: PadaCode) => void };
-
-export function Summary({ readings, onSelect }: Props): ReactElement {
+export function Summary({ readings, highlight, onPick }: ListProps): ReactElement {
   const { t } = useTranslation();
   const { editor, openProject } = useWorkspace();
   const words = useLabelWords();
-  const { north, northAngle, floorArea, warnings, doors, details } = readings;
+  const list = useRef<ListHandle>(null);
+  const row = useRef<View>(null);
+  const warningsBlock = useRef<View>(null);
+  const { north, northAngle, floorArea, warnings, doors, details, centre, method } = readings;
 
-  const editorButton = (label: string, tool: ToolName): ReactElement => {
+  const editorButton = (label: string, tool: 'north' | 'door' | 'room' | 'scale'): ReactElement => {
     const open = (): void => {
       editor.chooseTool(tool);
       router.dismissTo(`/projects/${openProject.getState().project.id}`);
     };
     return <Button kind="plain" label={label} onPress={open} />;
   };
-  const figures = [
-    ...(northAngle ? [{ name: words('north'), value: northAngle }] : []),
-    ...(floorArea ? [{ name: words('floorArea'), value: floorArea }] : []),
-    { name: words('warnings'), value: String(warnings.length) },
-  ];
 
   return (
-    <ReadingList>
+    <ReadingList ref={list} highlight={highlight} rowRef={row}>
       {!northAngle && (
         <Notice tone="warning" message={north}>
           {editorButton(t('analysis.setNorth'), 'north')}
         </Notice>
       )}
-      {figures.length > 1 && (
-        <Card flush>
-          <Figures figures={figures} columns={figures.length} style={styles.withoutHead} />
-        </Card>
+      {(northAngle || floorArea || doors.length > 0) && (
+        <HeadCard
+          readings={readings}
+          onPick={onPick}
+          onWarnings={() => list.current?.bringToTop(warningsBlock.current)}
+        />
       )}
+      {warnings.length > 0 && <Warnings ref={warningsBlock} warnings={warnings} />}
 
+      <GroupHeading>{words('doors')}</GroupHeading>
+      <Remark>{words('explanation.pada')}</Remark>
       {doors.map((door) => (
-        <DoorCard key={door.id} door={door} onPress={() => onSelect(door.pada)} />
+        <DoorCard key={door.id} door={door} onPick={onPick} />
       ))}
-      {!doors.length && (
+      {doors.length > 0 ? (
+        <Remark>{`${words('explanation.northRange')}\n${method}`}</Remark>
+      ) : (
         <Notice tone="primary" message={t('analysis.noDoors')}>
           {editorButton(t('analysis.addDoor'), 'door')}
         </Notice>
       )}
 
-      {warnings.length > 0 && <GroupHeading>{words('warnings')}</GroupHeading>}
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
+      <GroupHeading>{words('details')}</GroupHeading>
+      {details.some(({ shares }) => shares) && <Remark>{words('explanation.shares')}</Remark>}
+      {details.length > 0 ? (
+        <Card flush>
+          {details.map((detail) => (
+            <DetailRow
+              key={detail.id}
+              detail={detail}
+              pickedRef={highlight?.kind === 'detail' && highlight.id === detail.id ? row : null}
+              onPick={onPick}
+            />
+          ))}
+        </Card>
+      ) : (
+        <Notice tone="primary" message={t('analysis.noRooms')}>
+          {editorButton(t('analysis.addRoom'), 'room')}
+        </Notice>
+      )}
 
-      {details.length > 0 && <GroupHeading>{words('details')}</GroupHeading>}
-      {details.map(({ id, direction, label, categoryName, directionName, pada }) => (
-        <ReadingRow
-          key={id}
-          code={direction ?? '·'}
-          title={label}
-          caption={label === categoryName ? directionName : `${categoryName} · ${directionName}`}
-          values={[pada]}
-        />
-      ))}
+      <GroupHeading>{words('brahmasthan')}</GroupHeading>
+      <Remark>{words('explanation.brahmasthan')}</Remark>
+      <CentreCard centre={centre} pickedRef={highlight?.kind === 'brahmasthan' ? row : null} onPick={onPick} />
 
       <GroupHeading>{words('legend')}</GroupHeading>
       <Legend />
-      <Text variant="caption" ink="mutedText">
-        {readings.method}
-      </Text>
       {!floorArea && (
         <Notice tone="primary" message={t('analysis.noScale')}>
           {editorButton(t('analysis.setScale'), 'scale')}
@@ -91,6 +97,3 @@ export function Summary({ readings, onSelect }: Props): ReactElement {
     </ReadingList>
   );
 }
-
-// The card's own border stands in for the first rule.
-const styles = StyleSheet.create({ withoutHead: { marginTop: -1 } });

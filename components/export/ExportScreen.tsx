@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,30 +14,31 @@ import { usePreferences } from '@/lib/stores/preferences';
 import type { ExportChoices } from '@/types/project';
 
 import { ExportOptions } from './ExportOptions';
-import { PictureStage } from './PictureStage';
+import { PictureHost } from './PictureHost';
 
 function OutcomeNotice({ outcome }: { outcome: ExportOutcome }): ReactElement {
   const { t } = useTranslation();
   if ('failure' in outcome) return <Notice tone="danger" message={outcome.failure} />;
-  const { fileName } = outcome;
-  return <Notice tone="success" message={fileName ? t('export.saved', { fileName }) : t('export.printed')} />;
+  if ('printed' in outcome) return <Notice tone="success" message={t('export.printed')} />;
+  if (!outcome.isKept) return <Notice tone="danger" message={t('export.notKept')} />;
+  return <Notice tone="success" message={t('export.saved', { fileName: outcome.fileName })} />;
 }
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
   const words = useLabelWords();
-  const project = useOpenProject((open) => open.project);
-  const unit = usePreferences((preferences) => preferences.lengthUnit);
-  const [choices, setChoices] = useState(project.exportChoices);
+  const { project, change } = useOpenProject((open) => open);
+  const author = usePreferences();
+  const choices = project.exportChoices;
   const { step, outcome, picture, start, clearOutcome } = useExport();
 
-  const isCutShort = useMemo(
-    () => choices.format === 'png' && pictureSheet(reportOf(project, choices, unit, new Date())).isCutShort,
-    [project, choices, unit],
+  const cut = useMemo(
+    () => choices.format === 'png' && pictureSheet(reportOf(project, choices, author, new Date())).cut,
+    [project, choices, author],
   );
 
-  function change(changes: Partial<ExportChoices>): void {
-    setChoices({ ...choices, ...changes });
+  function choose(changes: Partial<ExportChoices>): void {
+    change({ exportChoices: { ...choices, ...changes } });
     clearOutcome();
   }
 
@@ -46,7 +47,7 @@ export function ExportScreen(): ReactElement {
     <>
       <View aria-live="polite">
         {outcome && <OutcomeNotice outcome={outcome} />}
-        {!outcome && isCutShort && <Notice tone="warning" message={t('export.cutShort')} />}
+        {!outcome && cut && <Notice tone="warning" message={t(`export.cut.${cut}`)} />}
       </View>
       <Button
         icon="share-variant-outline"
@@ -59,7 +60,7 @@ export function ExportScreen(): ReactElement {
 
   return (
     <View style={styles.fill}>
-      {picture && <PictureStage {...picture} />}
+      {picture && <PictureHost {...picture} />}
       <Screen
         back={{ parent: `/projects/${project.id}/analysis` }}
         title={t('export.title')}
@@ -67,7 +68,7 @@ export function ExportScreen(): ReactElement {
         footer={footer}
       >
         {!project.northSet && <Notice tone="warning" message={words('reading.northNotSet')} />}
-        <ExportOptions choices={choices} onChange={change} />
+        <ExportOptions choices={choices} onChange={choose} />
         <Text variant="caption" ink="mutedText">
           {t('export.always')}
         </Text>

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
 import { SceneLayer } from '@/components/plan/SceneLayer';
 import type { Picture } from '@/lib/export/export-report';
 import type { Box, Size } from '@/lib/geometry/box';
 import type { PlacedShape, TextLine } from '@/lib/report/blocks';
-import { INK } from '@/lib/report/look';
+import { cropBox } from '@/lib/report/figure';
 import { FIGURE_SCALE } from '@/lib/report/sheet';
 import { fontFamilyFor, scriptOf } from '@/lib/theme/typography';
 import type { Label, Scene, Shape } from '@/types/scene';
@@ -22,6 +22,11 @@ function placeOf(box: Box<'screen'>, scale: number): Size & { left: number; top:
   return { left: box.x * scale, top: box.y * scale, ...scaledSize(box, scale) };
 }
 
+/** Android rounds a font's size up to a whole pixel, which would carry a full line past the margin. */
+function scaledFont(fontSize: number, scale: number): number {
+  return (Math.floor(fontSize * scale * PixelRatio.get()) - 0.01) / PixelRatio.get();
+}
+
 /** Redrawn at the new size: a view that is stretched by a transform blurs on Android. */
 function scaledScene({ shapes, labels }: { shapes: (Shape | PlacedShape)[]; labels: Label[] }, scale: number): Scene {
   return {
@@ -32,7 +37,7 @@ function scaledScene({ shapes, labels }: { shapes: (Shape | PlacedShape)[]; labe
     labels: labels.map(({ box, fontSize, ...label }, index) => ({
       ...label,
       key: String(index),
-      fontSize: fontSize * scale,
+      fontSize: scaledFont(fontSize, scale),
       box: { x: box.x * scale, y: box.y * scale, ...scaledSize(box, scale) },
     })),
   };
@@ -40,7 +45,11 @@ function scaledScene({ shapes, labels }: { shapes: (Shape | PlacedShape)[]; labe
 
 function Line({ line, width, scale }: { line: TextLine; width: number; scale: number }): ReactElement {
   const { text, fontSize, bold, colour, height } = line;
-  const font = { fontFamily: fontFamilyFor(scriptOf(text), bold), fontSize: fontSize * scale, color: colour };
+  const font = {
+    fontFamily: fontFamilyFor(scriptOf(text), bold),
+    fontSize: scaledFont(fontSize, scale),
+    color: colour,
+  };
   return (
     <Text
       allowFontScaling={false}
@@ -52,28 +61,27 @@ function Line({ line, width, scale }: { line: TextLine; width: number; scale: nu
 }
 
 /** A report's sheet as views, `scale` layout units to each of its own. */
-export function SheetView({ sheet, image, scale, onImageShown, onImageFailed }: Props): ReactElement {
+export function SheetView({ sheet, crop, scale, onImageShown, onImageFailed }: Props): ReactElement {
   const { size, figure, figureBox, marks } = sheet;
   const figurePlace = placeOf(figureBox, scale);
   const figureScale = scale * FIGURE_SCALE;
   return (
     <>
       <View style={[styles.placed, styles.clipped, figurePlace]}>
-        {figure.crop && (
+        {crop && (
           <Image
-            source={image}
+            source={crop.uri}
             alt=""
             contentFit="fill"
             cachePolicy="none"
             loading="eager"
             onDisplay={onImageShown}
             onError={onImageFailed}
-            style={[styles.placed, placeOf(figure.crop.box, figureScale)]}
+            style={[styles.placed, placeOf(cropBox(figure, crop), figureScale)]}
           />
         )}
         <SceneLayer scene={scaledScene(figure.scene, figureScale)} viewport={scaledSize(figureBox, scale)} />
       </View>
-      <View style={[styles.placed, figurePlace, { borderWidth: scale, borderColor: INK.rule }]} />
       <SceneLayer scene={scaledScene(marks, scale)} viewport={scaledSize(size, scale)} />
       {marks.lines.map((line, index) => (
         <Line key={index} line={line} width={size.width} scale={scale} />

@@ -58,10 +58,10 @@ export async function exportHtml(page: Page, size: 'A4' | 'Letter' = 'A4') {
 }
 
 /** Printed at the HTML's own page size. */
-export async function printPdf(page: Page, html: string) {
+export async function printPdf(page: Page, html: string, options: Parameters<Page['pdf']>[0] = {}) {
   const printing = await page.context().newPage();
   await printing.setContent(html);
-  const pdf = await printing.pdf({ preferCSSPageSize: true });
+  const pdf = await printing.pdf({ preferCSSPageSize: true, ...options });
   await printing.close();
   return pdf;
 }
@@ -76,6 +76,12 @@ export const pdfPageTexts = (pdf: Buffer) =>
   String(run('pdftotext', ['-raw', '-', '-'], pdf))
     .split('\f')
     .slice(0, -1);
+/** In points, where it first appears. */
+export function pdfWordWidth(pdf: Buffer, word: string) {
+  const boxes = String(run('pdftotext', ['-bbox', '-', '-'], pdf));
+  const [, left, right] = new RegExp(`xMin="([^"]+)"[^>]*xMax="([^"]+)"[^>]*>${word}<`).exec(boxes)!;
+  return Number(right) - Number(left);
+}
 export const pdfFirstPage = (pdf: Buffer) => run('pdftoppm', ['-png', '-r', '200', '-singlefile', '-'], pdf);
 export const svgPicture = (svg: Buffer) => run('rsvg-convert', ['--zoom', '3'], svg);
 

@@ -5,25 +5,25 @@ import { printer } from '@/lib/platform/print';
 import { readReportFonts } from '@/lib/platform/report-fonts';
 import { scratch } from '@/lib/platform/scratch';
 import { shareFile } from '@/lib/platform/share';
-import { reportOf } from '@/lib/report/content';
+import { reportOf, type Author } from '@/lib/report/content';
 import type { Embedded } from '@/lib/report/embedded';
-import type { Figure } from '@/lib/report/figure';
+import { regionShown, type Figure, type PlanCrop } from '@/lib/report/figure';
 import { fileStem } from '@/lib/report/file-name';
-import { pageFigure, reportHtml } from '@/lib/report/html';
+import { pageFigures, reportHtml } from '@/lib/report/html';
 import { reportJson } from '@/lib/report/json';
 import { pictureSheet, wholeSheet, type Sheet } from '@/lib/report/sheet';
 import { reportSvg } from '@/lib/report/svg';
 import { StoreError, type NewExport } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
-import type { ExportChoices, LengthUnit, Project } from '@/types/project';
+import type { ExportChoices, Project } from '@/types/project';
 
 export type ExportStep = 'drawing' | 'saving' | 'sharing';
-export type Picture = { sheet: Sheet; image: string | null };
+export type Picture = { sheet: Sheet; crop: PlanCrop | null };
 
 type ExportJob = {
   project: Project;
   choices: ExportChoices;
-  unit: LengthUnit;
+  author: Author;
   /** Shows the picture in a view, and gives a scratch PNG of it. */
   capture(picture: Picture): Promise<string>;
   onStep(step: ExportStep): void;
@@ -34,34 +34,35 @@ type ExportJob = {
 /** About 280 dpi across a page. */
 const IMAGE_SIDE = 2000;
 
-async function imageFor({ planFileUri }: Project, { crop }: Figure): Promise<string | null> {
-  const uri = await files.uriOf(planFileUri).catch((cause: unknown) => {
+async function cropFor(project: Project, figures: Figure[]): Promise<PlanCrop | null> {
+  const uri = await files.uriOf(project.planFileUri).catch((cause: unknown) => {
     throw new StoreError('plan-missing', { cause });
   });
-  return crop && reportImage(uri, crop.region, IMAGE_SIDE);
+  const region = regionShown(project, figures);
+  return region && { region, uri: await reportImage(uri, region, IMAGE_SIDE) };
 }
 
-async function embeddedFor(project: Project, figure: Figure): Promise<Embedded> {
-  const [image, fonts] = await Promise.all([imageFor(project, figure), readReportFonts()]);
-  return { image, fonts };
+async function embeddedFor(project: Project, figures: Figure[]): Promise<Embedded> {
+  const [crop, fonts] = await Promise.all([cropFor(project, figures), readReportFonts()]);
+  return { crop, fonts };
 }
 
-async function draw({ project, choices, unit, capture, signal }: ExportJob): Promise<NewExport['content'] | null> {
+async function draw({ project, choices, author, capture, signal }: ExportJob): Promise<NewExport['content'] | null> {
   if (choices.format === 'json') return { text: reportJson(project, choices) };
-  const report = reportOf(project, choices, unit, new Date());
+  const report = reportOf(project, choices, author, new Date());
   switch (choices.format) {
     case 'png': {
       const sheet = pictureSheet(report);
-      return { scratchUri: await capture({ sheet, image: await imageFor(project, sheet.figure) }) };
+      return { scratchUri: await capture({ sheet, crop: await cropFor(project, [sheet.figure]) }) };
     }
     case 'svg': {
       const sheet = wholeSheet(report);
-      return { text: reportSvg(report, sheet, await embeddedFor(project, sheet.figure)) };
+      return { text: reportSvg(report, sheet, await embeddedFor(project, [sheet.figure])) };
     }
     case 'pdf': {
-      const page = { size: choices.pageSize, marginsInCss: printer.marginsInCss };
-      const figure = pageFigure(report, page.size);
-      const html = reportHtml(report, figure, await embeddedFor(project, figure), page);
+      const page = { size: choices.pageSize, engine: printer.engine };
+      const figures = pageFigures(report, page.size);
+      const html = reportHtml(report, figures, await embeddedFor(project, Object.values(figures)), page);
       const scratchUri = signal.aborted ? null : await printer.print(html, page.size);
       return scratchUri === null ? null : { scratchUri };
     }

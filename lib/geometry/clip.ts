@@ -42,3 +42,16 @@ export function clipPolygon<S extends Space>(polygon: Polygon<S>, box: Box<S>): 
   const across = keepSide(keepSide(polygon, 'x', box.x, 1), 'x', box.x + box.width, -1);
   return keepSide(keepSide(across, 'y', box.y, 1), 'y', box.y + box.height, -1);
 }
+
+export function meetsBox<S extends Space>(segment: Segment<S>, box: Box<S>): boolean {
+  const a = segment[0];
+  const b = segment[1];
+  const right = box.x + box.width;
+  const bottom = box.y + box.height;
+  const isToOneSide =
+    (a.x < box.x && b.x < box.x) ||
+    (a.x > right && b.x > right) ||
+    (a.y < box.y && b.y < box.y) ||
+    (a.y > bottom && b.y > bottom);
+  return !isToOneSide && clipSegment(segment, box) !== null;
+}

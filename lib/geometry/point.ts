@@ -33,3 +33,7 @@ export function heading<S extends Space>(a: Point<S>, b: Point<S>): Point<S> {
 export function leftOf<S extends Space>({ x, y }: Point<S>): Point<S> {
   return { x: y, y: -x };
 }
+
+export function reversed<S extends Space>({ x, y }: Point<S>): Point<S> {
+  return { x: -x, y: -y };
+}

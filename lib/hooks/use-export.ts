@@ -5,13 +5,12 @@ import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { StoreError } from '@/lib/storage/project-store';
 import { usePreferences } from '@/lib/stores/preferences';
-import { showToast } from '@/lib/stores/toast';
 import type { ExportChoices } from '@/types/project';
 
 import { useExportPicture, type PictureRequest } from './use-export-picture';
 import { useWorkspace } from './use-workspace';
 
-export type ExportOutcome = { fileName: string | null } | { failure: string };
+export type ExportOutcome = { fileName: string; isKept: boolean } | { printed: true } | { failure: string };
 
 type Exporting = {
   /** Null while idle. */
@@ -52,12 +51,8 @@ export function useExport(): Exporting {
     // Lets the progress show before the work holds the thread.
     await pause(0);
     const { project } = openProject.getState();
-    const unit = usePreferences.getState().lengthUnit;
-    return exportReport({ project, choices, unit, capture, onStep, signal }).then(
-      (report) => {
-        if (report?.isKept === false) showToast({ tone: 'danger', message: i18n.t('project.reportNotKept') });
-        return { fileName: report?.fileName ?? null };
-      },
+    return exportReport({ project, choices, author: usePreferences.getState(), capture, onStep, signal }).then(
+      (report): ExportOutcome => report ?? { printed: true },
       (error: unknown) => ({ failure: failureMessage(error, reached) }),
     );
   }

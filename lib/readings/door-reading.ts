@@ -1,41 +1,40 @@
-import type { ImageAngle } from '@/lib/geometry/angle';
 import type { Words } from '@/lib/i18n';
-import { formatDegrees, wholePercents } from '@/lib/units/format';
+import { formatDegrees } from '@/lib/units/format';
+import { PADA_METHODS } from '@/lib/validations/project';
 import type { DoorHit } from '@/lib/vastu/door-hit';
-import { padaAfter, sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
-import { nameOf } from '@/lib/readings/wording';
+import { directionOf, type Grid } from '@/lib/vastu/grid';
+import { indexOnSide, padaAfter, sideOf, type Direction, type PadaCode } from '@/lib/vastu/names';
+
+import { sharesOf, type Shares } from './shares';
+import { tapeFor } from './wall-reading';
+import { nameOf } from './wording';
+import type { Measuring } from './zone-reading';
 
 export type DoorReading = {
   id: string;
   label: string;
-  direction: Direction;
-  /** "North-north-east" */
-  directionName: string;
-  side: Side;
-  /** "North side" */
-  sideName: string;
-  pada: PadaCode;
-  /** "Bhallata" */
-  padaName: string;
-  /** "On the N4/N5 line", when its midpoint is. */
-  onLine: string | null;
-  /** "N4 62%, N5 38%" */
-  shares: string;
-  /** The same for drawing a bar; the percents sum to 100. */
-  shareParts: { pada: PadaCode; percent: number }[];
-  /** "N4 for north 12.0° to 19.3°" */
-  northRange: string;
+  /** Both null for a door whose middle is the very centre, where all the zones meet. */
+  direction: Direction | null;
+  pada: PadaCode | null;
+  /** "N4 Bhallata", or "At the centre". */
+  headline: string;
+  /** "North-north-west (NNW) zone", then "side N, pada 4". */
+  zone: string[];
+  shares: Shares<PadaCode>;
+  wallNumber: number;
+  /** "Its wall faces West (270.0°)" */
+  facing: string;
+  /** "3'0" wide, starting 11'3" from the left end, looking out" */
+  place: string;
   /** "Close to N5", when an error that a hand compass could make would change the pada. */
   closeTo: string | null;
-  /** "Equal-angle chakra: N3", when that method names another pada. */
-  chakra: string | null;
+  /** How sure its pada is: its range of north, a line that it is on, and the other method's pada if that differs. */
+  certainty: string[];
 };
 
-const COMPASS_ERROR_DEG = 3;
+type PadaPart = Pick<DoorReading, 'direction' | 'pada' | 'headline' | 'zone' | 'closeTo' | 'certainty'>;
 
-export function sideName(side: Side, words: Words): string {
-  return words('reading.side', { side: words(`directionName.${side}`) });
-}
+const COMPASS_ERROR_DEG = 3;
 
 function closeToText({ northSlack }: DoorHit, words: Words): string | null {
   const near = [northSlack.anticlockwise, northSlack.clockwise]
@@ -46,29 +45,43 @@ function closeToText({ northSlack }: DoorHit, words: Words): string | null {
   return other ? words('reading.closeToBoth', { pada, other }) : words('reading.closeTo', { pada });
 }
 
-export function doorReading(hit: DoorHit, northDeg: ImageAngle, words: Words): DoorReading {
-  const { door, direction, pada, northSlack } = hit;
-  const chakraPada = hit.padaBy['equal-angle'];
-  const percents = wholePercents(hit.shares.map(({ share }) => share));
-  const shareParts = hit.shares
-    .map((each, i) => ({ pada: each.pada, percent: percents[i] }))
-    .filter((part) => part.percent);
+function padaPart(hit: DoorHit, { northDeg }: Grid, words: Words): PadaPart {
+  const { direction, pada, northSlack, padaBy } = hit;
+  if (hit.atCentre)
+    return { direction: null, pada: null, headline: words('reading.atCentre'), zone: [], closeTo: null, certainty: [] };
   const from = formatDegrees(northDeg - northSlack.anticlockwise.degrees);
   const to = formatDegrees(northDeg + northSlack.clockwise.degrees);
   return {
+    direction,
+    pada,
+    headline: `${pada} ${words(`devata.${pada}`)}`,
+    zone: [
+      words('reading.zone', { name: words(`directionName.${direction}`), code: direction }),
+      words('reading.sideAndIndex', { side: sideOf(pada), index: indexOnSide(pada) }),
+    ],
+    closeTo: closeToText(hit, words),
+    certainty: [
+      words('reading.northRange', { pada, from, to }),
+      ...(hit.onLine ? [words('reading.onLine', { before: padaAfter(pada, -1), pada })] : []),
+      ...PADA_METHODS.filter((method) => padaBy[method] !== pada).map((method) =>
+        words(`method.${method}.other`, { pada: padaBy[method] }),
+      ),
+    ],
+  };
+}
+
+export function doorReading(hit: DoorHit, grid: Grid, measuring: Measuring): DoorReading {
+  const { words } = measuring;
+  const { door, wall, fromPx, toPx } = hit;
+  const tape = tapeFor(wall, measuring);
+  const facing = `${words(`directionName.${directionOf(wall.facing)}`)} (${formatDegrees(wall.facing)})`;
+  return {
+    ...padaPart(hit, grid, words),
     id: door.id,
     label: nameOf(door, words),
-    direction,
-    directionName: words(`directionName.${direction}`),
-    side: sideOf(pada),
-    sideName: sideName(sideOf(pada), words),
-    pada,
-    padaName: words(`devata.${pada}`),
-    onLine: hit.onLine ? words('reading.onLine', { before: padaAfter(pada, -1), pada }) : null,
-    shares: shareParts.map((part) => `${part.pada} ${part.percent}%`).join(', '),
-    shareParts,
-    northRange: words('reading.northRange', { pada, from, to }),
-    closeTo: closeToText(hit, words),
-    chakra: chakraPada === pada ? null : words('reading.chakra', { pada: chakraPada }),
+    shares: sharesOf(hit.shares.map(({ pada, share }) => [pada, share])),
+    wallNumber: wall.number,
+    facing: words('reading.facing', { facing }),
+    place: words('reading.doorPlace', { width: tape.say(toPx - fromPx), from: tape.read(fromPx) }),
   };
 }

@@ -1,43 +1,37 @@
 import type { Words } from '@/lib/i18n';
 import { formatDegrees } from '@/lib/units/format';
 import type { Analysis } from '@/lib/vastu/analyse';
-import type { DetailHit } from '@/lib/vastu/detail-hit';
-import { sideOf, type Direction, type PadaCode, type Side } from '@/lib/vastu/names';
-import { nameOf, warningSentence } from '@/lib/readings/wording';
-import type { DetailCategory, LengthUnit, Project } from '@/types/project';
+import type { Direction, PadaCode } from '@/lib/vastu/names';
+import type { Warning } from '@/lib/vastu/warnings';
+import type { LengthUnit, Project } from '@/types/project';
 
-import { doorReading, sideName, type DoorReading } from './door-reading';
-import { areaText, stretchReadings, zoneReading, type StretchReading, type ZoneReading } from './zone-reading';
-
-export type { DoorReading, StretchReading };
-
-export type DetailReading = {
-  id: string;
-  /** Its category's name when it has no label. */
-  label: string;
-  category: DetailCategory;
-  categoryName: string;
-  /** Both null for a detail at the very centre, where all the zones meet. */
-  direction: Direction | null;
-  pada: PadaCode | null;
-  /** "North-east", or "At the centre". */
-  directionName: string;
-};
+import { centreReading, type CentreReading } from './centre-reading';
+import { detailReading, type DetailReading } from './detail-reading';
+import { doorReading, type DoorReading } from './door-reading';
+import { withPart, type Shares } from './shares';
+import { stretchReadings, type StretchReading } from './wall-reading';
+import { warningSentence } from './wording';
+import { areaReading, areaText, bearingsText, type Measuring, type ZoneReading } from './zone-reading';
 
 export type PadaReading = ZoneReading & {
   code: PadaCode;
-  side: Side;
-  sideName: string;
   name: string;
   /** Each door with any part in it, and that part: "Door 1 (62%)", or "Door 1" for the whole. */
   doors: string[];
-  /** The labels of the details in it. */
+  /** The pins in it, and the rooms whose centroid is. */
   details: string[];
   /** Empty when no wall lies in it, for which the words have `reading.noWall`. */
   stretches: StretchReading[];
 };
 
-export type DirectionReading = ZoneReading & { code: Direction; name: string };
+export type DirectionReading = ZoneReading & {
+  code: Direction;
+  name: string;
+  /** Its area as a fraction of the largest direction's. */
+  bar: number;
+  /** Doors; rooms, each with how much of it is there; pins. */
+  contents: string[];
+};
 
 /** An analysis in words: all that the Analysis screen and the reports say, so that neither works anything out. */
 export type Readings = {
@@ -47,69 +41,107 @@ export type Readings = {
   northAngle: string | null;
   /** Null without a scale. */
   floorArea: string | null;
+  /** Those about the Brahmasthan come first. */
   warnings: string[];
+  /** "Pada method: Rectangle" */
   method: string;
+  aboutMethod: string;
   doors: DoorReading[];
   details: DetailReading[];
+  centre: CentreReading;
   padas: PadaReading[];
   directions: DirectionReading[];
+  /** A sixteenth of the floor, and its place among the directions' bars. */
+  mean: { text: string; bar: number };
 };
 
 type ReadingsInput = {
-  project: Pick<Project, 'northSet' | 'scaleMetresPerPx'>;
+  project: Pick<Project, 'northSet' | 'northFacingDeg' | 'scaleMetresPerPx'>;
   analysis: Analysis;
   words: Words;
   unit: LengthUnit;
 };
 
-function detailReading({ detail, direction, pada, atCentre }: DetailHit, words: Words): DetailReading {
+type Marked = Pick<Readings, 'doors' | 'details'>;
+
+function partIn(code: string, label: string, { parts }: Shares): string[] {
+  return parts.filter((part) => part.code === code).map(({ percent }) => withPart(label, `${percent}%`));
+}
+
+function padaReadings(
+  { padas, floor, grid, perimeter }: Analysis,
+  { doors, details }: Marked,
+  measuring: Measuring,
+): PadaReading[] {
+  return padas.map((zone) => ({
+    ...areaReading(zone.areaPx, floor.areaPx, measuring),
+    bearings: bearingsText(zone, grid.method === 'equal-angle' ? 2 : 1, measuring.words),
+    code: zone.code,
+    name: measuring.words(`devata.${zone.code}`),
+    doors: doors.flatMap(({ label, shares }) => partIn(zone.code, label, shares)),
+    details: details.filter(({ pada }) => pada === zone.code).map(({ label }) => label),
+    stretches: stretchReadings(zone.stretches, perimeter.doors, measuring),
+  }));
+}
+
+function directionReadings(
+  { directions, floor }: Analysis,
+  { doors, details }: Marked,
+  measuring: Measuring,
+): Pick<Readings, 'directions' | 'mean'> {
+  const { words } = measuring;
+  const largest = Math.max(...directions.map(({ areaPx }) => areaPx));
+  const meanPx = floor.areaPx / directions.length;
+  const mean = areaReading(meanPx, floor.areaPx, measuring);
   return {
-    id: detail.id,
-    label: nameOf(detail, words),
-    category: detail.category,
-    categoryName: words(`category.${detail.category}`),
-    direction: atCentre ? null : direction,
-    pada: atCentre ? null : pada,
-    directionName: words(atCentre ? 'reading.atCentre' : `directionName.${direction}`),
+    mean: { text: words('reading.mean', { area: mean.area ?? mean.share }), bar: meanPx / largest },
+    directions: directions.map((zone) => ({
+      ...areaReading(zone.areaPx, floor.areaPx, measuring),
+      // Directions start on quarters of a degree.
+      bearings: bearingsText(zone, 2, words),
+      code: zone.code,
+      name: words(`directionName.${zone.code}`),
+      bar: zone.areaPx / largest,
+      contents: [
+        ...doors.filter(({ direction }) => direction === zone.code).map(({ label }) => label),
+        ...details.flatMap(({ label, direction, shares }) =>
+          shares ? partIn(zone.code, label, shares) : direction === zone.code ? [label] : [],
+        ),
+      ],
+    })),
   };
 }
 
-function doorsIn(code: PadaCode, doors: DoorReading[]): string[] {
-  return doors.flatMap(({ label, shareParts }) => {
-    const part = shareParts.find(({ pada }) => pada === code);
-    return part ? [part.percent === 100 ? label : `${label} (${part.percent}%)`] : [];
-  });
+function warningTexts(warnings: Warning[], words: Words): string[] {
+  const rank = ({ code }: Warning): number => (code.startsWith('brahmasthan') ? 0 : 1);
+  return [...warnings].sort((a, b) => rank(a) - rank(b)).map((warning) => warningSentence(warning, words));
 }
 
-export function readingsOf({ project, analysis, words, unit }: ReadingsInput): Readings {
-  const { northDeg } = analysis.grid;
-  const measuring = { words, unit, metresPerPx: project.scaleMetresPerPx, floorAreaPx: analysis.floor.areaPx };
-  const northAngle = project.northSet ? formatDegrees(northDeg) : null;
-  const doors = analysis.doors.map((hit) => doorReading(hit, northDeg, words));
-  const details = analysis.details.map((hit) => detailReading(hit, words));
+function northText({ project: { northFacingDeg }, words }: ReadingsInput, angle: string | null): string {
+  if (angle === null) return words('reading.northNotSet');
+  if (northFacingDeg === null) return words('reading.north', { angle });
+  return words('reading.northFromWall', { angle, facing: formatDegrees(northFacingDeg) });
+}
+
+export function readingsOf(input: ReadingsInput): Readings {
+  const { project, analysis, words, unit } = input;
+  const { grid, floor } = analysis;
+  const measuring = { words, unit, metresPerPx: project.scaleMetresPerPx };
+  const northAngle = project.northSet ? formatDegrees(grid.northDeg) : null;
+  const marked = {
+    doors: analysis.doors.map((hit) => doorReading(hit, grid, measuring)),
+    details: analysis.details.map((hit, index) => detailReading(hit, index, words)),
+  };
   return {
-    north: northAngle ? words('reading.north', { angle: northAngle }) : words('reading.northNotSet'),
+    north: northText(input, northAngle),
     northAngle,
-    floorArea: areaText(analysis.floor.areaPx, measuring),
-    warnings: analysis.warnings.map((warning) => warningSentence(warning, words)),
-    method: words('reading.method'),
-    doors,
-    details,
-    padas: analysis.padas.map((zone) => ({
-      ...zoneReading(zone, measuring, 1),
-      code: zone.code,
-      side: sideOf(zone.code),
-      sideName: sideName(sideOf(zone.code), words),
-      name: words(`devata.${zone.code}`),
-      doors: doorsIn(zone.code, doors),
-      details: details.filter(({ pada }) => pada === zone.code).map(({ label }) => label),
-      stretches: zone.stretches.flatMap((stretch) => stretchReadings(stretch, measuring)),
-    })),
-    directions: analysis.directions.map((zone) => ({
-      // Directions start on quarters of a degree.
-      ...zoneReading(zone, measuring, 2),
-      code: zone.code,
-      name: words(`directionName.${zone.code}`),
-    })),
+    floorArea: areaText(floor.areaPx, measuring),
+    warnings: warningTexts(analysis.warnings, words),
+    method: `${words('method.title')}: ${words(`method.${grid.method}.name`)}`,
+    aboutMethod: words(`method.${grid.method}.about`),
+    ...marked,
+    centre: centreReading(analysis, measuring),
+    padas: padaReadings(analysis, marked, measuring),
+    ...directionReadings(analysis, marked, measuring),
   };
 }

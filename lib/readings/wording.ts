@@ -1,7 +1,6 @@
 import type { Words } from '@/lib/i18n';
-import type { Detail, Door, Exclusion } from '@/types/project';
-
 import type { Warning } from '@/lib/vastu/warnings';
+import type { Detail, Door, Exclusion } from '@/types/project';
 
 const MOST_NAMED = 5;
 
@@ -25,3 +24,10 @@ export function warningSentence({ code, causes }: Warning, words: Words): string
   // Joined outside the translation, so that a label such as "{{more}}" stays as it was typed.
   return names ? `${words(`warning.${code}`)}: ${names}` : words(`warning.${code}`);
 }
+
+export const SEPARATOR = ' · ';
+
+export const present = (...texts: (string | null)[]): string[] => texts.filter((text): text is string => !!text);
+
+/** A card's texts as a screen reader should say them. */
+export const spoken = (...texts: (string | null)[]): string => present(...texts).join('. ');

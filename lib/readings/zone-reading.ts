@@ -1,58 +1,37 @@
 import type { Words } from '@/lib/i18n';
-import { formatArea, formatDegrees, formatLength, formatPercent } from '@/lib/units/format';
+import { formatArea, formatDegrees, formatPercent } from '@/lib/units/format';
 import type { Zone } from '@/lib/vastu/analyse';
-import { directionOf } from '@/lib/vastu/grid';
-import type { Stretch } from '@/lib/vastu/perimeter';
 import type { LengthUnit } from '@/types/project';
 
-/** How plan pixels are put into words. */
-type Measuring = { words: Words; unit: LengthUnit; metresPerPx: number | null; floorAreaPx: number };
+import { present, SEPARATOR } from './wording';
 
-export type ZoneReading = {
-  /** "337.5° to 348.8°", clockwise from north. */
-  bearings: string;
+/** How plan pixels are put into words. */
+export type Measuring = { words: Words; unit: LengthUnit; metresPerPx: number | null };
+
+export type AreaReading = {
   /** Null without a scale, when `share` is all that can be said. */
   area: string | null;
   /** Of the floor area: "3.1%". */
   share: string;
+  /** Both: "28.1 sq ft · 3.1% of the floor". */
+  extent: string;
 };
 
-export type StretchReading = {
-  wallNumber: number;
-  /** "Wall 1, facing N". The plan shows the number at the corner that the stretch is measured from. */
-  wall: string;
-  /** "11'3" to 15'0" from its W corner", or shares of the wall's length without a scale. */
-  span: string;
+export type ZoneReading = AreaReading & {
+  /** "337.5° to 348.8°", clockwise from north. */
+  bearings: string;
 };
 
-export function areaText(areaPx: number, { words, unit, metresPerPx }: Omit<Measuring, 'floorAreaPx'>): string | null {
+export function areaText(areaPx: number, { words, unit, metresPerPx }: Measuring): string | null {
   return metresPerPx === null ? null : formatArea(areaPx * metresPerPx ** 2, unit, words);
 }
 
-export function zoneReading({ start, end, areaPx }: Zone, measuring: Measuring, places: number): ZoneReading {
-  const fraction = areaPx / measuring.floorAreaPx;
-  return {
-    bearings: measuring.words('reading.range', { from: formatDegrees(start, places), to: formatDegrees(end, places) }),
-    area: areaText(areaPx, measuring),
-    share: formatPercent(fraction),
-  };
+export function areaReading(areaPx: number, floorAreaPx: number, measuring: Measuring): AreaReading {
+  const area = areaText(areaPx, measuring);
+  const share = formatPercent(areaPx / floorAreaPx);
+  return { area, share, extent: present(area, measuring.words('reading.floorShare', { share })).join(SEPARATOR) };
 }
 
-/** None for a sliver whose two ends would read the same. */
-export function stretchReadings(
-  { wall, fromPx, toPx }: Stretch,
-  { words, unit, metresPerPx }: Measuring,
-): StretchReading[] {
-  const along = (px: number): string =>
-    metresPerPx === null ? formatPercent(px / wall.lengthPx) : formatLength(px * metresPerPx, unit, words);
-  const towards = (turn: number): string => words(`directionShort.${directionOf(wall.facing + turn)}`);
-  const span = { from: along(fromPx), to: along(toPx), corner: towards(270) };
-  if (span.from === span.to) return [];
-  return [
-    {
-      wallNumber: wall.number,
-      wall: words('reading.wall', { number: wall.number, facing: towards(0) }),
-      span: words(metresPerPx === null ? 'reading.stretchShare' : 'reading.stretch', span),
-    },
-  ];
+export function bearingsText({ start, end }: Zone, places: number, words: Words): string {
+  return words('reading.range', { from: formatDegrees(start, places), to: formatDegrees(end, places) });
 }

@@ -1,12 +1,13 @@
+import type { Font } from '@/lib/text/text-width';
 import { lineHeightFor, scriptOf } from '@/lib/theme/typography';
 import type { Label, Shape } from '@/types/scene';
 
 import { INK } from './look';
 
-export type Pen = { fontSize: number; bold: boolean; colour: string };
+export type TextPaint = Font & { colour: string };
 
 /** One line, starting at `x` and centred in the `height` below `y`. */
-export type TextLine = Pen & { text: string; x: number; y: number; height: number };
+export type TextLine = TextPaint & { text: string; x: number; y: number; height: number };
 
 export type PlacedShape = Shape & { x: number; y: number };
 
@@ -53,9 +54,9 @@ export function stacked(blocks: Block[]): Block {
 export const heightOf = (blocks: Block[]): number => blocks.reduce((sum, { height }) => sum + height, 0);
 
 /** `least` keeps Latin lines in step with Devanagari ones beside them. */
-export function lineBlock(text: string, pen: Pen, least = 0): Block {
-  const height = Math.max(least, lineHeightFor(scriptOf(text), pen.fontSize));
-  return { ...gap(height), lines: text.trim() ? [{ ...pen, text, x: 0, y: 0, height }] : [] };
+export function lineBlock(text: string, paint: TextPaint, least = 0): Block {
+  const height = Math.max(least, lineHeightFor(scriptOf(text), paint.fontSize));
+  return { ...gap(height), lines: text.trim() ? [{ ...paint, text, x: 0, y: 0, height }] : [] };
 }
 
 export function shapesBlock(shapes: Shape[], height: number): Block {

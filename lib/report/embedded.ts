@@ -1,39 +1,26 @@
-import type { Script } from '@/lib/theme/typography';
-import type { LabelLanguage } from '@/types/project';
-
-import type { Figure } from './figure';
-import { INK } from './look';
+import { cropBox, type Figure, type PlanCrop } from './figure';
+import type { ReportFonts } from './fonts';
 import { sceneSvg } from './scene-svg';
 
-/** The app's four font files, each as base64. */
-export type ReportFonts = Record<Script, { regular: string; bold: string }>;
+export type { ReportFonts };
 
-/** What a document carries inside it. `image` is a data URI of its figure's crop. */
-export type Embedded = { fonts: ReportFonts; image: string | null };
+/** What a document carries inside it. */
+export type Embedded = { fonts: ReportFonts; crop: PlanCrop | null };
 
-const FAMILY: Record<Script, string> = { latin: 'Inter', devanagari: "'Noto Sans Devanagari'" };
+const IMAGE_ID = 'plan-image';
 
-export function fontStack(language: LabelLanguage): string {
-  const families = language === 'hi' ? [FAMILY.devanagari, FAMILY.latin] : [FAMILY.latin, FAMILY.devanagari];
-  return [...families, 'Helvetica', 'Arial', 'sans-serif'].join(', ');
-}
-
-/** A phone prints without waiting for fonts, and `swap` keeps text from being invisible meanwhile. */
-export function fontFaces(fonts: ReportFonts): string {
-  const face = (script: Script, weight: number, base64: string): string =>
-    `@font-face{font-family:${FAMILY[script]};font-weight:${weight};font-display:swap;` +
-    `src:url(data:font/ttf;base64,${base64}) format('truetype')}`;
-  return (['devanagari', 'latin'] as const)
-    .flatMap((script) => [face(script, 400, fonts[script].regular), face(script, 600, fonts[script].bold)])
-    .join('\n');
+/** The plan's image, once for all the figures of a document. */
+export function imageDefinition(crop: PlanCrop | null): string {
+  if (!crop) return '';
+  const { width, height } = crop.region;
+  const size = `width="${width}" height="${height}" preserveAspectRatio="none"`;
+  return `<defs><image id="${IMAGE_ID}" ${size} xlink:href="${crop.uri}"/></defs>`;
 }
 
 /** SVG elements in the figure's own units. They reach past its edges, so the `<svg>` round them must clip. */
-export function figureSvg({ size, scene, crop }: Figure, image: string | null): string {
-  const place = crop && `x="${crop.box.x}" y="${crop.box.y}" width="${crop.box.width}" height="${crop.box.height}"`;
-  return [
-    image ? `<image ${place} preserveAspectRatio="none" xlink:href="${image}"/>` : '',
-    `<g stroke-linejoin="round">${sceneSvg(scene)}</g>`,
-    `<rect width="${size.width}" height="${size.height}" fill="none" stroke="${INK.rule}" stroke-width="2"/>`,
-  ].join('\n');
+export function figureSvg(figure: Figure, crop: PlanCrop | null): string {
+  const box = crop && cropBox(figure, crop);
+  const transform = box && `translate(${box.x} ${box.y}) scale(${figure.camera.zoom})`;
+  const image = transform ? `<use xlink:href="#${IMAGE_ID}" transform="${transform}"/>` : '';
+  return `${image}\n<g stroke-linejoin="round">${sceneSvg(figure.scene)}</g>`;
 }

@@ -1,52 +1,75 @@
-import { boundingBox, type Box, type Size } from '@/lib/geometry/box';
-import { toPlan, toScreen, type Camera } from '@/lib/geometry/camera';
+import { boundingBox, cornersOf, type Box, type Size } from '@/lib/geometry/box';
+import { toScreen, type Camera } from '@/lib/geometry/camera';
+import { visibleRegion } from '@/lib/geometry/visible-region';
 import { buildScene } from '@/lib/scene/build-scene';
-import { frameGrid, GRID_MARGIN } from '@/lib/scene/framing';
-import type { Project } from '@/types/project';
+import { frameOutline, heightToFill } from '@/lib/scene/framing';
+import { legendOf, type LegendEntry } from '@/lib/scene/legend';
+import type { Marks, Presentation } from '@/lib/scene/scene-input';
+import type { Layers, Project } from '@/types/project';
 import type { Scene } from '@/types/scene';
 
 import type { Report } from './content';
 
-/** The part of the plan's image that shows, on whole pixels, and where it lies in the figure. */
-type Crop = { region: Box; box: Box<'screen'> };
+/** The plan under its scene. The legend is empty unless it was asked for. */
+export type Figure = { size: Size; camera: Camera; scene: Scene; legend: LegendEntry[] };
 
-/** The plan under its scene. It has no crop when the boundary was drawn clear of the image. */
-export type Figure = { size: Size; scene: Scene; crop: Crop | null };
+/** A part of the plan's image, as a data URI. */
+export type PlanCrop = { uri: string; region: Box };
 
-/** Keeps the outermost labels off the figure's frame. */
-const INSET = 6;
+/** What a figure is about. */
+type Topic = 'everything' | 'directions' | 'padas';
 
-function cropOf({ planWidthPx, planHeightPx }: Project, camera: Camera, size: Size): Crop | null {
-  const from = toPlan(camera, { x: 0, y: 0 });
-  const to = toPlan(camera, { x: size.width, y: size.height });
-  const x = Math.max(0, Math.floor(from.x));
-  const y = Math.max(0, Math.floor(from.y));
-  const width = Math.min(planWidthPx, Math.ceil(to.x)) - x;
-  const height = Math.min(planHeightPx, Math.ceil(to.y)) - y;
-  if (width <= 0 || height <= 0) return null;
+type Contents = { plan: Marks; layers: Layers; labelRoom: Size } & Pick<Presentation, 'forward' | 'wallNumbers'>;
+
+const ONE_RING: Size = { width: 56, height: 42 };
+const TWO_RINGS: Size = { width: 82, height: 60 };
+
+/** A figure about one layer always draws it, since its table follows. Otherwise the project's choice holds. */
+function contentsOf(project: Project, topic: Topic): Contents {
+  const { layers } = project;
+  switch (topic) {
+    case 'everything':
+      return { plan: project, layers, labelRoom: TWO_RINGS, forward: ['directions', 'padas', 'brahmasthan'] };
+    case 'directions':
+      return {
+        plan: project,
+        layers: { ...layers, directions: true, padas: false },
+        labelRoom: ONE_RING,
+        forward: ['directions', 'brahmasthan'],
+      };
+    case 'padas':
+      return {
+        plan: { ...project, details: [] },
+        layers: { directions: false, padas: true, brahmasthan: false },
+        labelRoom: ONE_RING,
+        forward: ['padas'],
+        wallNumbers: true,
+      };
+  }
+}
+
+/** As wide as `room`, and only as tall as the floor needs. */
+export function figureOf({ project, analysis, words, hasLegend }: Report, topic: Topic, room: Size): Figure {
+  const { plan, layers, labelRoom, ...shown } = contentsOf(project, topic);
+  const size = { width: room.width, height: Math.min(room.height, heightToFill(plan.points, room.width, labelRoom)) };
+  const camera = frameOutline(plan.points, size, labelRoom);
+  const { grid, perimeter } = analysis;
+  const presentation = { perimeter, ...shown };
   return {
-    region: { x, y, width, height },
-    box: { ...toScreen(camera, { x, y }), width: width * camera.zoom, height: height * camera.zoom },
+    size,
+    camera,
+    scene: buildScene({ plan, closed: true, grid, layers, words, camera, viewport: size, presentation }),
+    legend: hasLegend ? legendOf({ plan, layers, words }) : [],
   };
 }
 
-/** As wide as `room`, and only as tall as the grid needs. */
-export function figureOf({ project, grid, words }: Report, room: Size): Figure {
-  const frame = ({ width, height }: Size): Camera => {
-    const { zoom, x, y } = frameGrid(grid, { width: width - 2 * INSET, height: height - 2 * INSET });
-    return { zoom, x: x + INSET, y: y + INSET };
-  };
-  const needed = boundingBox(grid.rectangle).height * frame(room).zoom + 2 * (GRID_MARGIN + INSET);
-  const size = { width: room.width, height: Math.min(room.height, Math.ceil(needed)) };
-  const camera = frame(size);
-  const scene = buildScene({
-    plan: project,
-    closed: true,
-    grid,
-    layers: project.layers,
-    words,
-    camera,
-    viewport: size,
-  });
-  return { size, scene, crop: cropOf(project, camera, size) };
+/** The part of the plan's image that the figures show, or null when the boundary was drawn clear of it. */
+export function regionShown({ planWidthPx, planHeightPx }: Project, figures: Figure[]): Box | null {
+  const page = { width: planWidthPx, height: planHeightPx };
+  const regions = figures.flatMap(({ camera, size }) => visibleRegion(camera, size, page) ?? []);
+  return regions.length ? boundingBox(regions.flatMap(cornersOf)) : null;
+}
+
+export function cropBox({ camera }: Figure, { region }: PlanCrop): Box<'screen'> {
+  return { ...toScreen(camera, region), width: region.width * camera.zoom, height: region.height * camera.zoom };
 }

@@ -1,99 +1,104 @@
-import type { DirectionReading, PadaReading } from '@/lib/readings/readings';
-import type { PadaCode } from '@/lib/vastu/names';
+import { unparted, type Shares } from '@/lib/readings/shares';
+import { present, SEPARATOR } from '@/lib/readings/wording';
+import type { AreaReading } from '@/lib/readings/zone-reading';
+import { COLOUR, PADA_TONES, rankOf, ZONE_COLOURS } from '@/lib/scene/styles';
 
-import { present, type Listing, type Report, type Row } from './content';
+import type { Report } from './content';
 import { escapeMarkup } from './escape';
-import { padaTint } from './look';
-import { sceneSvg } from './scene-svg';
-import { WALL_KEY_SIZE, wallKey } from './wall-key';
+import { element, lines, table, type Column } from './html-elements';
 
-/** A heading, and the column's share of the table's width. */
-type Column = [string, number];
+/** A code or a number in the colours that it has on the plan, before its markup. */
+const tiled = (code: string, colour: string, background: string, markup: string): string =>
+  `<div class="tiled"><b style="color:${colour};background:${background}">${code}</b><div>${markup}</div></div>`;
 
-export const element = (tag: string, text: string, className?: string): string =>
-  `<${tag}${className ? ` class="${className}"` : ''}>${escapeMarkup(text)}</${tag}>`;
-
-const muted = (...texts: (string | null)[]): string =>
-  present(...texts)
-    .map((text) => element('div', text, 'muted'))
-    .join('');
-
-/** A line must not break between a pada and its share, or the share would seem to be the next pada's. */
-const unparted = (text: string): string => text.replace(/ (?=\S+%)/g, '\u00a0');
-
-const firstStressed = ([first, ...rest]: string[]): string => element('div', unparted(first)) + muted(...rest);
-
-const padaCell = (code: PadaCode, name: string, remark: string | null = null): string =>
-  `<div class="pada"><b style="background:${padaTint(code)}">${code}</b><div>${escapeMarkup(name)}${muted(remark)}</div></div>`;
-
-/** Each cell is markup already. */
-function table(columns: Column[], rows: string[][]): string {
-  const head = columns.map(([text, share]) => `<th style="width:${share}%">${escapeMarkup(text)}</th>`).join('');
-  const body = rows.map((cells) => `<tr>${cells.map((cell) => `<td>${cell}</td>`).join('')}</tr>`).join('\n');
-  return `<table><thead><tr>${head}</tr></thead><tbody>\n${body}\n</tbody></table>`;
-}
-
-export function listingHtml({ words }: Report, { heading, subject, measures, rows }: Listing): string {
-  // Direction and pada stand at the same place in each listing.
-  const shares = measures.length > 0 ? [21, 17, 19, 18, 25] : [21, 17, 62];
-  const columns = [subject, words('direction'), words('pada'), ...measures].map((text, i): Column => [text, shares[i]]);
-  const cellsOf = ({ label, kind, directionName, pada, sideName, measures }: Row): string[] => [
-    `${element('b', label)} ${kind ? element('span', `(${kind})`, 'muted') : ''}`,
-    escapeMarkup(directionName),
-    pada ? padaCell(pada.code, pada.name, sideName) : '',
-    ...measures.map(firstStressed),
-  ];
-  return section(rows.length, element('h2', heading) + table(columns, rows.map(cellsOf)));
-}
-
-/** A table of up to this many rows is kept on one page with its heading. */
-const SHORT_TABLE = 8;
-
-const section = (rows: number, markup: string): string =>
-  `<section${rows <= SHORT_TABLE ? ' class="together"' : ''}>${markup}</section>`;
+const shareBar = ({ parts }: Shares): string =>
+  `<div class="shares">${parts.map(({ percent }) => `<i style="flex:${percent}"></i>`).join('')}</div>`;
 
 /** Without a scale there is no area, only its share. */
-const areaCell = ({ area, share }: PadaReading | DirectionReading): string =>
+const areaCell = ({ area, share }: AreaReading): string =>
   `<div class="area">${area ? element('span', area) + element('span', share, 'muted') : element('span', share)}</div>`;
 
-export function padasHtml({ readings, walls, words, reportWords }: Report): string {
+export function detailsTable({ readings, words, reportWords }: Report): string {
   const columns: Column[] = [
-    [words('pada'), 19],
-    [words('bearings'), 15],
-    [words('floorArea'), 18],
-    [reportWords('stretches'), 48],
+    [words('details'), 27],
+    ['', 13],
+    [reportWords('roomShares'), 38],
+    [words('brahmasthan'), 22],
   ];
-  const cellsOf = (pada: PadaReading): string[] => {
-    const stretches = pada.stretches.map(({ wall, span }) => element('div', `${wall}: ${span}`)).join('');
-    const contents = [...pada.doors, ...pada.details].join(', ');
-    return [
-      padaCell(pada.code, pada.name),
-      escapeMarkup(pada.bearings),
-      areaCell(pada),
-      (stretches || muted(words('reading.noWall'))) + (contents && element('b', contents)),
-    ];
-  };
-  const notes = [readings.method, reportWords('bearingsNote'), reportWords('wallsNote')];
-  const { width, height } = WALL_KEY_SIZE;
-  return `<section class="together">${element('h2', reportWords('allPadas'))}
-<div class="pair key"><div>${notes.map((note) => element('p', note)).join('')}</div>
-<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${sceneSvg(wallKey(walls))}</svg></div></section>
-${table(columns, readings.padas.map(cellsOf))}`;
+  const rows = readings.details.map(({ number, label, kind, shares, place, brahmasthan }) => [
+    tiled(
+      `${number}`,
+      COLOUR.paper,
+      COLOUR.detail,
+      element('b', label) + (kind ? element('span', ` (${kind})`, 'muted') : ''),
+    ),
+    shares ? shareBar(shares) : '',
+    escapeMarkup(unparted(place)),
+    lines([brahmasthan]),
+  ]);
+  return rows.length ? table(columns, rows) : '';
 }
 
-/** In two halves, side by side. */
-export function directionsHtml({ readings, words, reportWords }: Report): string {
+export function directionsTable({ readings: { directions, mean }, words }: Report): string {
   const columns: Column[] = [
-    [words('direction'), 32],
-    [words('bearings'), 33],
-    [words('floorArea'), 35],
+    [words('direction'), 23],
+    [words('bearings'), 17],
+    [words('floorArea'), 16],
+    [mean.text, 14],
+    [words('contents'), 30],
   ];
-  const rows = readings.directions.map((zone) => [
-    escapeMarkup(zone.name),
-    escapeMarkup(zone.bearings),
-    areaCell(zone),
-  ]);
-  const half = rows.length / 2;
-  const halves = [rows.slice(0, half), rows.slice(half)].map((each) => `<div>${table(columns, each)}</div>`);
-  return section(half, `${element('h2', reportWords('allDirections'))}<div class="pair">${halves.join('')}</div>`);
+  const rows = directions.map((zone) => {
+    const { wash, tint, ink } = ZONE_COLOURS[rankOf(zone.code)];
+    return [
+      tiled(zone.code, ink, tint, escapeMarkup(zone.name)),
+      escapeMarkup(zone.bearings),
+      areaCell(zone),
+      `<div class="bar"><i style="width:${100 * zone.bar}%;background:${wash}"></i><u style="left:${100 * mean.bar}%"></u></div>`,
+      escapeMarkup(unparted(zone.contents.join(', '))),
+    ];
+  });
+  return table(columns, rows);
+}
+
+export function doorsTable({ readings, words, reportWords }: Report): string {
+  const columns: Column[] = [
+    [words('door'), 12],
+    [words('pada'), 24],
+    [reportWords('doorShares'), 29],
+    [reportWords('doorPlace'), 35],
+  ];
+  const rows = readings.doors.map(
+    ({ label, headline, zone, shares, closeTo, certainty, wallNumber, facing, place }) => [
+      element('b', label),
+      element('b', headline, 'door') + lines(zone, 'muted'),
+      lines([present(unparted(shares.text), closeTo).join(SEPARATOR)]) + lines(certainty, 'muted'),
+      tiled(`${wallNumber}`, COLOUR.paper, COLOUR.boundary, lines([facing]) + lines([place], 'muted')),
+    ],
+  );
+  return rows.length ? table(columns, rows) : '';
+}
+
+export function padasTable({ readings, words, reportWords }: Report): string {
+  const columns: Column[] = [
+    [words('pada'), 18],
+    [words('bearings'), 15],
+    [words('floorArea'), 16],
+    [reportWords('stretches'), 36],
+    [words('contents'), 15],
+  ];
+  const rows = readings.padas.map((pada) => {
+    const [colour, background] = pada.doors.length ? [COLOUR.paper, COLOUR.door] : [PADA_TONES.dark, PADA_TONES.pale];
+    const stretches = pada.stretches.map(
+      ({ wall, range, moves }) => lines([`${wall}: ${range}`]) + lines(moves, 'muted'),
+    );
+    const contents = [...pada.doors, ...pada.details].join(', ');
+    return [
+      tiled(pada.code, colour, background, escapeMarkup(pada.name)),
+      escapeMarkup(pada.bearings),
+      areaCell(pada),
+      stretches.join('') || lines([words('reading.noWall')], 'muted'),
+      escapeMarkup(unparted(contents)),
+    ];
+  });
+  return table(columns, rows);
 }

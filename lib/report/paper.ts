@@ -7,8 +7,13 @@ export type PageSize = ExportChoices['pageSize'];
 export const PAPER: Record<PageSize, Size> = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 export const PAGE_MARGIN = 40;
 
-export type PageSetup = {
-  size: PageSize;
-  /** False where the printer is told the margins, and a style sheet's would be added to them. */
-  marginsInCss: boolean;
-};
+/**
+ * iOS prints with WebKit, and the rest with Chromium. WebKit is told the margins, and would add a style sheet's to
+ * them. It also lays out fewer px to a point, so that a CSS point comes out 6.7% too large.
+ */
+export const ENGINES = {
+  chromium: { marginsInCss: true, pxPerPoint: 4 / 3 },
+  webkit: { marginsInCss: false, pxPerPoint: 1.25 },
+} as const;
+
+export type PageSetup = { size: PageSize; engine: keyof typeof ENGINES };

@@ -21,6 +21,10 @@ export function oneLine(text: string): string {
   return paragraphs(text).replace(/\s+/g, ' ').trim();
 }
 
+export function filledLines(text: string): string[] {
+  return paragraphs(text).split('\n').map(oneLine).filter(Boolean);
+}
+
 /** The project with all that the user typed made fit to print. */
 export function printable(project: Project): Project {
   const relabel = <Item extends { label: string }>(item: Item): Item => ({ ...item, label: oneLine(item.label) });

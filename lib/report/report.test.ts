@@ -1,31 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import * as fc from 'fast-check';
 
-import { boundingBox, centreOf } from '@/lib/geometry/box';
-import { fitCamera } from '@/lib/geometry/camera';
-import { distanceToSegment, segmentsAlong } from '@/lib/geometry/segment';
 import { wordsFor } from '@/lib/i18n';
-import { onScreen } from '@/lib/scene/stage';
+import { textWidth } from '@/lib/text/text-width';
+import { detailOf, rectangle, ring } from '@/testing/sample-plans';
 import { STORED_PROJECT } from '@/testing/stored-project';
-import { ring } from '@/testing/sample-plans';
 
 import { reportOf } from './content';
-import { figureOf } from './figure';
+import { regionShown } from './figure';
 import { fileStem } from './file-name';
-import { pageFigure, reportHtml } from './html';
+import { pageFigures, reportHtml } from './html';
 import { reportJson } from './json';
 import { pictureScale, pictureSheet, wholeSheet } from './sheet';
-import { WALL_KEY_SIZE, wallKey } from './wall-key';
-import { widthOf, wrapText } from '@/lib/text/wrap';
 
 const RUNS = { seed: 5, numRuns: 200 };
 const ALL = { notes: true, legend: true };
 const FACE = { regular: '', bold: '' };
-const EMBEDDED = { fonts: { latin: FACE, devanagari: FACE }, image: 'data:,' };
+const EMBEDDED = {
+  fonts: { latin: FACE, devanagari: FACE },
+  crop: { uri: 'data:,', region: { x: 0, y: 0, width: 9, height: 9 } },
+};
 
 const projectWith = (change = {}) => ({ ...STORED_PROJECT, labelLang: 'en', ...change });
-const reportWith = (change = {}, include = ALL) => reportOf(projectWith(change), include, 'feet', new Date(2027, 0, 6));
+const reportWith = (change = {}, preparedBy = '') =>
+  reportOf(projectWith(change), ALL, { lengthUnit: 'feet', preparedBy }, new Date(2027, 0, 6));
 const textOf = ({ marks }) => marks.lines.map(({ text }) => text).join(' ');
-const htmlOf = (report) => reportHtml(report, pageFigure(report, 'a4'), EMBEDDED, { size: 'a4', marginsInCss: true });
+const htmlOf = (report) => reportHtml(report, pageFigures(report, 'a4'), EMBEDDED, { size: 'a4', engine: 'chromium' });
+const unescaped = (html) => html.replaceAll('&#39;', "'").replaceAll('&quot;', '"').replaceAll('&lt;', '<');
 const squeezed = (text) => text.replace(/\s/g, '');
 
 const doors = (count, label = '') =>
@@ -39,52 +42,85 @@ const pins = (count, label) =>
     category: i % 2 ? 'toilet' : 'stairs',
   }));
 
+/** An ordinary 2BHK: two doors, seven rooms and two pins. */
+const FLAT = {
+  points: ring(0, 0, 600, 0, 600, 150, 1000, 150, 1000, 900, 0, 900),
+  exclusions: [],
+  doors: [
+    { id: 'a', edgeIndex: 0, t0: 0.75, t1: 0.9, label: 'Main door' },
+    { id: 'b', edgeIndex: 3, t0: 0.13, t1: 0.23, label: '' },
+  ],
+  details: [
+    ...['bedroom', 'kitchen', 'toilet', 'other', 'toilet', 'bedroom', 'stairs'].map((category, i) => ({
+      ...detailOf(category, rectangle(20 + 320 * (i % 3), 170 + 240 * Math.floor(i / 3), 300, 220), '', i + 1),
+      id: `room${i}`,
+    })),
+    detailOf('water', ring(500, 800)),
+    detailOf('other', ring(800, 800), 'Puja'),
+  ],
+};
+
+const missingFrom = (text, statements) => statements.filter((each) => each && !squeezed(text).includes(squeezed(each)));
+
 describe('the content', () => {
-  test.each(['en', 'hi'])('every statement about a door reaches the sheet and the page, in %s', (labelLang) => {
-    const square = [0, 1, 2, 3].map((i) => ({ x: i % 3 ? 1000 : 100, y: i < 2 ? 100 : 1000 }));
-    const onLine = { id: 'a', edgeIndex: 0, t0: 0.45, t1: 0.55, label: 'Main door' };
-    const nearCorner = { id: 'b', edgeIndex: 1, t0: 0.13, t1: 0.15, label: '' };
-    const report = reportWith({ labelLang, northDeg: 0, points: square, exclusions: [], doors: [onLine, nearCorner] });
-    const said = report.readings.doors.flatMap(({ id, direction, side, shareParts, ...texts }) => Object.values(texts));
-    const [first, second] = report.readings.doors;
-    expect([first.onLine, first.closeTo, second.chakra]).not.toContain(null);
-
+  test.each([
+    ['en', 'rectangle'],
+    ['hi', 'equal-angle'],
+  ])('the picture and the page say all of an ordinary flat, in %s by the %s', (labelLang, padaMethod) => {
+    const report = reportWith({ ...FLAT, labelLang, padaMethod, northFacingDeg: 342.5 }, 'Studio Disha\n\n Pune');
+    const { readings, words } = report;
+    const said = [
+      ...readings.doors.flatMap((door) => [
+        door.label,
+        door.headline,
+        ...door.zone,
+        door.shares.text,
+        door.facing,
+        door.place,
+        door.closeTo,
+        ...door.certainty,
+      ]),
+      ...readings.details.flatMap(({ label, kind, place, brahmasthan }) => [label, kind, place, brahmasthan]),
+      ...[readings.centre.extent, readings.centre.remark, ...readings.centre.contents, ...readings.warnings],
+      ...[
+        readings.north,
+        readings.method,
+        readings.aboutMethod,
+        words('disclaimer'),
+        report.notes,
+        'Studio Disha',
+        'Pune',
+      ],
+      ...['pada', 'brahmasthan', 'northRange'].map((term) => words(`explanation.${term}`)),
+    ];
     const sheet = pictureSheet(report);
-    for (const text of [textOf(sheet), htmlOf(report).replaceAll('\u00a0', ' ')]) {
-      expect(said.filter((statement) => statement && !text.includes(statement))).toEqual([]);
-    }
-    expect(htmlOf(report)).toContain('N4\u00a050%, N5\u00a050%');
+    expect([sheet.cut, missingFrom(textOf(sheet), said)]).toEqual([null, []]);
+    expect(missingFrom(unescaped(htmlOf(report)), said)).toEqual([]);
   });
 
-  test('the page lists all 32 padas with their bearings, areas and stretches, and numbers every wall', () => {
-    const report = reportWith();
-    const html = htmlOf(report).replaceAll('&#39;', "'").replaceAll('&quot;', '"');
-    const rows = html.split('<tr>').slice(-32);
+  test('the page has a row for each direction and each pada, and holds the image once', () => {
+    const report = reportWith(FLAT);
+    const html = unescaped(htmlOf(report));
+    const [, , directions, , padas] = html.split('<tbody>').map((table) => table.split('<tr>').slice(1));
+    report.readings.directions.forEach(({ name, bearings, area, share, contents }, i) =>
+      expect(missingFrom(directions[i], [name, bearings, area, share, ...contents])).toEqual([]),
+    );
     report.readings.padas.forEach(({ code, name, bearings, area, share, stretches, doors, details }, i) => {
-      const said = [
-        code,
-        name,
-        bearings,
-        area,
-        share,
-        ...doors,
-        ...details,
-        ...stretches.map(({ wall, span }) => `${wall}: ${span}`),
-      ];
-      expect(said.filter((statement) => !rows[i].includes(statement))).toEqual([]);
+      const walls = stretches.flatMap(({ wall, range, moves }) => [`${wall}: ${range}`, ...moves]);
+      expect(missingFrom(padas[i], [code, name, bearings, area, share, ...doors, ...details, ...walls])).toEqual([]);
     });
-    const numbers = wallKey(report.walls).labels.map(({ lines }) => lines[0]);
-    expect(numbers.sort()).toEqual(['1', '2', '3', '4', '5', '6']);
+    expect([html.split('data:,').length - 1, html.split('<use ').length - 1]).toEqual([1, 2]);
   });
 
-  test('no wall’s number lies on a wall, even beside a step shorter than the number', () => {
-    const points = ring(0, 0, 900, 0, 900, 600, 500, 600, 500, 612, 0, 612);
-    const { walls } = reportWith({ points, doors: [], exclusions: [] });
-    const { labels } = wallKey(walls);
-    const camera = fitCamera(boundingBox(points), WALL_KEY_SIZE, 26);
-    const lines = walls.flatMap(({ path }) => segmentsAlong(onScreen(camera, path)));
-    const clearances = labels.flatMap(({ box }) => lines.map((line) => distanceToSegment(line, centreOf(box))));
-    expect([labels.length, Math.min(...clearances) > 7]).toEqual([6, true]);
+  test('the page’s two pictures are whole even when the layers are off', () => {
+    const layers = { directions: false, padas: false, brahmasthan: false };
+    const { directions, padas } = pageFigures(reportWith({ ...FLAT, layers }), 'letter');
+    const counts = ({ scene }) =>
+      ['direction', 'detail', 'door', 'pada', 'wall', 'north'].map(
+        (kind) => scene.labels.filter(({ key }) => key.startsWith(kind) && !/^pada-..-/.test(key)).length,
+      );
+    expect(counts(directions)).toEqual([16, 9, 2, 0, 0, 1]);
+    expect(counts(padas)).toEqual([0, 0, 2, 32, 6, 1]);
   });
 
   test('an unset north is said in place of the angle, and the date is in the label language', () => {
@@ -100,64 +136,58 @@ describe('the content', () => {
   });
 
   test('only the part of the image that shows is taken, and none where the boundary lies clear of it', () => {
-    const room = { width: 540, height: 560 };
-    const onPage = figureOf(reportWith({ planWidthPx: 4096, planHeightPx: 4096 }), room).crop.region;
+    const regionOf = (change) => {
+      const report = reportWith(change);
+      return regionShown(report.project, Object.values(pageFigures(report, 'a4')));
+    };
+    const onPage = regionOf({ planWidthPx: 4096, planHeightPx: 4096 });
     expect(Math.max(onPage.width, onPage.height)).toBeLessThan(2000);
-    const points = STORED_PROJECT.points.map(({ x, y }) => ({ x: x - 9000, y }));
-    expect(figureOf(reportWith({ points }), room).crop).toBeNull();
+    expect(regionOf({ points: STORED_PROJECT.points.map(({ x, y }) => ({ x: x - 9000, y })) })).toBeNull();
   });
 });
 
 describe('the picture', () => {
+  const CUT = 'does not fit in this picture';
   const typeSize = (sheet) => sheet.marks.lines.find(({ text }) => text.startsWith('Line')).fontSize;
-  const withLines = (count) => pictureSheet(reportWith({ notes: 'Line\n'.repeat(count) }));
 
   test('takes smaller type before it cuts anything', () => {
-    const sheets = Array.from({ length: 30 }, (_, count) => withLines(count + 1));
-    const stages = sheets.map((sheet) => `${typeSize(sheet)}${sheet.isCutShort ? ' cut' : ''}`);
-    expect([...new Set(stages)]).toEqual(['13', '12', '11', '11 cut']);
-    for (const sheet of sheets) expect(textOf(sheet).includes('continued in the PDF')).toBe(sheet.isCutShort);
+    const sheets = Array.from({ length: 20 }, (_, i) =>
+      pictureSheet(reportWith({ notes: 'Line\n'.repeat(3 * i + 1) })),
+    );
+    expect([...new Set(sheets.map((sheet) => `${typeSize(sheet)} ${sheet.cut}`))]).toEqual([
+      '13 null',
+      '12 null',
+      '12 notes',
+    ]);
+    for (const sheet of sheets) expect(textOf(sheet).includes(CUT)).toBe(sheet.cut !== null);
   });
 
-  test('cuts long notes before it cuts a door', () => {
-    const sheet = pictureSheet(reportWith({ doors: doors(4, 'Gate'), notes: 'Line\n'.repeat(1000) }));
-    expect(textOf(sheet).match(/Gate/g)).toHaveLength(4);
-    expect(textOf(sheet)).toMatch(/Line … continued in the PDF/);
+  test('keeps no note while it cuts a reading, and never speaks of a PDF', () => {
+    const cuts = [5, 15, 20, 25, 30, 60].map((count) => {
+      const sheet = pictureSheet(reportWith({ details: pins(count, 'Tap'), notes: 'Line\n'.repeat(1000) }));
+      const shown = sheet.marks.lines.filter(({ text }) => text === 'Tap').length;
+      expect(sheet.cut === 'notes' ? shown === count : !textOf(sheet).includes('Line')).toBe(true);
+      expect(textOf(sheet)).not.toContain('PDF');
+      return sheet.cut;
+    });
+    expect([...new Set(cuts)]).toEqual(['notes', 'readings']);
   });
 
   test.each(['en', 'hi'])('at every limit still holds the warnings and the disclaimer, in %s', (labelLang) => {
     const label = 'W'.repeat(60);
     const crowded = { name: 'W'.repeat(80), doors: doors(200, label), details: pins(200, label) };
-    const report = reportWith({ ...crowded, labelLang, notes: 'क्ष'.repeat(1666) });
+    const report = reportWith({ ...crowded, labelLang, notes: 'क्ष'.repeat(1666) }, `${label}\n`.repeat(4));
     const sheet = pictureSheet(report);
     expect(report.readings.warnings).toHaveLength(3);
-    for (const text of [...report.readings.warnings, wordsFor(labelLang)('disclaimer')]) {
-      expect(squeezed(textOf(sheet))).toContain(squeezed(text));
-    }
-    expect(sheet.marks.lines.filter(({ text }) => text.includes('PDF'))).toHaveLength(3);
-    expect(sheet.size.width * pictureScale(sheet)).toBeLessThanOrEqual(2000);
+    expect(missingFrom(textOf(sheet), [...report.readings.warnings, wordsFor(labelLang)('disclaimer')])).toEqual([]);
+    expect(sheet.marks.lines.filter(({ text }) => text === report.reportWords('cutShort'))).toHaveLength(3);
+    expect(sheet.size.width * pictureScale(sheet)).toBeGreaterThan(900);
     expect(sheet.size.height * pictureScale(sheet)).toBeLessThanOrEqual(3000);
-    for (const { text, x, y, height, fontSize } of sheet.marks.lines) {
-      expect([x + widthOf(text, fontSize) < sheet.size.width, y + height < sheet.size.height]).toEqual([true, true]);
-    }
+    const spills = ({ x, y, height, ...line }) =>
+      x + textWidth(line.text, line) > sheet.size.width || y + height > sheet.size.height;
+    expect(sheet.marks.lines.filter(spills)).toEqual([]);
     expect(squeezed(textOf(wholeSheet(report)))).toContain(report.notes);
   });
-});
-
-test('wrapping loses nothing, overfills no line and parts no syllable', () => {
-  const piece = fc.constantFrom('a', 'W', ' ', '\n', '…', '🏠', 'क्ष्मा', 'कि', 'long'.repeat(9));
-  fc.assert(
-    fc.property(
-      fc.string({ unit: piece, maxLength: 80, size: 'max' }),
-      fc.integer({ min: 80, max: 540 }),
-      (text, width) => {
-        const lines = wrapText(text, 13, width);
-        expect(squeezed(lines.join(''))).toBe(squeezed(text));
-        expect(lines.filter((line) => widthOf(line, 13) > width + 2 || /^\p{M}|्$|\p{Cs}/u.test(line))).toEqual([]);
-      },
-    ),
-    RUNS,
-  );
 });
 
 describe('a file name', () => {
@@ -213,6 +243,13 @@ describe('the JSON', () => {
     });
     expect([analysis.padas32.length, disclaimer]).toEqual([32, wordsFor('en')('disclaimer')]);
     expect(text).not.toMatch(/projects\/|Uri/);
+  });
+
+  test('of a project that the first release stored has every field and value that it had then', () => {
+    const then = JSON.parse(readFileSync(join(__dirname, 'fixtures/first-release-report.jsonl'), 'utf8'));
+    const rounded = (_, value) => (typeof value === 'number' ? Number(value.toFixed(4)) : value);
+    const now = JSON.parse(reportJson(STORED_PROJECT, ALL), rounded);
+    expect(now).toMatchObject({ ...then, project: { ...then.project, padaMethod: 'rectangle' } });
   });
 
   test('leaves out notes that were switched off, and says when north is not set', () => {

@@ -1,16 +1,10 @@
 import { LABEL_RADIUS } from '@/lib/theme/measures';
-import { scriptOf, type Script } from '@/lib/theme/typography';
+import { scriptOf } from '@/lib/theme/typography';
 import type { Label, Scene, Shape } from '@/types/scene';
 
+import type { TextLine } from './blocks';
 import { escapeMarkup } from './escape';
-
-const FONT_FAMILY: Record<Script, string> = {
-  latin: "Inter, 'Noto Sans Devanagari', sans-serif",
-  devanagari: "'Noto Sans Devanagari', Inter, sans-serif",
-};
-
-/** How far the baseline lies below the middle of a line, in ems. Not every viewer knows `dominant-baseline`. */
-const BASELINE_DROP: Record<Script, number> = { latin: 0.36, devanagari: 0.28 };
+import { baselineOf, fontStack, weightOf } from './fonts';
 
 type Attributes = Record<string, string | number | undefined>;
 
@@ -29,15 +23,19 @@ function shapeSvg({ key: _key, fill = 'none', ...rest }: Shape): string {
   return `<path${attributes({ ...rest, fill })}/>`;
 }
 
-function labelSvg({ lines, box, fontSize, bold, colour, background }: Label): string {
+/** In the font of its own script, as a phone sets it. */
+export function textSvg({ text, x, y, height, fontSize, bold, colour }: TextLine, textAnchor?: 'middle'): string {
+  const font = { fontFamily: fontStack(scriptOf(text)), fontSize, fontWeight: weightOf(bold) };
+  const place = { x, y: baselineOf(text, y + height / 2, fontSize), textAnchor };
+  return `<text${attributes({ ...place, ...font, fill: colour })} xml:space="preserve">${escapeMarkup(text)}</text>`;
+}
+
+function labelSvg({ lines, box, background, ...paint }: Label): string {
   const { x, y, width, height } = box;
-  const texts = lines.map((line, i) => {
-    const script = scriptOf(line);
-    const baseline = y + ((i + 0.5) * height) / lines.length + BASELINE_DROP[script] * fontSize;
-    const font = { fontFamily: FONT_FAMILY[script], fontSize, fontWeight: bold ? 600 : 400 };
-    const place = { x: x + width / 2, y: baseline, textAnchor: 'middle' };
-    return `<text${attributes({ ...place, ...font, fill: colour })}>${escapeMarkup(line)}</text>`;
-  });
+  const leading = height / lines.length;
+  const texts = lines.map((text, i) =>
+    textSvg({ ...paint, text, x: x + width / 2, y: y + i * leading, height: leading }, 'middle'),
+  );
   const ground = background && `<rect${attributes({ x, y, width, height, rx: LABEL_RADIUS, fill: background })}/>`;
   return (ground ?? '') + texts.join('');
 }

@@ -1,150 +1,90 @@
-import { SWATCH_SIZE } from '@/lib/scene/legend';
-import { lineHeightFor } from '@/lib/theme/typography';
+import { SWATCH_SIZE, type LegendEntry } from '@/lib/scene/legend';
+import { textWidth } from '@/lib/text/text-width';
 
-import { gap, lineBlock, overlaid, rule, shapesBlock, shifted, stacked, type Block, type Pen } from './blocks';
-import { present, SEPARATOR, type Report, type Row } from './content';
-import { INK, padaTint } from './look';
-import { widthOf, wrapParts, wrapText } from '@/lib/text/wrap';
-
-/** Sets one report's text in one size, across one width. */
-type Setting = { report: Report; width: number; fontSize: number };
-
-/** A heading over blocks, of which a picture may show only the first few. */
-export type Section = { heading: Block; blocks: Block[] };
+import { gap, lineBlock, overlaid, rule, shapesBlock, shifted, stacked, type Block } from './blocks';
+import { INK } from './look';
+import type { Typesetter } from './sheet-text';
 
 const TITLE_SIZE = 22;
-const LABEL_SHARE = 0.24;
 const GUTTER = 8;
+/** Of the sheet's width, for whoever prepared it. */
+const AUTHOR_SHARE = 0.42;
 
-function pensOf({ fontSize }: Setting): Record<'body' | 'strong' | 'small' | 'heading', Pen> {
-  const body = { fontSize, bold: false, colour: INK.text };
-  return {
-    body,
-    strong: { ...body, bold: true },
-    small: { ...body, fontSize: fontSize - 1, colour: INK.muted },
-    heading: { fontSize: fontSize + 1, bold: true, colour: INK.accent },
-  };
+export function headingBlock({ paints, paragraph }: Typesetter, text: string, colour: string = INK.accent): Block {
+  return stacked([gap(paints.body.fontSize), paragraph(text, { ...paints.heading, colour }), gap(2)]);
 }
 
-function leadingOf({ report }: Setting, fontSize: number): number {
-  return lineHeightFor(report.project.labelLang === 'hi' ? 'devanagari' : 'latin', fontSize);
+function authorBlock({ report, paints, paragraph }: Typesetter, width: number): Block {
+  const lines = report.preparedBy.map((line, i) =>
+    paragraph(line, { ...paints.small, bold: i === 0, colour: INK.text }, width),
+  );
+  return stacked([paragraph(report.reportWords('preparedBy'), paints.small, width), ...lines]);
 }
 
-function linesOf(setting: Setting, texts: string[], pen: Pen): Block[] {
-  return texts.map((text) => lineBlock(text, pen, leadingOf(setting, pen.fontSize)));
-}
-
-function paragraph(setting: Setting, text: string, pen: Pen, width = setting.width): Block {
-  return stacked(linesOf(setting, wrapText(text, pen.fontSize, width), pen));
-}
-
-function statements(setting: Setting, parts: string[], pen: Pen, width = setting.width): Block {
-  return stacked(linesOf(setting, wrapParts(parts, SEPARATOR, pen.fontSize, width), pen));
-}
-
-function headingOf(setting: Setting, text: string, colour: string = INK.accent): Block {
-  return stacked([gap(setting.fontSize), paragraph(setting, text, { ...pensOf(setting).heading, colour }), gap(3)]);
-}
-
-export function headBlock(setting: Setting): Block {
-  const { title, byline } = setting.report;
-  const pens = pensOf(setting);
+export function headBlock(type: Typesetter): Block {
+  const { report, paints, width } = type;
+  const widest = Math.max(...report.preparedBy.map((line) => textWidth(line, paints.strong)), 80);
+  const authorWidth = report.preparedBy.length ? Math.min(widest, width * AUTHOR_SHARE) : 0;
+  const titleWidth = authorWidth ? width - authorWidth - 2 * GUTTER : width;
+  const title = stacked([
+    type.paragraph(report.title, { ...paints.strong, fontSize: TITLE_SIZE }, titleWidth),
+    type.paragraph(report.byline, { ...paints.body, colour: INK.muted }, titleWidth),
+  ]);
   return stacked([
-    paragraph(setting, title, { ...pens.strong, fontSize: TITLE_SIZE }),
-    paragraph(setting, byline, { ...pens.body, colour: INK.muted }),
-    gap(8),
-    rule(setting.width, INK.accent, 2),
-    gap(8),
-    statements(setting, setting.report.facts, pens.body),
-    gap(8),
+    authorWidth ? overlaid([title, shifted(authorBlock(type, authorWidth), width - authorWidth, 0)]) : title,
+    gap(GUTTER),
+    rule(width, INK.accent, 2),
+    gap(GUTTER),
+    type.statements(report.facts, paints.body),
+    gap(4),
   ]);
 }
 
 /** Entries run on like words, so that the legend takes little of a picture's height. */
-export function legendBlock(setting: Setting): Block {
-  const pen = pensOf(setting).small;
+export function legendBlock({ paints: { small }, width }: Typesetter, legend: LegendEntry[]): Block {
   const textLeft = SWATCH_SIZE.width + 4;
   const rowHeight = SWATCH_SIZE.height + 2;
-  let [x, y] = [0, GUTTER];
+  let [x, y] = [0, 4];
   return overlaid(
-    setting.report.legend.map(({ text, shapes }) => {
-      const width = textLeft + widthOf(text, pen.fontSize);
-      if (x + width > setting.width) [x, y] = [0, y + rowHeight];
-      const words = shifted(lineBlock(text, pen, SWATCH_SIZE.height), textLeft, 0);
+    legend.map(({ text, shapes }) => {
+      const entryWidth = textLeft + textWidth(text, small);
+      if (x + entryWidth > width) [x, y] = [0, y + rowHeight];
+      const words = shifted(lineBlock(text, small, SWATCH_SIZE.height), textLeft, 0);
       const entry = shifted(overlaid([shapesBlock(shapes, SWATCH_SIZE.height), words]), x, y);
-      x += width + GUTTER;
+      x += entryWidth + 1.5 * GUTTER;
       return entry;
     }),
   );
 }
 
-export function warningsBlock(setting: Setting): Block {
-  const { readings, words } = setting.report;
+export function warningsBlock(type: Typesetter): Block {
+  const { readings, words } = type.report;
   if (readings.warnings.length === 0) return gap(0);
-  const { body } = pensOf(setting);
-  const bullet = paragraph(setting, '•', { ...body, colour: INK.warning });
+  const { body } = type.paints;
+  const bullet = type.paragraph('•', { ...body, colour: INK.warning });
   const items = readings.warnings.map((warning) =>
-    overlaid([bullet, shifted(paragraph(setting, warning, body, setting.width - body.fontSize), body.fontSize, 0)]),
+    overlaid([bullet, shifted(type.paragraph(warning, body, type.width - body.fontSize), body.fontSize, 0)]),
   );
-  return stacked([headingOf(setting, words('warnings'), INK.warning), ...items]);
+  return stacked([headingBlock(type, words('warnings'), INK.warning), ...items]);
 }
 
-function padaBadge({ pada }: Row, { small }: ReturnType<typeof pensOf>, width: number, height: number): Block {
-  if (!pada) return gap(0);
-  const box = { x: 0, y: 0, width, height };
-  const paint = { fontSize: small.fontSize, bold: true, colour: INK.text, background: padaTint(pada.code) };
-  return { ...gap(height), labels: [{ key: 'pada', lines: [pada.code], box, ...paint }] };
+export function cutShortBlock({ report, paints, paragraph }: Typesetter): Block {
+  return paragraph(report.reportWords('cutShort'), { ...paints.small, bold: true });
 }
 
-function rowBlock(setting: Setting, row: Row): Block {
-  const pens = pensOf(setting);
-  const labelWidth = setting.width * LABEL_SHARE;
-  const badgeWidth = setting.fontSize * 2.4;
-  const badgeLeft = labelWidth + GUTTER;
-  const textLeft = badgeLeft + badgeWidth + GUTTER;
-  const textWidth = setting.width - textLeft;
-  const place = present(row.pada && row.pada.name, row.directionName, row.sideName, row.kind);
-  const cells = overlaid([
-    paragraph(setting, row.label, pens.strong, labelWidth),
-    shifted(padaBadge(row, pens, badgeWidth, leadingOf(setting, setting.fontSize)), badgeLeft, 0),
-    shifted(
-      stacked([
-        statements(setting, place, pens.body, textWidth),
-        statements(setting, row.measures.flat(), pens.small, textWidth),
-      ]),
-      textLeft,
-      0,
-    ),
-  ]);
-  const padding = gap(Math.round(setting.fontSize / 4));
-  return stacked([rule(setting.width), padding, cells, padding]);
-}
-
-export function sectionsOf(setting: Setting): Section[] {
-  const { listings, notes, words } = setting.report;
-  const { body } = pensOf(setting);
-  const lists = listings.map(({ heading, rows }) => ({
-    heading: headingOf(setting, heading),
-    blocks: rows.map((row) => rowBlock(setting, row)),
-  }));
-  if (!notes) return lists;
-  const blocks = linesOf(setting, wrapText(notes, body.fontSize, setting.width), body);
-  return [...lists, { heading: headingOf(setting, words('notes')), blocks }];
-}
-
-export function continuedBlock(setting: Setting): Block {
-  return paragraph(setting, setting.report.reportWords('continued'), { ...pensOf(setting).small, bold: true });
-}
-
-export function footBlock(setting: Setting): Block {
-  const { readings, disclaimer } = setting.report;
-  const { small } = pensOf(setting);
+export function footBlock({ report, paints, paragraph, width }: Typesetter): Block {
+  const { readings, words } = report;
+  const terms = [
+    words('explanation.pada'),
+    `${readings.method} — ${readings.aboutMethod}`,
+    ...(readings.doors.length ? [words('explanation.northRange')] : []),
+  ];
   return stacked([
-    gap(setting.fontSize),
-    rule(setting.width),
+    gap(paints.body.fontSize),
+    rule(width),
     gap(GUTTER),
-    paragraph(setting, readings.method, small),
-    gap(4),
-    paragraph(setting, disclaimer, small),
+    paragraph(terms.join(' '), paints.small),
+    gap(6),
+    paragraph(words('disclaimer'), paints.small),
   ]);
 }

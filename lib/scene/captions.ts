@@ -1,36 +1,37 @@
-import type { Size } from '@/lib/geometry/box';
 import type { Words } from '@/lib/i18n';
-import { DIRECTIONS, PADA_CODES } from '@/lib/vastu/names';
+import { CAPTION_PADDING, captionOf, type Caption } from '@/lib/text/caption';
+import { DIRECTIONS, PADA_CODES, type PadaCode } from '@/lib/vastu/names';
 
-import { captionOf, PADDING, type Caption } from '@/lib/text/text-size';
+/** `bare` is as tight as capitals allow, to stand in a row along the wall. `named` has the devata under the code. */
+type PadaCaptions = { bare: Caption; bold: Caption; named: Caption; boldNamed: Caption };
 
 /** The grid's own labels in one language. */
-export type GridCaptions = {
-  codes: Caption[];
-  /** The codes without padding, as they stand in the band. */
-  bareCodes: Caption[];
-  /** Each code above its devata's name. */
-  named: Caption[];
-  largestNamed: Size;
-  directions: Caption[];
-  brahmasthan: Caption;
-};
+type GridCaptions = { padas: Record<PadaCode, PadaCaptions>; directions: Caption[]; brahmasthan: Caption };
 
-// Translating and measuring 80 labels costs more than drawing the grid, so it is done once a language.
+const BARE_HEIGHT = 13;
+
+function padaCaptions(code: PadaCode, words: Words): PadaCaptions {
+  const plain = captionOf([code]);
+  const lines = [code, words(`devata.${code}`)];
+  return {
+    bare: { ...plain, width: plain.width - 2 * (CAPTION_PADDING - 1), height: BARE_HEIGHT },
+    bold: captionOf([code], true),
+    named: captionOf(lines),
+    boldNamed: captionOf(lines, true),
+  };
+}
+
+// Translating and measuring them all costs more than drawing the grid, so it is done once a language.
 const known = new WeakMap<Words, GridCaptions>();
 
 export function gridCaptions(words: Words): GridCaptions {
   let captions = known.get(words);
   if (!captions) {
-    const named = PADA_CODES.map((code) => captionOf(code, words(`devata.${code}`)));
-    const codes = PADA_CODES.map((code) => captionOf(code));
+    const padas = Object.fromEntries(PADA_CODES.map((code) => [code, padaCaptions(code, words)]));
     captions = {
-      codes,
-      bareCodes: codes.map((code) => ({ ...code, width: code.width - 2 * PADDING, height: code.height - 1 })),
-      named,
-      largestNamed: { width: Math.max(...named.map(({ width }) => width)), height: named[0].height },
-      directions: DIRECTIONS.map((code) => captionOf(words(`directionShort.${code}`))),
-      brahmasthan: captionOf(words('brahmasthan')),
+      padas: padas as GridCaptions['padas'],
+      directions: DIRECTIONS.map((code, i) => captionOf([words(`directionShort.${code}`)], i % 2 === 0)),
+      brahmasthan: captionOf([words('brahmasthan')]),
     };
     known.set(words, captions);
   }

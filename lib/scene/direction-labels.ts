@@ -1,41 +1,67 @@
-import { centresIn } from '@/lib/geometry/box';
-import { distance, moved } from '@/lib/geometry/point';
-import { DIRECTIONS, SIDES } from '@/lib/vastu/names';
+import { centreOf, centresIn } from '@/lib/geometry/box';
+import { moved, type ScreenPoint } from '@/lib/geometry/point';
+import { containsPoint } from '@/lib/geometry/polygon';
+import { DIRECTIONS } from '@/lib/vastu/names';
 
-import { coversBand } from './band';
-import { labelSpot, wayOf } from './compass-rose';
-import { place, type LabelStyle } from './label-layout';
-import type { GridStage } from './stage';
-import { COLOUR } from './styles';
-import { wedgeSpots } from './wedge-spots';
+import type { GridCanvas } from './canvas';
+import { gridCaptions } from './captions';
+import { beside, clearOf, place, type Tag } from './label-layout';
+import { rayWithin, wayOf } from './rays';
+import { COLOUR, rankOf, ZONE_COLOURS } from './styles';
+import { HUB_RADIUS, wedgeSpots } from './wedge-spots';
 
-/** The four quarters come first, then the corners, so that they are the last to lose their room. */
-const BY_RANK = [0, 4, 8, 12, 2, 6, 10, 14, 1, 3, 5, 7, 9, 11, 13, 15];
-/** A crowded label first slides sideways by these fractions of its own direction, then outwards by these px. */
-const NUDGES = [0.12, -0.12, 0.25, -0.25];
-const STEPS_OUTWARDS = [6, 12, 20, 28, 40];
+/** The quarters come first, then the corners, so that they are the last to lose their room. */
+export const QUARTERS = [0, 4, 8, 12];
+export const ALL_DIRECTIONS = [...QUARTERS, 2, 6, 10, 14, 1, 3, 5, 7, 9, 11, 13, 15];
 
-export const DIRECTION_STYLE: LabelStyle = { bold: true, colour: COLOUR.direction, background: COLOUR.paper };
+const WALL_GAP = 5;
+/** Clears a row of pada codes. */
+const GAP_PAST_CODES = 27;
+/** A crowded label moves outwards by these px, and sideways by these fractions of its own direction. */
+const STEPS = [0, 3, 7, 12, 18, 26, 36, 48];
+const NUDGES = [0, 0.15, -0.15, 0.3, -0.3];
 
-/** Each goes outside the band or, where that is out of view, into its own wedge. */
-export function placeDirectionLabels(stage: GridStage, northIsPlaced: boolean): void {
-  const { rose, centre, band, layers, captions, layout, moving } = stage;
-  for (const direction of BY_RANK.slice(northIsPlaced ? 1 : 0, moving ? SIDES.length : undefined)) {
-    const caption = captions.directions[direction];
-    const key = `direction-${DIRECTIONS[direction]}`;
-    const style = { ...DIRECTION_STYLE, bold: direction % 2 === 0 };
-    const room = centresIn(layout.screen, caption);
-    const usual = labelSpot(rose, direction, caption);
-    const way = wayOf(rose, direction);
-    if (place(layout, key, caption, style, [usual])) continue;
-    const nudged = NUDGES.map((nudge) => labelSpot(rose, direction + nudge, caption));
-    const further = STEPS_OUTWARDS.map((step) => moved(usual, way, step));
-    if (place(layout, key, caption, style, [...nudged, ...further])) continue;
-    const reach = distance(centre, usual);
-    const [start, end] = [-0.5, 0.5].map((half) => moved(centre, wayOf(rose, direction + half), reach));
-    const spots = wedgeSpots(centre, start, end, room).filter(
-      (spot) => !layers.padas || !coversBand(band, spot, caption),
-    );
-    place(layout, key, caption, style, spots);
+function tagOf({ words, presentation }: GridCanvas, direction: number): Tag {
+  const code = DIRECTIONS[direction];
+  const highlight = presentation?.highlight;
+  const { ink, tint } = ZONE_COLOURS[rankOf(code)];
+  const isPicked = highlight?.kind === 'direction' && highlight.code === code;
+  return {
+    key: `direction-${code}`,
+    caption: gridCaptions(words).directions[direction],
+    colour: isPicked ? COLOUR.paper : ink,
+    background: isPicked ? COLOUR.selected : direction % 2 ? COLOUR.paper : tint,
+  };
+}
+
+function placeOutside(
+  { grid, centre, rim, layout, forward, moving }: GridCanvas,
+  direction: number,
+  tag: Tag,
+): boolean {
+  const gap = forward.padas && !moving ? GAP_PAST_CODES : WALL_GAP;
+  const isOffWalls = clearOf(rim.edges, gap - 1);
+  return NUDGES.some((nudge) => {
+    const way = wayOf(grid, direction + nudge);
+    const exit = rayWithin(rim.outline, centre, way).pop()?.[1] ?? moved(centre, way, HUB_RADIUS);
+    const spots = STEPS.map((step) => beside(exit, way, gap + step, tag.caption));
+    return place(layout, tag, spots, isOffWalls);
+  });
+}
+
+function placeInside({ grid, centre, rim, layout }: GridCanvas, direction: number, tag: Tag): void {
+  const exit = rayWithin(rim.outline, centre, wayOf(grid, direction)).pop()?.[1];
+  const reach = exit ? Math.hypot(exit.x - centre.x, exit.y - centre.y) : HUB_RADIUS;
+  const edge = (half: number): ScreenPoint => moved(centre, wayOf(grid, direction + half), reach);
+  const spots = wedgeSpots(centre, edge(-0.5), edge(0.5), centresIn(layout.screen, tag.caption));
+  const isOffWalls = clearOf(rim.edges, WALL_GAP - 1);
+  place(layout, tag, spots, (box) => isOffWalls(box) && containsPoint(rim.outline, centreOf(box)));
+}
+
+/** Each goes just outside the wall or, where that is taken or out of view, into its own zone. */
+export function placeDirectionLabels(canvas: GridCanvas, directions: number[]): void {
+  for (const direction of directions) {
+    const tag = tagOf(canvas, direction);
+    if (!placeOutside(canvas, direction, tag)) placeInside(canvas, direction, tag);
   }
 }

@@ -1,50 +1,58 @@
-import { reachOf } from '@/lib/geometry/box';
-import { leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { boxAround, centreOf, centresIn, cornersOf } from '@/lib/geometry/box';
+import { distance, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { containsPoint } from '@/lib/geometry/polygon';
+import { captionOf } from '@/lib/text/caption';
 import type { Shape } from '@/types/scene';
 
-import { ARROW_LENGTH, labelSpot, wayOf } from './compass-rose';
-import { DIRECTION_STYLE } from './direction-labels';
-import { freeCorner, isFree, keepClear, place } from './label-layout';
+import type { GridCanvas } from './canvas';
+import { clearOf, isFree, keepClear, place } from './label-layout';
 import { discsPath, fillsPath, type Area } from './paths';
-import type { GridStage } from './stage';
+import { rayWithin, wayOf } from './rays';
 import { COLOUR, shapesOf } from './styles';
-import { captionOf } from '@/lib/text/text-size';
 
-const NORTH_STYLE = { ...DIRECTION_STYLE, colour: COLOUR.ink };
-const COMPASS_RADIUS = 22;
-const COMPASS_LETTER = captionOf('N');
+const HEAD_LENGTH = 15;
+const COMPASS_RADIUS = 17;
+const COMPASS_SIZE = { width: 2 * COMPASS_RADIUS + 4, height: 2 * COMPASS_RADIUS + 4 };
+const LETTER = { ...captionOf(['N'], true), width: 12, height: 13 };
+const SHAFT_WIDTH = 3;
 
-function arrowPath(tip: ScreenPoint, way: ScreenPoint, area: Area): string {
-  const tail = moved(tip, way, -ARROW_LENGTH);
-  const wing = (side: number): ScreenPoint => moved(tail, leftOf(way), side * ARROW_LENGTH * 0.42);
-  return fillsPath([[tip, wing(-1), moved(tail, way, ARROW_LENGTH * 0.28), wing(1)]], area);
+/** A point so far along an arrow from its tip, and so far to its side. */
+const along =
+  (tip: ScreenPoint, way: ScreenPoint) =>
+  (back: number, aside: number): ScreenPoint =>
+    moved(moved(tip, way, -back), leftOf(way), aside);
+
+/** An arrow from the centre to the north wall, which leaves the page beyond uncovered. */
+export function northNeedleShapes({ grid, centre, outline, area }: GridCanvas): Shape[] {
+  const way = wayOf(grid, 0);
+  const exit = rayWithin(outline, centre, way).pop()?.[1] ?? centre;
+  const length = Math.max(distance(centre, exit) - SHAFT_WIDTH, 2 * HEAD_LENGTH);
+  const at = along(moved(centre, way, length), way);
+  const half = (side: number): ScreenPoint[] => [
+    at(HEAD_LENGTH, side * HEAD_LENGTH * 0.5),
+    at(HEAD_LENGTH * 0.8, (side * SHAFT_WIDTH) / 2),
+    at(length, (side * SHAFT_WIDTH) / 2),
+  ];
+  return shapesOf({ northArrow: fillsPath([[at(0, 0), ...half(1), ...half(-1).reverse()]], area) });
 }
 
-/** The arrow on the north ray, pointing at north's label; null where there is no room for them. */
-export function northArrowOnRay({ rose, captions, layout, area }: GridStage): Shape[] | null {
-  const caption = captions.directions[0];
-  const way = wayOf(rose, 0);
-  const spot = labelSpot(rose, 0, caption);
-  const toLabelEdge = Math.min(caption.width / 2 / Math.abs(way.x), caption.height / 2 / Math.abs(way.y));
-  const tip = moved(spot, way, -toLabelEdge - 1);
-  const middle = moved(tip, way, -ARROW_LENGTH / 2);
-  if (!isFree(layout, middle, { width: ARROW_LENGTH / 2, height: ARROW_LENGTH / 2 })) return null;
-  if (!place(layout, 'direction-N', caption, NORTH_STYLE, [spot])) return null;
-  keepClear(layout, middle, ARROW_LENGTH / 3);
-  return shapesOf({ northArrow: arrowPath(tip, way, area) });
-}
-
-/** The arrow on a disc, in the free corner of the screen that is furthest from the centre. */
-export function northArrowInCorner({ rose, centre, layout, area }: GridStage): Shape[] {
-  const size = { width: 2 * COMPASS_RADIUS + 4, height: 2 * COMPASS_RADIUS + 4 };
-  const spot = freeCorner(layout, size, centre);
-  if (!spot) return [];
-  const way = wayOf(rose, 0);
-  const letter = moved(spot, way, reachOf(COMPASS_LETTER, way));
-  place(layout, 'north', COMPASS_LETTER, { bold: true, colour: COLOUR.ink }, [letter]);
-  keepClear(layout, spot, COMPASS_RADIUS);
-  return shapesOf({
-    compass: discsPath([spot], COMPASS_RADIUS, area),
-    northArrow: arrowPath(moved(spot, way, -1), way, area),
-  });
+/** A small compass in a free corner of the screen, off the floor if it can be. */
+export function compassShapes({ grid, rim, layout, area }: GridCanvas): Shape[] {
+  const [topLeft, topRight, bottomRight, bottomLeft] = cornersOf(centresIn(layout.screen, COMPASS_SIZE));
+  const free = [topRight, topLeft, bottomLeft, bottomRight]
+    .map((corner) => boxAround(corner, COMPASS_SIZE))
+    .filter((box) => isFree(layout, box));
+  const isOffFloor =
+    (gap: number) =>
+    (box: Area): boolean =>
+      clearOf(rim.edges, gap)(box) && !containsPoint(rim.outline, centreOf(box));
+  const box = free.find(isOffFloor(COMPASS_RADIUS)) ?? free.find(isOffFloor(0)) ?? free[0];
+  if (!box) return [];
+  const middle = centreOf(box);
+  const way = wayOf(grid, 0);
+  const at = along(moved(middle, way, 1), way);
+  place(layout, { key: 'north', caption: LETTER, colour: COLOUR.ink }, [at(-7.5, 0)]);
+  keepClear(layout, middle, COMPASS_RADIUS);
+  const head = [at(0, 0), at(HEAD_LENGTH, 6.5), at(HEAD_LENGTH * 0.75, 0), at(HEAD_LENGTH, -6.5)];
+  return shapesOf({ compass: discsPath([middle], COMPASS_RADIUS, area), northArrow: fillsPath([head], area) });
 }

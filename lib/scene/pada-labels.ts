@@ -1,109 +1,136 @@
-import { centresIn, boxContains, reachOf } from '@/lib/geometry/box';
-import { clipSegment } from '@/lib/geometry/clip';
-import { between, distance, leftOf, moved, type ScreenPoint } from '@/lib/geometry/point';
-import type { Segment } from '@/lib/geometry/segment';
-import { PADA_CODES, PADAS_PER_SIDE, sideOf } from '@/lib/vastu/names';
-import type { Shape } from '@/types/scene';
+import { centreOf, centresIn } from '@/lib/geometry/box';
+import { pathLength } from '@/lib/geometry/path';
+import { distance, reversed } from '@/lib/geometry/point';
+import { containsPoint } from '@/lib/geometry/polygon';
+import { PADA_CODES, type PadaCode } from '@/lib/vastu/names';
 
-import { cellAxis, ROOMY_CELL, sideOfPada, type BandSide } from './band';
-import { nearestFree, place, type LabelStyle } from './label-layout';
-import { linesPath } from './paths';
-import { marksOf, type GridStage } from './stage';
-import { COLOUR, shapesOf, SIDE_TINTS } from './styles';
-import type { Caption } from '@/lib/text/text-size';
+import { onScreen, type GridCanvas } from './canvas';
+import { gridCaptions } from './captions';
+import { beside, clearOf, place, placeWithLeader, type Suits, type Tag } from './label-layout';
+import { COLOUR } from './styles';
+import { seenPath, type SeenPath } from './wall-spots';
 import { wedgeSpots } from './wedge-spots';
 
-const IN_BAND: LabelStyle = { bold: false, colour: COLOUR.ink };
-const WITH_DOOR: LabelStyle = { bold: true, colour: COLOUR.paper, background: COLOUR.door };
-const SELECTED: LabelStyle = { bold: true, colour: COLOUR.paper, background: COLOUR.selected };
+/** From the middle of the wall's line. */
+const WALL_GAP = 5.5;
+const ALONG = [0.5, 0.35, 0.65, 0.2, 0.8];
+/** From this length of wall to a pada, there is room for the devatas' names. */
+const NAMES_FROM = 90;
+/** A longer leader would clutter the rooms. */
+const LEADER_OVER_FLOOR = 14;
+/** A further stretch repeats its pada's code if it is this long, and this far from the first. */
+const REPEAT = { length: 24, apart: 56 };
 
-/** A label over the plan carries its name once its wedge is this many times as wide as the name. */
-const NAME_ROOM = 1.2;
+type WallSide = 'inside' | 'outside';
 
-type Choice = { caption: Caption; spots: ScreenPoint[]; inBand: boolean };
+/** A pada's labels, the fullest first, and what shows of its stretches, the longest first. */
+type Wanted = { code: PadaCode; tags: Tag[]; seen: SeenPath[]; leader: string };
 
-/** The middle of the pada's cell or, when that is out of view, of the part of the cell that is not. */
-function bandChoice({ band, captions, layout }: GridStage, pada: number): Choice | null {
-  const caption = (sideOfPada(band, pada).named ? captions.named : captions.bareCodes)[pada];
-  const room = centresIn(layout.screen, caption);
-  const line = cellAxis(band, pada);
-  const seen = clipSegment(line, room);
-  if (!seen) return null;
-  const middle = between(line[0], line[1], 0.5);
-  const spots = [boxContains(room, middle) ? middle : between(seen[0], seen[1], 0.5)];
-  if (sideOfPada(band, pada).cellLength >= ROOMY_CELL)
-    spots.push(between(seen[0], seen[1], 0.2), between(seen[0], seen[1], 0.8));
-  return { caption, spots, inBand: true };
+function wanted(canvas: GridCanvas, code: PadaCode, named: boolean, fill?: string): Wanted {
+  const { rim, layout, words } = canvas;
+  const captions = gridCaptions(words).padas[code];
+  const choices = fill ? [captions.boldNamed, captions.bold] : [captions.named, captions.bare];
+  const paint = { colour: fill ? COLOUR.paper : COLOUR.boundary, background: fill ?? COLOUR.paper };
+  return {
+    code,
+    tags: choices.slice(named ? 0 : 1).map((caption) => ({ key: `pada-${code}`, caption, ...paint })),
+    seen: rim.runs
+      .flatMap(({ pada, path }) => (pada === code && seenPath(path, layout.screen)) || [])
+      .sort((a, b) => b.length - a.length),
+    leader: fill ?? COLOUR.boundary,
+  };
 }
 
-function wedgeChoices(stage: GridStage, pada: number): Choice[] {
-  const { centre, captions, layout } = stage;
-  const [start, end] = marksOf(stage, pada);
-  const choice = (caption: Caption): Choice => ({
-    caption,
-    spots: wedgeSpots(centre, start, end, centresIn(layout.screen, caption)),
-    inBand: false,
-  });
-  const plain = choice(captions.codes[pada]);
-  if (!plain.spots.length) return [];
-  const reach = distance(centre, between(start, end, 0.5));
-  const width = (distance(start, end) * distance(centre, plain.spots[0])) / reach;
-  if (width < NAME_ROOM * captions.largestNamed.width) return [plain];
-  return [choice(captions.named[pada]), plain];
-}
-
-function placeFirst(stage: GridStage, pada: number, choices: Choice[], style?: LabelStyle): boolean {
-  const code = PADA_CODES[pada];
-  return choices.some(({ caption, spots, inBand }) => {
-    const usual = inBand ? IN_BAND : { ...IN_BAND, background: SIDE_TINTS[sideOf(code)][0] };
-    return place(stage.layout, `pada-${code}`, caption, style ?? usual, spots);
+/** Touching its own stretch and no other wall. */
+function placeByWall({ rim, layout }: GridCanvas, tag: Tag, seen: SeenPath, side: WallSide): boolean {
+  const isOffWalls = clearOf(rim.edges, WALL_GAP - 2);
+  return ALONG.some((fraction) => {
+    const { at, outwards } = seen.spotAt(fraction);
+    const way = side === 'inside' ? reversed(outwards) : outwards;
+    return place(layout, tag, [beside(at, way, WALL_GAP, tag.caption)], isOffWalls);
   });
 }
 
-/** Places a label that is never thinned out. Where it had to leave its pada, gives the line that leads back. */
-function insist(stage: GridStage, pada: number, style: LabelStyle): Segment<'screen'>[] {
-  const inBand = bandChoice(stage, pada);
-  const choices = inBand ? [inBand] : wedgeChoices(stage, pada);
-  if (!choices.length || placeFirst(stage, pada, choices, style)) return [];
-  const home = choices[choices.length - 1].spots[0];
-  const caption = stage.captions.codes[pada];
-  const { outwards, thickness } = sideOfPada(stage.band, pada);
-  const outside = moved(home, outwards, thickness / 2 + reachOf(caption, outwards) + 2);
-  const key = `pada-${PADA_CODES[pada]}`;
-  const spot =
-    place(stage.layout, key, caption, style, inBand ? [outside] : []) ??
-    place(stage.layout, key, caption, style, nearestFree(stage.layout, home, caption));
-  return spot ? [[home, spot]] : [];
+function placeAtWall(canvas: GridCanvas, { tags, seen }: Wanted, side: WallSide): boolean {
+  return tags.some((tag) => seen.some((stretch) => placeByWall(canvas, tag, stretch, side)));
 }
 
-/** The selected pada and those with doors, which come before every other label. Gives their leader lines. */
-export function placeKeyPadaLabels(stage: GridStage): Shape[] {
-  const { selected, doorPadas, layers, area } = stage;
-  return shapesOf({
-    selectedLeader: linesPath(selected === null ? [] : insist(stage, selected, SELECTED), area),
-    doorLeader: linesPath(layers.padas ? doorPadas.flatMap((pada) => insist(stage, pada, WITH_DOOR)) : [], area),
+function placeOnLeader(
+  { rim, layout }: GridCanvas,
+  { tags, seen, leader }: Wanted,
+  side: WallSide,
+  longest?: number,
+): boolean {
+  const isOffWalls = clearOf(rim.edges, WALL_GAP - 2);
+  const suits: Suits = (box) => containsPoint(rim.outline, centreOf(box)) === (side === 'inside') && isOffWalls(box);
+  return seen.some((stretch) => {
+    const { at, outwardAngle } = stretch.spotAt(0.5);
+    const leading = { towards: outwardAngle, colour: leader, walls: rim.edges, longest, suits };
+    return placeWithLeader(layout, tags[tags.length - 1], at, leading);
   });
 }
 
-/** Every pada is labelled where all fit; else every second, every fourth, or the first alone. */
-function strideOn({ outwards, cellLength, named }: BandSide, code: Caption): number {
-  const along = leftOf(outwards);
-  const needed = Math.min(code.width / Math.abs(along.x), code.height / Math.abs(along.y));
-  let stride = 1;
-  while (!named && stride < PADAS_PER_SIDE && stride * cellLength < needed) stride *= 2;
-  return stride;
+/** For a pada whose wall is out of view. */
+function placeInWedge({ grid, camera, centre, rim, layout }: GridCanvas, { code, tags }: Wanted): boolean {
+  const pada = PADA_CODES.indexOf(code);
+  const [start, end] = onScreen(camera, [grid.marks[pada], grid.marks[(pada + 1) % PADA_CODES.length]]);
+  const tag = tags[tags.length - 1];
+  const spots = wedgeSpots(centre, start, end, centresIn(layout.screen, tag.caption));
+  return !!place(layout, tag, spots, (box) => containsPoint(rim.outline, centreOf(box)));
 }
 
-export function placeOtherPadaLabels(stage: GridStage): void {
-  const { band, captions, selected, doorPadas } = stage;
-  // The 4 is the widest digit.
-  const strides = band.map((side, i) => strideOn(side, captions.bareCodes[i * PADAS_PER_SIDE + 3]));
-  const outOfBand: number[] = [];
-  PADA_CODES.forEach((_, pada) => {
-    if (pada === selected || doorPadas.includes(pada)) return;
-    const choice = bandChoice(stage, pada);
-    if (!choice) outOfBand.push(pada);
-    else if (pada % strides[Math.floor(pada / PADAS_PER_SIDE)] === 0) placeFirst(stage, pada, [choice]);
+/** Each way is tried for all the padas before the next is for any. Gives those that are left. */
+function placeAll(canvas: GridCanvas, padas: Wanted[]): Wanted[] {
+  const { wholePage } = canvas;
+  const ways: ((pada: Wanted) => boolean)[] = [
+    (pada) => !wholePage && placeAtWall(canvas, pada, 'outside'),
+    (pada) => !wholePage && placeOnLeader(canvas, pada, 'outside'),
+    (pada) => placeAtWall(canvas, pada, 'inside'),
+    (pada) => placeOnLeader(canvas, pada, 'inside', LEADER_OVER_FLOOR),
+    (pada) => !pada.seen.length && placeInWedge(canvas, pada),
+  ];
+  return ways.reduce((rest, way) => rest.filter((pada) => !way(pada)), padas);
+}
+
+function repeatCode(canvas: GridCanvas, { tags, seen }: Wanted): void {
+  const tag = tags[tags.length - 1];
+  seen.forEach((stretch, i) => {
+    const { at } = stretch.spotAt(0.5);
+    const isNear = canvas.layout.labels.some(
+      ({ key, box }) => key.startsWith(tag.key) && distance(centreOf(box), at) < REPEAT.apart,
+    );
+    if (stretch.length >= REPEAT.length && !isNear)
+      placeByWall(canvas, { ...tag, key: `${tag.key}-${i}` }, stretch, 'outside');
   });
-  for (const pada of outOfBand) placeFirst(stage, pada, wedgeChoices(stage, pada));
+}
+
+function hasRoomForNames({ rim, forward, moving }: GridCanvas): boolean {
+  return forward.padas && !moving && pathLength([...rim.outline, rim.outline[0]]) >= NAMES_FROM * PADA_CODES.length;
+}
+
+/** The highlighted pada, then those with doors, each with its colour. */
+function stressedPadas({ perimeter, layers, presentation }: GridCanvas): Map<PadaCode, string> {
+  const fills = new Map<PadaCode, string>();
+  if (presentation?.highlight?.kind === 'pada') fills.set(presentation.highlight.code, COLOUR.selected);
+  if (layers.padas) for (const { pada } of perimeter.doors) if (!fills.has(pada)) fills.set(pada, COLOUR.door);
+  return fills;
+}
+
+/** Where there is no room by the wall, these alone may stand on a long leader over the floor. */
+export function placeStressedCodes(canvas: GridCanvas): void {
+  const named = hasRoomForNames(canvas);
+  const padas = [...stressedPadas(canvas)].map(([code, fill]) => wanted(canvas, code, named, fill));
+  for (const pada of placeAll(canvas, padas)) placeOnLeader(canvas, pada, 'inside');
+}
+
+/** As many as fit. */
+export function placeOtherCodes(canvas: GridCanvas): void {
+  const named = hasRoomForNames(canvas);
+  const stressed = stressedPadas(canvas);
+  const padas = PADA_CODES.map((code) => wanted(canvas, code, named, stressed.get(code)));
+  placeAll(
+    canvas,
+    padas.filter(({ code }) => !stressed.has(code)),
+  );
+  for (const pada of padas) if (pada.seen.length > 1) repeatCode(canvas, pada);
 }

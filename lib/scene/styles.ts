@@ -1,5 +1,5 @@
 import { ACCENT, LIGHT } from '@/lib/theme/palette';
-import type { Side } from '@/lib/vastu/names';
+import { DIRECTIONS, type Direction } from '@/lib/vastu/names';
 import type { Shape } from '@/types/scene';
 
 export type Paint = Omit<Shape, 'key' | 'd'>;
@@ -8,23 +8,33 @@ export type Paint = Omit<Shape, 'key' | 'd'>;
 export const COLOUR = {
   paper: LIGHT.card,
   ink: LIGHT.text,
-  boundary: '#2C6650',
+  boundary: '#24594A',
   door: '#B8480A',
   exclusion: '#565C66',
-  detail: '#8A3A86',
-  direction: '#484C9A',
-  pada: '#3A4048',
+  detail: '#8E2F7C',
   brahmasthan: '#7A5214',
   selected: LIGHT.info,
 } as const;
 
-/** Each side's two tints, which its padas take in turn. */
-export const SIDE_TINTS: Record<Side, [string, string]> = {
-  N: ['#E4EDF9', '#D1E0F4'],
-  E: ['#E3F2EA', '#CDE7DA'],
-  S: ['#FBEFDA', '#F4E1BE'],
-  W: ['#EEEAF8', '#DFD9F1'],
-};
+/** As on a compass card: the four quarters share one tint and the four corners another, with clear zones between. */
+export const ZONE_COLOURS = {
+  quarter: { wash: '#5560D6', tint: '#DADDF8', ink: '#343C9C' },
+  corner: { wash: '#12A0A8', tint: '#CDECEE', ink: '#0A6268' },
+  between: { wash: '#9AA1AC', tint: '#F1F2F4', ink: '#4A505A' },
+} as const;
+
+export type ZoneRank = keyof typeof ZONE_COLOURS;
+
+export function rankOf(direction: Direction): ZoneRank {
+  const index = DIRECTIONS.indexOf(direction);
+  return index % 2 ? 'between' : index % 4 ? 'corner' : 'quarter';
+}
+
+/** Each layer's hue, at a depth that shows on a light or a dark page. */
+export const LAYER_HUES = { directions: '#6B75DE', padas: ACCENT.sage, brahmasthan: '#A97B2E' } as const;
+
+/** The two tones that the padas take in turn along the wall. */
+export const PADA_TONES = { dark: COLOUR.boundary, pale: '#CFE8DC' } as const;
 
 /** A pale line beneath a dark one keeps it visible on black walls and coloured rooms. */
 const casing = (strokeWidth: number, strokeOpacity: number): Paint => ({
@@ -34,49 +44,55 @@ const casing = (strokeWidth: number, strokeOpacity: number): Paint => ({
   strokeLinecap: 'round',
 });
 
+/** Zones are drawn as fans from the centre to the wall, whose overlaps cancel across a recess. */
+const wash = (fill: string, fillOpacity: number): Paint => ({ fill, fillOpacity, fillRule: 'evenodd' });
+
 const PAINT = {
-  veil: { fill: COLOUR.paper, fillOpacity: 0.82, fillRule: 'evenodd' },
+  veil: wash(COLOUR.paper, 0.94),
+  haze: { fill: COLOUR.paper, fillOpacity: 0.5 },
+  quarters: wash(ZONE_COLOURS.quarter.wash, 0.27),
+  corners: wash(ZONE_COLOURS.corner.wash, 0.27),
+  quietZones: wash(ZONE_COLOURS.quarter.wash, 0.09),
+  directionCasing: casing(2.25, 0.55),
+  direction: { stroke: ZONE_COLOURS.quarter.ink, strokeWidth: 0.8, strokeOpacity: 0.65 },
+  padaRay: { stroke: COLOUR.boundary, strokeWidth: 0.6, strokeOpacity: 0.45 },
+  rectangle: { stroke: COLOUR.boundary, strokeWidth: 1, strokeDasharray: '4 3' },
   boundaryCasing: casing(4.5, 0.85),
-  boundary: { stroke: COLOUR.boundary, strokeWidth: 2.25, strokeLinecap: 'round' },
-  doorCasing: { stroke: COLOUR.paper, strokeWidth: 8 },
-  door: { stroke: COLOUR.door, strokeWidth: 5 },
-  exclusionWash: { fill: COLOUR.paper, fillOpacity: 0.6 },
-  exclusionHatch: { stroke: COLOUR.exclusion, strokeWidth: 1, strokeOpacity: 0.75 },
-  exclusion: { stroke: COLOUR.exclusion, strokeWidth: 1.5, strokeLinecap: 'round' },
-  roomWash: { fill: COLOUR.detail, fillOpacity: 0.1 },
-  room: { stroke: COLOUR.detail, strokeWidth: 1.5, strokeLinecap: 'round' },
+  boundary: { stroke: COLOUR.boundary, strokeWidth: 2, strokeLinecap: 'round' },
+  padaBand: { stroke: PADA_TONES.dark, strokeWidth: 5.5, strokeLinecap: 'round' },
+  palePadas: { stroke: PADA_TONES.pale, strokeWidth: 3.5 },
+  padaTick: { stroke: COLOUR.boundary, strokeWidth: 1.25 },
+  doorCasing: { stroke: COLOUR.paper, strokeWidth: 9 },
+  door: { stroke: COLOUR.door, strokeWidth: 6 },
+  exclusion: { fill: COLOUR.paper, fillOpacity: 0.7, stroke: COLOUR.exclusion, strokeWidth: 1.25 },
+  exclusionHatch: { stroke: COLOUR.exclusion, strokeWidth: 1, strokeOpacity: 0.6 },
+  roomCasing: casing(3, 0.6),
+  room: { stroke: COLOUR.detail, strokeWidth: 1.25, strokeLinecap: 'round' },
   pin: { fill: COLOUR.detail, stroke: COLOUR.paper, strokeWidth: 1.5 },
-  rayCasing: casing(2.5, 0.4),
-  direction: { stroke: COLOUR.direction, strokeWidth: 1.1, strokeOpacity: 0.85 },
-  padaRay: { stroke: COLOUR.pada, strokeWidth: 0.6, strokeOpacity: 0.55 },
-  boldRayCasing: casing(3, 0.6),
-  boldDirection: { stroke: COLOUR.direction, strokeWidth: 1.6 },
-  boldPadaRay: { stroke: COLOUR.pada, strokeWidth: 0.9, strokeOpacity: 0.8 },
-  rectangle: { stroke: COLOUR.pada, strokeWidth: 1, strokeLinecap: 'round' },
-  bandEdge: { stroke: COLOUR.pada, strokeWidth: 0.75, strokeOpacity: 0.3 },
-  doorCell: { fill: COLOUR.door },
-  brahmasthanWash: { fill: ACCENT.sand, fillOpacity: 0.45 },
-  brahmasthanCasing: casing(3.5, 0.85),
-  brahmasthan: { stroke: COLOUR.brahmasthan, strokeWidth: 1.5, strokeLinecap: 'round' },
+  brahmasthanCasing: casing(3.5, 0.8),
+  brahmasthan: { fill: ACCENT.sand, fillOpacity: 0.4, stroke: COLOUR.brahmasthan, strokeWidth: 1.5 },
   centre: { fill: COLOUR.ink, stroke: COLOUR.paper, strokeWidth: 1.5 },
   compass: { fill: COLOUR.paper, stroke: LIGHT.border, strokeWidth: 1 },
-  northArrow: { fill: COLOUR.ink },
-  selectedWash: { fill: COLOUR.selected, fillOpacity: 0.2 },
-  selectedCell: { fill: COLOUR.selected },
-  selectedEdge: { stroke: COLOUR.selected, strokeWidth: 1.25 },
-  tapeCasing: casing(4.5, 1),
-  tape: { stroke: COLOUR.selected, strokeWidth: 2.25, strokeDasharray: '3 2.5' },
-  stretchCasing: { stroke: COLOUR.paper, strokeWidth: 11.5 },
-  stretch: { stroke: COLOUR.selected, strokeWidth: 8.5 },
-  corner: { fill: COLOUR.paper, stroke: COLOUR.selected, strokeWidth: 2.5 },
-  doorLeader: { stroke: COLOUR.door, strokeWidth: 1 },
-  selectedLeader: { stroke: COLOUR.selected, strokeWidth: 1 },
+  northArrow: { fill: COLOUR.ink, stroke: COLOUR.paper, strokeWidth: 0.75 },
+  selectedWash: wash(COLOUR.selected, 0.24),
+  selectedEdge: { stroke: COLOUR.selected, strokeWidth: 2, strokeLinecap: 'round' },
+  stretchCasing: { stroke: COLOUR.paper, strokeWidth: 13 },
+  stretch: { stroke: COLOUR.selected, strokeWidth: 10 },
+  leftEnd: { fill: COLOUR.paper, stroke: COLOUR.selected, strokeWidth: 2.5 },
+  moveCasing: casing(4.5, 0.9),
+  move: { stroke: COLOUR.door, strokeWidth: 1.75, strokeLinecap: 'round' },
+  movedDoor: { fill: COLOUR.paper, stroke: COLOUR.door, strokeWidth: 1.75 },
 } satisfies Record<string, Paint>;
 
-export const MARK_RADIUS = { centre: 4, cross: 7, pin: 5, corner: 5 } as const;
+export const LEADER: Paint = { strokeWidth: 1, strokeLinecap: 'round' };
+
+export const MARK_RADIUS = { centre: 3.5, cross: 6, pin: 5, leftEnd: 4.5 } as const;
 
 /** One shape for each named path that is not empty, in the order given and painted as its name says. */
-export function shapesOf(paths: Partial<Record<keyof typeof PAINT, string>>): Shape[] {
+export function shapesOf(paths: Partial<Record<keyof typeof PAINT, string | false>>): Shape[] {
   const keys = Object.keys(paths) as (keyof typeof PAINT)[];
-  return keys.flatMap((key) => (paths[key] ? [{ key, d: paths[key], ...PAINT[key] }] : []));
+  return keys.flatMap((key) => {
+    const d = paths[key];
+    return d ? [{ key, d, ...PAINT[key] }] : [];
+  });
 }

@@ -20,6 +20,8 @@ export const FONT_FAMILIES = {
 
 export type Script = keyof typeof FONT_FAMILIES;
 
+export const SCRIPT_OF_LANGUAGE = { en: 'latin', hi: 'devanagari' } as const;
+
 // Devanagari's vowel marks rise above and hang below the letters.
 const LINE_SPACING: Record<Script, number> = { latin: 1.35, devanagari: 1.6 };
 

@@ -9,7 +9,7 @@ test.each([
   [0, 'feet', `0'0"`],
   [3.8, 'metres', '3.8 m'],
   [3.814, 'metres', '3.81 m'],
-  [1200, 'metres', '1,200 m'],
+  [1200, 'metres', '1200 m'],
 ])('%f m in %s reads %s', (metres, unit, text) => {
   expect(formatLength(metres, unit)).toBe(text);
 });

@@ -5,28 +5,32 @@ export const METRES_PER_INCH = 0.0254;
 const INCHES_PER_FOOT = 12;
 const SQUARE_METRES_PER_SQUARE_FOOT = (METRES_PER_INCH * INCHES_PER_FOOT) ** 2;
 
-/** At most this many decimals, with no trailing zeros, and commas between thousands. */
-function decimal(value: number, places: number): string {
-  const [whole, fraction] = String(Number(value.toFixed(places))).split('.');
-  return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
-}
+/** What a printed length is rounded to, in metres, and a printed percentage, as a fraction. */
+export const LENGTH_STEP: Record<LengthUnit, number> = { feet: METRES_PER_INCH / 2, metres: 0.01 };
+export const PERCENT_STEP = 0.001;
+
+/** At most this many decimals, with no trailing zeros. */
+const decimal = (value: number, places: number): string => String(Number(value.toFixed(places)));
+
+/** Only for areas: a length is also typed, and "1,234 m" could mean two things. */
+const withCommas = (number: string): string => number.replace(/\B(?=(\d{3})+(\.|$))/g, ',');
 
 /** To the half inch (12'6", 3'4.5") or to the centimetre (3.81 m). The unit is English unless `words` are given. */
 export function formatLength(metres: number, unit: LengthUnit, words?: Words): string {
   if (unit === 'metres') return `${decimal(metres, 2)} ${words?.('unit.metres') ?? 'm'}`;
-  const inches = Math.round((metres / METRES_PER_INCH) * 2) / 2;
+  const inches = Math.round(metres / LENGTH_STEP.feet) / 2;
   return `${Math.floor(inches / INCHES_PER_FOOT)}'${inches % INCHES_PER_FOOT}"`;
 }
 
 export function formatArea(squareMetres: number, unit: LengthUnit, words: Words): string {
   const value = unit === 'metres' ? squareMetres : squareMetres / SQUARE_METRES_PER_SQUARE_FOOT;
   const places = (unit === 'metres' ? 2 : 1) - (value >= 100 ? 1 : 0);
-  return `${decimal(value, places)} ${words(unit === 'metres' ? 'unit.squareMetres' : 'unit.squareFeet')}`;
+  return `${withCommas(decimal(value, places))} ${words(unit === 'metres' ? 'unit.squareMetres' : 'unit.squareFeet')}`;
 }
 
 /** To 0.1%. What is too small for that, but not nothing, says so. */
 export function formatPercent(fraction: number): string {
-  return fraction > 0 && fraction < 0.0005 ? '<0.1%' : `${decimal(fraction * 100, 1)}%`;
+  return fraction > 0 && fraction < PERCENT_STEP / 2 ? '<0.1%' : `${decimal(fraction * 100, 1)}%`;
 }
 
 /** Whole percentages of fractions that sum to 1. They sum to 100: those that lost most in rounding down go up. */

@@ -8,7 +8,7 @@ import type { Analysis } from './analyse';
 import type { RoomShares } from './detail-hit';
 import type { DoorHit } from './door-hit';
 import { padaWedge } from './grid';
-import { sideOf, type Direction, type PadaCode, type Side } from './names';
+import { indexOnSide, sideOf, type Direction, type PadaCode, type Side } from './names';
 import type { WarningCode } from './warnings';
 
 type PadaJson = { side: Side; index: number };
@@ -38,7 +38,7 @@ type AnalysisJson = {
   warningCodes: WarningCode[];
 };
 
-const padaJson = (code: PadaCode): PadaJson => ({ side: sideOf(code), index: Number(code[1]) });
+const padaJson = (code: PadaCode): PadaJson => ({ side: sideOf(code), index: indexOnSide(code) });
 
 function doorHitJson({ door, direction, pada, shares, northSlack, padaBy, atCentre }: DoorHit): DoorHitJson {
   const { side, index } = padaJson(pada);

@@ -26,3 +26,7 @@ export function padaAfter(code: PadaCode, steps: number): PadaCode {
   const count = PADA_CODES.length;
   return PADA_CODES[(PADA_CODES.indexOf(code) + (steps % count) + count) % count];
 }
+
+export function indexOnSide(code: PadaCode): number {
+  return Number(code[1]);
+}

@@ -1,14 +1,16 @@
 export const englishReport = {
   title: 'Vastu report',
   locale: 'en-GB',
-  detail: 'Detail',
-  doorShares: 'Share of its width',
-  northRange: 'Range of north',
+  preparedBy: 'Prepared by',
+  directionsAndRooms: 'Directions and rooms',
+  padasAndDoors: 'Padas and doors',
+  roomShares: 'Where it lies',
+  doorShares: 'Share of its width, and range of north',
+  doorPlace: 'Place in its wall',
   allPadas: 'The 32 padas',
   allDirections: 'The 16 directions',
-  stretches: 'Stretches of wall, doors and details',
+  stretches: 'Stretches of wall, from the left end, looking out',
   bearingsNote: 'Bearings run clockwise from north.',
-  wallsNote:
-    'The walls are numbered as shown. Each stretch is measured from its wall’s left end, looking out from inside.',
-  continued: '… continued in the PDF',
+  wallsNote: 'Each wall’s number stands in a dark tile. Left and right are as seen from inside, looking out.',
+  cutShort: '… the rest does not fit in this picture',
 } as const;

@@ -8,10 +8,10 @@ import { pictureScale } from '@/lib/report/sheet';
 import { scaledSize, SheetView } from './SheetView';
 
 /** Holds the PNG's view, at its size in pixels, until it is captured. It belongs behind an opaque page. */
-export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest): ReactElement {
+export function PictureHost({ sheet, crop, onDrawn, onFailed }: PictureRequest): ReactElement {
   const view = useRef<View>(null);
   const [isLaidOut, setLaidOut] = useState(false);
-  const [hasImage, setHasImage] = useState(image === null);
+  const [hasImage, setHasImage] = useState(crop === null);
   const scale = pictureScale(sheet) / PixelRatio.get();
 
   useEffect(() => {
@@ -21,7 +21,7 @@ export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest
   }, [isLaidOut, hasImage, onDrawn]);
 
   return (
-    <View aria-hidden style={styles.stage}>
+    <View aria-hidden style={styles.host}>
       <View
         ref={view}
         testID="report-picture"
@@ -31,7 +31,7 @@ export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest
       >
         <SheetView
           sheet={sheet}
-          image={image}
+          crop={crop}
           scale={scale}
           onImageShown={() => setHasImage(true)}
           onImageFailed={onFailed}
@@ -42,6 +42,6 @@ export function PictureStage({ sheet, image, onDrawn, onFailed }: PictureRequest
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   paper: { position: 'absolute', backgroundColor: INK.paper },
 });
