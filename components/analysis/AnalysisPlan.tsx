@@ -1,6 +1,6 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 
-import { PlanViewport, type SceneView } from '@/components/plan/PlanViewport';
+import { PlanViewport } from '@/components/plan/PlanViewport';
 import { SceneLayer } from '@/components/plan/SceneLayer';
 import type { Size } from '@/lib/geometry/box';
 import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
@@ -9,7 +9,7 @@ import { frameOutline } from '@/lib/scene/framing';
 import { pickedAt, type LabelledView } from '@/lib/scene/picked-at';
 import type { Highlight, Marks, Presentation, SceneInput } from '@/lib/scene/scene-input';
 import type { Analysis } from '@/lib/vastu/analyse';
-import type { PlanTouch } from '@/types/plan-touch';
+import type { PlanTouch, SceneView } from '@/types/plan-touch';
 import type { Layers } from '@/types/project';
 
 import type { ListProps } from './ReadingList';
@@ -72,7 +72,7 @@ export const AnalysisPlan = memo(function AnalysisPlan(props: Props): ReactEleme
   }, [plan, grid, perimeter, readings, layers, words, tab, highlight, wholeRectangle]);
 
   return (
-    <PlanViewport frame={frame} key={String(wholeRectangle)} touch={touch}>
+    <PlanViewport frame={frame} refitKey={String(wholeRectangle)} touch={touch}>
       {(view) => <Overlay view={view} input={input} shownRef={shownRef} />}
     </PlanViewport>
   );

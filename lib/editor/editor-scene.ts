@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import { buildScene } from '@/lib/scene/build-scene';
-import type { SceneInput } from '@/lib/scene/stage';
+import type { SceneInput } from '@/lib/scene/scene-input';
 import { COLOUR } from '@/lib/scene/styles';
 import { LIGHT } from '@/lib/theme/palette';
 import type { PlanView, SceneView } from '@/types/plan-touch';

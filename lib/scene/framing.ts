@@ -21,6 +21,3 @@ export function heightToFill(outline: Polygon, width: number, room = LABEL_ROOM)
   const bounds = boundingBox(outline);
   return Math.ceil(((width - 2 * room.width) * bounds.height) / bounds.width + 2 * room.height);
 }
-
-export const GRID_MARGIN = LABEL_ROOM.width;
-export const frameGrid = ({ hull }: { hull: Polygon }, viewport: Size): Camera => frameOutline(hull, viewport);

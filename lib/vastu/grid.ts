@@ -45,7 +45,7 @@ export function middleThird({ x, y, width, height }: Box): Box {
   return { x: x + width / 3, y: y + height / 3, width: width / 3, height: height / 3 };
 }
 
-export function gridOf({ hull, centre }: Floor, northDeg: ImageAngle, method: PadaMethod = 'rectangle'): Grid {
+export function gridOf({ hull, centre }: Floor, northDeg: ImageAngle, method: PadaMethod): Grid {
   const frame = frameFitter(hull, centre)(northDeg);
   const onPlan = (box: Box): Polygon => cornersOf(box).map((corner) => outOfFrame(frame, corner));
   const rectangle = onPlan(frame.box);

@@ -1,1 +1,0 @@
-export const BAND_THICKNESS = 24;
