@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Field } from '@/components/ui/Field';
 import type { ToolButton, ToolField, ToolPanel } from '@/lib/editor/tool';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { MEASURE_KEYPAD, SIGNED_KEYPAD } from '@/lib/platform/keypad';
+import { watchPreview } from '@/lib/stores/editor-touch';
 import { SPACE } from '@/lib/theme/measures';
 
 import { HintLine } from './HintLine';
@@ -30,12 +32,18 @@ function PanelField({
 }): ReactElement {
   const { editor } = useWorkspace();
   const error = useEditorState(({ notice }) => (notice?.kind === 'refusal' ? notice.text : undefined));
-  const turningTo = useStore(editor.preview, (preview) => preview?.changes?.northDeg);
+  const isTurning = useStore(editor.preview, (preview) => preview !== null);
+  const turningTo = useSharedValue(value);
+  useLayoutEffect(
+    () => watchPreview(editor, ({ changes }) => turningTo.set(String(changes?.northDeg ?? value))),
+    [editor, turningTo, value],
+  );
   return (
     <Field
       {...field}
       {...(measure ? MEASURE_KEYPAD : { keyboardType: SIGNED_KEYPAD })}
-      value={turningTo === undefined ? value : String(turningTo)}
+      value={value}
+      liveText={isTurning ? turningTo : undefined}
       error={error}
       returnKeyType="done"
       selectTextOnFocus

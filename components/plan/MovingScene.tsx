@@ -1,15 +1,15 @@
 import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
 
 import type { Size } from '@/lib/geometry/box';
+import { MovingPath } from '@/lib/platform/moving-path';
 import type { Scene } from '@/types/scene';
 
 import { LabelFace, labelStyles } from './LabelFace';
 import { followScene, type MovingLabel, type MovingParts, type MovingShape } from './moving-parts';
 import { PATH_DEFAULTS, SceneSheet } from './SceneSheet';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(MovingPath);
 const NO_PARTS: MovingParts = { shapes: [], labels: [] };
 
 const ShapeInMotion = memo(function ShapeInMotion({ part: { look, value } }: { part: MovingShape }): ReactElement {

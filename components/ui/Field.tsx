@@ -1,11 +1,13 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
 import { selectText } from '@/lib/platform/text-selection';
 import { RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
 
+import { LiveInput } from './LiveInput';
 import { LiveText } from './LiveText';
 import { fontOf, Text } from './Text';
 
@@ -13,6 +15,8 @@ type Props = TextInputProps & {
   ref?: RefObject<TextInput | null>;
   label: string;
   value: string;
+  /** Shown in place of the value while a finger is changing that. */
+  liveText?: SharedValue<string>;
   error?: string;
   /** Shown under the input while there is no error. */
   help?: string;
@@ -21,7 +25,17 @@ type Props = TextInputProps & {
 };
 
 /** A labelled input. With `maxLength` it has a counter, and with `multiline` it fills its parent. */
-export function Field({ label, error, help, beside, style, ref, selectTextOnFocus, ...input }: Props): ReactElement {
+export function Field({
+  label,
+  error,
+  help,
+  beside,
+  style,
+  ref,
+  liveText,
+  selectTextOnFocus,
+  ...input
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -32,6 +46,12 @@ export function Field({ label, error, help, beside, style, ref, selectTextOnFocu
   const onFocus: Props['onFocus'] = (event) => {
     if (selectTextOnFocus && inputRef.current) selectText(inputRef.current, input.value.length);
     input.onFocus?.(event);
+  };
+  const look: TextInputProps = {
+    textAlignVertical: input.multiline ? 'top' : undefined,
+    'aria-label': label,
+    placeholderTextColor: palette.mutedText,
+    style: [styles.input, { fontFamily, fontSize }, error !== undefined && styles.refused, style],
   };
   return (
     <View style={[styles.field, input.multiline && styles.filling]}>
@@ -46,15 +66,11 @@ export function Field({ label, error, help, beside, style, ref, selectTextOnFocu
         )}
       </View>
       <View style={[styles.row, input.multiline && styles.filling]}>
-        <TextInput
-          textAlignVertical={input.multiline ? 'top' : undefined}
-          aria-label={label}
-          placeholderTextColor={palette.mutedText}
-          style={[styles.input, { fontFamily, fontSize }, error !== undefined && styles.refused, style]}
-          {...input}
-          ref={inputRef}
-          onFocus={onFocus}
-        />
+        {liveText ? (
+          <LiveInput {...look} text={liveText} />
+        ) : (
+          <TextInput {...look} {...input} ref={inputRef} onFocus={onFocus} />
+        )}
         {beside}
       </View>
       {error !== undefined && (

@@ -1,0 +1,1 @@
+export { Path as MovingPath } from 'react-native-svg';
