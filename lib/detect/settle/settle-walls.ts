@@ -3,7 +3,7 @@ import type { Point } from '@/lib/geometry/point';
 import type { PlanPixels } from '@/types/pixels';
 
 import { fitWalls } from './fit-walls';
-import { sightOf, type TappedCorner } from './taps';
+import { areAllFixed, sightOf, type TappedCorner } from './taps';
 
 export type { TappedCorner };
 
@@ -20,7 +20,7 @@ function regionAround(corners: TappedCorner[], page: Size): Box {
 
 /** A tapped boundary with each wall on the outer face of the wall drawn near it, or null when nothing moves. */
 export async function settleWalls(plan: PlanPixels, corners: TappedCorner[]): Promise<Point[] | null> {
-  if (corners.every(({ zoom }) => zoom === null)) return null;
+  if (areAllFixed(corners)) return null;
   const region = regionAround(corners, plan.page);
   const pixels = await plan.read(region);
   const [across, down] = [region.width / pixels.width, region.height / pixels.height];

@@ -1,76 +1,53 @@
-import { between, distance, leftOf, moved, type Point } from '@/lib/geometry/point';
+import { between, distance, moved, type Point } from '@/lib/geometry/point';
+import { clamp } from '@/lib/geometry/scalar';
+import type { Pixels } from '@/types/pixels';
 
-import type { InkAlong } from './ink';
-import { SURROUNDINGS, type Tap } from './taps';
+import { onsetsOn } from './onsets';
+import type { Paper } from './paper';
+import { scanInk } from './scan';
+import { WALL_DEPTH, type Tap } from './taps';
 
-/** A place where ink begins, seen from outside. `weight`, up to 1, is how much it looks like a wall's outer face. */
-export type Onset = { scan: number; along: number; out: number; weight: number };
+export type TappedWall = { from: Tap; to: Tap; paper: Paper };
 
-/** The onsets on scans across a tapped wall, measured from its `middle`: along `way`, and outwards. */
+/** An onset on one of a strip's scans, measured from the strip's middle: along it, and outwards. */
+export type Spot = { scan: number; along: number; out: number; weight: number };
+
+/** What is drawn within `reach` of a tapped wall. Its scans lie `spacing` apart, as many before the middle as after. */
 export type Strip = {
   middle: Point;
   way: Point;
   length: number;
   reach: number;
-  /** The scans lie `spacing` apart, as many before the middle as after. */
   scans: number;
   spacing: number;
-  onsets: Onset[];
+  spots: Spot[];
 };
 
-const SCAN_SPACING = 2;
-const FAINTEST = 0.03;
-const HALF_CONTRAST = 0.1;
-const WALL_DEPTH = 4;
-const SOLID_SHARE = 0.3;
-const SHADE = 0.7;
-const SHADE_LENGTH = 12;
+/** In grains: how far apart scans lie. They spread out along a long wall, which is as clear from fewer. */
+const CLOSEST_SCANS = 3;
+const WIDEST_SCANS = 5;
+const ENOUGH_SCANS = 24;
+/** Onsets lighter than this decide nothing, and hatching has many. */
+const LEAST_WEIGHT = 0.04;
 
-function onsetsIn(ink: Float32Array, grain: number, found: (depth: number, weight: number) => void): void {
-  const wallDepth = Math.ceil(WALL_DEPTH * grain);
-  let [shade, shadeDepth] = [0, 0];
-  for (let i = 1; i < ink.length; i++) {
-    if (ink[i] <= ink[i - 1]) continue;
-    const foot = i - 1;
-    let moment = 0;
-    let squares = 0;
-    for (; i < ink.length && ink[i] > ink[i - 1]; i++) {
-      const rise = (ink[i] - ink[i - 1]) ** 2;
-      moment += rise * (i - 0.5);
-      squares += rise;
-    }
-    const contrast = ink[i - 1] - ink[foot];
-    if (contrast < FAINTEST) continue;
-    const depth = moment / squares;
-    let behind = 0;
-    const first = Math.ceil(depth);
-    for (let j = first; j < first + wallDepth && j < ink.length; j++) behind += ink[j] - ink[foot];
-    const strength =
-      (contrast / (contrast + HALF_CONTRAST)) * (1 - SOLID_SHARE) + (SOLID_SHARE * Math.max(0, behind)) / wallDepth;
-    shade *= Math.exp((shadeDepth - depth) / (SHADE_LENGTH * grain));
-    found(depth, strength * (1 - shade));
-    shade += (1 - shade) * Math.min(1, (SHADE * strength) / (1 - SOLID_SHARE));
-    shadeDepth = depth;
-  }
-}
-
-/** Scans across the wall from `a` to `b`, supposing that it runs along `way`. */
-export function stripAlong(inkAlong: InkAlong, grain: number, [a, b]: [Tap, Tap], way: Point): Strip {
-  const [middle, length, reach] = [between(a.at, b.at, 0.5), distance(a.at, b.at), Math.max(a.reach, b.reach)];
-  const spacing = SCAN_SPACING * grain;
+/** Scans across a wall, supposing that it runs along `way`. */
+export function stripAlong(pixels: Pixels, grain: number, { from, to, paper }: TappedWall, way: Point): Strip {
+  const middle = between(from.at, to.at, 0.5);
+  const length = distance(from.at, to.at);
+  const reach = Math.max(from.reach, to.reach);
+  const spacing = clamp(length / ENOUGH_SCANS, CLOSEST_SCANS * grain, WIDEST_SCANS * grain);
   const scans = 2 * Math.ceil((length + reach) / 2 / spacing) + 1;
-  const outwards = leftOf(way);
-  const inwards = { x: -outwards.x, y: -outwards.y };
-  const outermost = reach + SURROUNDINGS * grain;
-  const count = Math.ceil(outermost + reach + WALL_DEPTH * grain) + 2;
-  const onsets: Onset[] = [];
+  const inwards: Point = { x: -way.y, y: way.x };
+  const sight = reach + WALL_DEPTH * grain;
+  const outside = moved(middle, inwards, -sight);
+  const spots: Spot[] = [];
   for (let scan = 0; scan < scans; scan++) {
     const along = (scan - (scans - 1) / 2) * spacing;
-    const ink = inkAlong(moved(moved(middle, way, along), outwards, outermost), inwards, count);
-    onsetsIn(ink, grain, (depth, weight) => {
-      const out = outermost - depth;
-      if (Math.abs(out) <= reach) onsets.push({ scan, along, out, weight });
-    });
+    const ink = scanInk(pixels, paper, moved(outside, way, along), inwards, 2 * sight);
+    for (const { depth, weight } of onsetsOn(ink, paper.noise, grain)) {
+      const out = sight - depth;
+      if (weight >= LEAST_WEIGHT && Math.abs(out) <= reach) spots.push({ scan, along, out, weight });
+    }
   }
-  return { middle, way, length, reach, scans, spacing, onsets };
+  return { middle, way, length, reach, scans, spacing, spots };
 }

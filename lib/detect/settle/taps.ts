@@ -8,15 +8,21 @@ export type TappedCorner = { at: Point; zoom: number | null };
 export type Tap = { at: Point; reach: number; spread: number; fixed: boolean };
 
 /** In screen points. */
-const THUMB_REACH = 16;
+const THUMB_REACH = 20;
 const THUMB_SPREAD = 4;
-/** A dwelling is about this many grains across. Sizes in the drawing are in grains, since zooming does not alter them. */
+
+/** A dwelling is about this many grains across, so a grain is a screen point when the floor fills a phone. */
 const GRAINS_ACROSS = 380;
-/** In grains: how far beyond a face other lines still bear on it. */
-export const SURROUNDINGS = 10;
+/** In grains: the thickest that a wall is usually drawn. */
+export const WALL_DEPTH = 9;
 /** In grains. However far out the view was, a wall further off than this is another wall. */
 const LONGEST_REACH = 50;
 
+export function areAllFixed(corners: TappedCorner[]): boolean {
+  return corners.every(({ zoom }) => zoom === null);
+}
+
+/** The pixels in a grain: the unit for sizes in the drawing, which neither the zoom nor the resolution alters. */
 export function grainOf(corners: TappedCorner[]): number {
   const { width, height } = boundingBox(corners.map(({ at }) => at));
   return Math.hypot(width, height) / Math.SQRT2 / GRAINS_ACROSS;
@@ -32,7 +38,7 @@ export function tapsOf(corners: TappedCorner[]): Tap[] {
   });
 }
 
-/** How far from the tapped boundary pixels are looked at. */
+/** How far from the tapped boundary the drawing bears on the fit. */
 export function sightOf(corners: TappedCorner[]): number {
-  return Math.max(...tapsOf(corners).map(({ reach }) => reach)) + SURROUNDINGS * grainOf(corners);
+  return Math.max(...tapsOf(corners).map(({ reach }) => reach)) + WALL_DEPTH * grainOf(corners);
 }

@@ -1,33 +1,36 @@
-import { between, type Point } from '@/lib/geometry/point';
+import { between, distance, type Point } from '@/lib/geometry/point';
 import { edgesOf, polygonFault, type Polygon } from '@/lib/geometry/polygon';
-import { segmentsMeet } from '@/lib/geometry/segment';
+import { segmentsMeet, type Segment } from '@/lib/geometry/segment';
 
-/** The shares of its move that a corner keeps, each time that one of its walls is found to cross another. */
-const RETREAT = [1, 0.8, 0.5, 0];
+/** The share of its move that a corner keeps, each time that one of its walls is found at fault. */
+const RETREAT = [0.8, 0.5, 0];
+/** In pixels: a shorter wall is two corners on one spot. */
+const SHORTEST_WALL = 1;
 
-function crossingCorners(ring: Polygon): Set<number> {
-  const edges = edgesOf(ring);
-  const corners = new Set<number>();
-  edges.forEach((edge, i) => {
-    for (let other = i + 2; other < edges.length - (i === 0 ? 1 : 0); other++) {
-      if (segmentsMeet(edge, edges[other]))
-        [i, i + 1, other, (other + 1) % edges.length].forEach((c) => corners.add(c));
-    }
+function crossesAnother(walls: Segment[], index: number): boolean {
+  const last = walls.length - 1;
+  return walls.some((other, i) => {
+    const apart = Math.abs(i - index);
+    return apart > 1 && apart < last && segmentsMeet(walls[index], other);
   });
-  return corners;
 }
 
-/** The settled corners, with those whose walls cross drawn back towards their taps; null when that does not help. */
+/** The settled corners, with those whose walls cross or vanish drawn back towards their taps; null if that fails. */
 export function untangled(tapped: Polygon, settled: Point[]): Point[] | null {
   const ring = [...settled];
   const retreats = ring.map(() => 0);
-  while (polygonFault(ring)) {
-    const movable = [...crossingCorners(ring)].filter((i) => ring[i] !== tapped[i]);
-    if (!movable.length) return null;
+  let simple = !polygonFault(ring);
+  for (;;) {
+    const walls = edgesOf(ring);
+    const atFault = walls.map(([a, b], i) => distance(a, b) < SHORTEST_WALL || (!simple && crossesAnother(walls, i)));
+    const movable = [...ring.keys()].filter(
+      (i) => ring[i] !== tapped[i] && (atFault[i] || atFault[(i || ring.length) - 1]),
+    );
+    if (!movable.length) return simple ? ring : null;
     for (const i of movable) {
-      const kept = RETREAT[++retreats[i]];
+      const kept = RETREAT[retreats[i]++];
       ring[i] = kept ? between(tapped[i], settled[i], kept) : tapped[i];
     }
+    simple = !polygonFault(ring);
   }
-  return ring;
 }
