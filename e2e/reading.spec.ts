@@ -6,7 +6,7 @@ import { STORED_PROJECT } from '@/testing/stored-project';
 import { ring } from '@/testing/sample-plans';
 
 import { about, boxOnPlan, expectStored, planLabel, shape } from './support/drawn';
-import { button, openTab, planArea, tapPlan, toggle } from './support/editor';
+import { addDoor, button, openAnalysis, openTab, planArea, readyPlan, tapPlan, toggle } from './support/editor';
 import { drawPlan, rectangle, SQUARE_FLAT } from './support/fixtures';
 import {
   choose,
@@ -66,6 +66,13 @@ async function spanOf(page: Page, name: string) {
   const area = await planArea(page).boundingBox();
   return Math.max(drawn.width / area.width, drawn.height / area.height);
 }
+
+test('acceptance 7: a door in the middle of the top edge is in N, on side N, in pada 4 or 5', async ({ page }) => {
+  await readyPlan(page);
+  await addDoor(page, { x: 540, y: 150 }, { x: 660, y: 150 });
+  await openAnalysis(page);
+  await expect(button(page, /^Door 1\./)).toContainText(/N(4 Bhallata|5 Soma)North \(N\) zone · side N, pada [45]/);
+});
 
 test('reading: the floor spans 70% of the plan area, whatever its shape and north', async ({ page }) => {
   const outlines = [

@@ -1,3 +1,4 @@
+import type { Box } from './box';
 import { between, distance, turn, type Point, type Space } from './point';
 import { clamp, TOLERANCE } from './scalar';
 
@@ -5,6 +6,12 @@ export type Segment<S extends Space = 'plan'> = readonly [Point<S>, Point<S>];
 
 export function segmentsAlong<S extends Space>(path: readonly Point<S>[]): Segment<S>[] {
   return path.slice(1).map((point, i) => [path[i], point]);
+}
+
+export function boundsOf<S extends Space>(segment: Segment<S>): Box<S> {
+  const a = segment[0];
+  const b = segment[1];
+  return { x: Math.min(a.x, b.x), y: Math.min(a.y, b.y), width: Math.abs(b.x - a.x), height: Math.abs(b.y - a.y) };
 }
 
 /** Where `point` falls along the segment's line: 0 at its start, 1 at its end, beyond them outside. */

@@ -4,7 +4,8 @@ import type { Shape } from '@/types/scene';
 
 import { onScreen, type GridCanvas } from './canvas';
 import { gridCaptions } from './captions';
-import { keepClear, place, placeWithLeader, type Suits } from './label-layout';
+import { keepClear, place, type Suits } from './label-layout';
+import { placeWithLeader } from './leaders';
 import { crossPath, fillsPath, type Area } from './paths';
 import { holds, liesOver, regionOf, spotsIn, type Region } from './regions';
 import { COLOUR, MARK_RADIUS, shapesOf } from './styles';

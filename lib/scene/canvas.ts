@@ -1,4 +1,5 @@
 import { growBox } from '@/lib/geometry/box';
+import { bucketsOver } from '@/lib/geometry/buckets';
 import { toScreen, type Camera } from '@/lib/geometry/camera';
 import type { ScreenPoint } from '@/lib/geometry/point';
 import { edgesOf, type Polygon } from '@/lib/geometry/polygon';
@@ -8,7 +9,7 @@ import type { PadaCode } from '@/lib/vastu/names';
 import { perimeterOf, type Perimeter } from '@/lib/vastu/perimeter';
 import type { Layers } from '@/types/project';
 
-import { emptyLayout, type LabelLayout } from './label-layout';
+import { addLines, emptyLayout, type LabelLayout, type Lines } from './label-layout';
 import type { Area } from './paths';
 import type { SceneInput } from './scene-input';
 
@@ -18,13 +19,15 @@ export type Canvas = SceneInput & {
   layout: LabelLayout;
   outline: Polygon<'screen'>;
   edges: Segment<'screen'>[];
+  /** The same edges, for labels to keep off. */
+  walls: Lines;
 };
 
 /** A stretch on screen, clockwise. */
 export type Run = { pada: PadaCode; path: ScreenPoint[] };
 
 /** The line that the grid is drawn out to and labelled along. */
-export type Rim = { outline: Polygon<'screen'>; edges: Segment<'screen'>[]; runs: Run[] };
+type Rim = Pick<Canvas, 'outline' | 'edges' | 'walls'> & { runs: Run[] };
 
 export type GridCanvas = Canvas & {
   grid: Grid;
@@ -44,16 +47,16 @@ export function onScreen(camera: Camera, points: Polygon): ScreenPoint[] {
   return points.map((point) => toScreen(camera, point));
 }
 
+function linesOf(outline: Polygon<'screen'>, closed: boolean, { screen }: LabelLayout): Omit<Rim, 'runs'> {
+  const edges = closed ? edgesOf(outline) : segmentsAlong(outline);
+  return { outline, edges, walls: addLines(bucketsOver(screen), edges) };
+}
+
 export function canvasOf(input: SceneInput): Canvas {
   const { plan, closed, camera, viewport, overdraw = 0, reserved = [] } = input;
-  const outline = onScreen(camera, plan.points);
-  return {
-    ...input,
-    area: growBox<'screen'>({ x: 0, y: 0, ...viewport }, overdraw + BLEED),
-    layout: emptyLayout(viewport, reserved),
-    outline,
-    edges: closed ? edgesOf(outline) : segmentsAlong(outline),
-  };
+  const layout = emptyLayout(viewport, reserved);
+  const area = growBox<'screen'>({ x: 0, y: 0, ...viewport }, overdraw + BLEED);
+  return { ...input, area, layout, ...linesOf(onScreen(camera, plan.points), closed, layout) };
 }
 
 /** Directions and padas share the room round the wall. With the one that was asked for off, the other takes it. */
@@ -67,15 +70,17 @@ function forwardLayers({ layers, presentation }: Canvas): Layers {
 }
 
 export function gridCanvasOf(canvas: Canvas, grid: Grid): GridCanvas {
-  const { plan, camera, outline, edges, presentation } = canvas;
+  const { plan, camera, outline, edges, walls, layout, presentation } = canvas;
   const runsOf = ({ stretches }: Perimeter): Run[] =>
     stretches.map(({ pada, path }) => ({ pada, path: onScreen(camera, path) }));
   const perimeter = presentation?.perimeter ?? perimeterOf(plan.points, plan.doors, grid);
   const runs = runsOf(perimeter);
-  const rectangle = onScreen(camera, grid.rectangle);
   const rim = presentation?.wholeRectangle
-    ? { outline: rectangle, edges: edgesOf(rectangle), runs: runsOf(perimeterOf(grid.rectangle, [], grid)) }
-    : { outline, edges, runs };
+    ? {
+        ...linesOf(onScreen(camera, grid.rectangle), true, layout),
+        runs: runsOf(perimeterOf(grid.rectangle, [], grid)),
+      }
+    : { outline, edges, walls, runs };
   return {
     ...canvas,
     grid,

@@ -40,7 +40,7 @@ function placeOutside(
   tag: Tag,
 ): boolean {
   const gap = forward.padas && !moving ? GAP_PAST_CODES : WALL_GAP;
-  const isOffWalls = clearOf(rim.edges, gap - 1);
+  const isOffWalls = clearOf(rim.walls, gap - 1);
   return NUDGES.some((nudge) => {
     const way = wayOf(grid, direction + nudge);
     const exit = rayWithin(rim.outline, centre, way).pop()?.[1] ?? moved(centre, way, HUB_RADIUS);
@@ -54,7 +54,7 @@ function placeInside({ grid, centre, rim, layout }: GridCanvas, direction: numbe
   const reach = exit ? Math.hypot(exit.x - centre.x, exit.y - centre.y) : HUB_RADIUS;
   const edge = (half: number): ScreenPoint => moved(centre, wayOf(grid, direction + half), reach);
   const spots = wedgeSpots(centre, edge(-0.5), edge(0.5), centresIn(layout.screen, tag.caption));
-  const isOffWalls = clearOf(rim.edges, WALL_GAP - 1);
+  const isOffWalls = clearOf(rim.walls, WALL_GAP - 1);
   place(layout, tag, spots, (box) => isOffWalls(box) && containsPoint(rim.outline, centreOf(box)));
 }
 

@@ -1,25 +1,28 @@
-import { pointAtAngle, type ImageAngle } from '@/lib/geometry/angle';
-import { boxAround, boxContains, centreOf, growBox, reachOf, type Size } from '@/lib/geometry/box';
+import { boxAround, boxContains, boxesMeet, centreOf, growBox, reachOf, type Size } from '@/lib/geometry/box';
+import { bucketsOver, type Buckets } from '@/lib/geometry/buckets';
 import { meetsBox } from '@/lib/geometry/clip';
 import { distance, moved, type ScreenPoint } from '@/lib/geometry/point';
 import { TOLERANCE } from '@/lib/geometry/scalar';
-import { segmentsMeet, type Segment } from '@/lib/geometry/segment';
+import { boundsOf, type Segment } from '@/lib/geometry/segment';
 import type { Caption } from '@/lib/text/caption';
-import type { Label, Shape } from '@/types/scene';
+import type { Label } from '@/types/scene';
 
-import { linesPath, type Area } from './paths';
-import { LEADER } from './styles';
+import type { Area } from './paths';
 
 /** A label that has no place yet. */
 export type Tag = Pick<Label, 'key' | 'colour' | 'background'> & { caption: Caption };
 
+export type Lines = Buckets<Segment<'screen'>>;
+
 /** Labels are placed first come, first served: each takes a box that is on screen and that nothing else has. */
 export type LabelLayout = {
   screen: Area;
-  taken: Area[];
-  /** No label lies on these. */
-  lines: Segment<'screen'>[];
   labels: Label[];
+  /** Labels' boxes, and the buttons over the plan. */
+  covered: Buckets<Area>;
+  /** No label lies on these marks and lines, though a leader may. */
+  marks: Buckets<Area>;
+  lines: Lines;
   /** From a thing to its label, where that could not stand by it. */
   leaders: { line: Segment<'screen'>; colour: string }[];
 };
@@ -28,47 +31,50 @@ export type LabelLayout = {
 export type Suits = (box: Area) => boolean;
 
 const SCREEN_MARGIN = 1;
-const LEADER_LENGTHS = [8, 14, 21, 30, 42, 56];
-/** In degrees from the way that a leader would rather go. */
-const TURNS = [0, 45, -45, 90, -90, 135, -135, 180];
-const TURNS_FROM_A_WALL = [0, 20, -20, 40, -40, 60, -60, 180, 155, -155, 130, -130];
+
+export function addLines(lines: Lines, segments: readonly Segment<'screen'>[]): Lines {
+  for (const segment of segments) lines.add(segment, boundsOf(segment));
+  return lines;
+}
 
 export function emptyLayout(viewport: Size, reserved: readonly Area[]): LabelLayout {
   const screen = growBox<'screen'>({ x: 0, y: 0, ...viewport }, -SCREEN_MARGIN);
-  return { screen, taken: [...reserved], lines: [], labels: [], leaders: [] };
+  const covered = bucketsOver<Area>(screen);
+  for (const box of reserved) covered.add(box, box);
+  return { screen, labels: [], covered, marks: bucketsOver(screen), lines: bucketsOver(screen), leaders: [] };
 }
 
-export function isFree({ screen, taken, lines }: LabelLayout, box: Area): boolean {
-  const { x: left, y: top } = box;
-  const right = left + box.width;
-  const bottom = top + box.height;
-  // A centre that was clipped to the screen's edge may have rounded past it.
+function isOnScreen(screen: Area, { x, y, width, height }: Area): boolean {
   const overhang = Math.max(
-    screen.x - left,
-    screen.y - top,
-    right - screen.x - screen.width,
-    bottom - screen.y - screen.height,
+    screen.x - x,
+    screen.y - y,
+    x + width - screen.x - screen.width,
+    y + height - screen.y - screen.height,
   );
-  if (!(overhang <= SCREEN_MARGIN / 2)) return false;
-  // Spelt out, because this loop is where a scene with many labels spends its time.
-  for (let i = taken.length - 1; i >= 0; i--) {
-    const other = taken[i];
-    if (other.x < right && other.y < bottom && left < other.x + other.width && top < other.y + other.height)
-      return false;
-  }
-  return !lines.some((line) => meetsBox(line, box));
+  // A centre that was clipped to the screen's edge may have rounded past it.
+  return overhang <= SCREEN_MARGIN / 2;
 }
 
-export function keepClear(layout: LabelLayout, centre: ScreenPoint, radius: number): void {
-  if (boxContains(layout.screen, centre))
-    layout.taken.push(boxAround(centre, { width: 2 * radius, height: 2 * radius }));
+/** The mark at `own`, if any, is no obstacle. */
+export function isFree({ screen, covered, marks, lines }: LabelLayout, box: Area, own?: ScreenPoint): boolean {
+  return (
+    isOnScreen(screen, box) &&
+    !covered.someNear(box, (other) => boxesMeet(box, other)) &&
+    !marks.someNear(box, (mark) => boxesMeet(box, mark) && !(own && distance(centreOf(mark), own) < TOLERANCE)) &&
+    !lines.someNear(box, (line) => meetsBox(line, box))
+  );
+}
+
+export function keepClear({ screen, marks }: LabelLayout, centre: ScreenPoint, radius: number): void {
+  const box = boxAround(centre, { width: 2 * radius, height: 2 * radius });
+  if (boxContains(screen, centre)) marks.add(box, box);
 }
 
 /** Suits a box that comes no nearer than `gap` to any of the lines. */
-export function clearOf(lines: readonly Segment<'screen'>[], gap: number): Suits {
+export function clearOf(lines: Lines, gap: number): Suits {
   return (box) => {
     const grown = growBox(box, gap);
-    return !lines.some((line) => meetsBox(line, grown));
+    return !lines.someNear(grown, (line) => meetsBox(line, grown));
   };
 }
 
@@ -77,68 +83,27 @@ export function beside(point: ScreenPoint, way: ScreenPoint, gap: number, size: 
   return moved(point, way, gap + reachOf(size, way));
 }
 
-/** Puts the label at the first of `centres` that is free and suits, and returns that; with none, it is left out. */
-export function place(
-  layout: LabelLayout,
-  { caption, ...tag }: Tag,
-  centres: readonly ScreenPoint[],
-  suits?: Suits,
-): ScreenPoint | undefined {
+export function put(layout: LabelLayout, { key, colour, background, caption }: Tag, box: Area): void {
+  const { lines, fontSize, bold } = caption;
+  layout.covered.add(box, box);
+  layout.labels.push({ key, lines, box, fontSize, bold, colour, background });
+}
+
+/** Puts the label at the first of `centres` that is free and suits. With none, it is left out. */
+export function place(layout: LabelLayout, tag: Tag, centres: readonly ScreenPoint[], suits?: Suits): boolean {
   for (const centre of centres) {
-    const box = boxAround(centre, caption);
+    const box = boxAround(centre, tag.caption);
     if (!isFree(layout, box) || (suits && !suits(box))) continue;
-    layout.taken.push(box);
-    layout.labels.push({ ...tag, lines: caption.lines, fontSize: caption.fontSize, bold: caption.bold, box });
-    return centre;
-  }
-  return undefined;
-}
-
-/** Puts the label on a mark that was kept clear, if nothing else is in the way. */
-export function placeOnMark(layout: LabelLayout, tag: Tag, mark: ScreenPoint): boolean {
-  const own = layout.taken.findIndex((box) => distance(centreOf(box), mark) < TOLERANCE);
-  const taken = layout.taken.filter((_, i) => i !== own);
-  if (!place({ ...layout, taken }, tag, [mark])) return false;
-  layout.taken = taken;
-  return true;
-}
-
-type Leading = {
-  colour: string;
-  /** The way that the leader would rather go. */
-  towards?: ImageAngle;
-  /** It starts on one of these, and neither runs along that nor crosses another. */
-  walls?: readonly Segment<'screen'>[];
-  longest?: number;
-  suits?: Suits;
-};
-
-/** Puts the label as near to `target` as it can, with a leader that passes under no other label. */
-export function placeWithLeader(layout: LabelLayout, tag: Tag, target: ScreenPoint, leading: Leading): boolean {
-  const { colour, towards = 0, walls, longest = Infinity, suits } = leading;
-  const turns = walls ? TURNS_FROM_A_WALL : TURNS;
-  const ways = turns.map((turn) => pointAtAngle<'screen'>({ x: 0, y: 0 }, towards + turn, 1));
-  for (const length of LEADER_LENGTHS.filter((each) => each <= longest)) {
-    for (const way of ways) {
-      const end = beside(target, way, length, tag.caption);
-      const isClear = (): boolean => {
-        const line = [moved(target, way, 1), end] as const;
-        return (
-          !layout.labels.some(({ box }) => meetsBox(line, box)) && !walls?.some((wall) => segmentsMeet(wall, line))
-        );
-      };
-      if (!place(layout, tag, [end], (box) => (suits?.(box) ?? true) && isClear())) continue;
-      layout.lines.push([target, end]);
-      layout.leaders.push({ line: [target, end], colour });
-      return true;
-    }
+    put(layout, tag, box);
+    return true;
   }
   return false;
 }
 
-export function leaderShapes({ leaders }: LabelLayout, area: Area): Shape[] {
-  return [...new Set(leaders.map(({ colour }) => colour))].map((stroke) => {
-    const lines = leaders.filter(({ colour }) => colour === stroke).map(({ line }) => line);
-    return { key: `leader${stroke}`, d: linesPath(lines, area), ...LEADER, stroke };
-  });
+/** Puts the label on a mark that was kept clear, if nothing else is in the way. */
+export function placeOnMark(layout: LabelLayout, tag: Tag, mark: ScreenPoint): boolean {
+  const box = boxAround(mark, tag.caption);
+  const isPlaced = isFree(layout, box, mark);
+  if (isPlaced) put(layout, tag, box);
+  return isPlaced;
 }

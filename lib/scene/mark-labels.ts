@@ -1,5 +1,5 @@
 import { imageAngle } from '@/lib/geometry/angle';
-import { boxContains, boxesMeet, centreOf } from '@/lib/geometry/box';
+import { boxContains, boxesMeet, growBox } from '@/lib/geometry/box';
 import { toScreen } from '@/lib/geometry/camera';
 import { between, type ScreenPoint } from '@/lib/geometry/point';
 import { containsPoint, signedArea } from '@/lib/geometry/polygon';
@@ -9,7 +9,8 @@ import { shortened, wrapText } from '@/lib/text/wrap';
 import type { Detail, Exclusion } from '@/types/project';
 
 import { onScreen, type Canvas } from './canvas';
-import { beside, clearOf, keepClear, place, placeOnMark, placeWithLeader, type Suits, type Tag } from './label-layout';
+import { beside, clearOf, keepClear, place, placeOnMark, type Suits, type Tag } from './label-layout';
+import { placeWithLeader } from './leaders';
 import { doorsOnScreen, pinsOnScreen } from './mark-shapes';
 import { holds, liesOver, middleOf, regionOf, spotsIn, type Region } from './regions';
 import { COLOUR } from './styles';
@@ -23,6 +24,8 @@ const NARROWEST_CUT = 64;
 /** A name that hid more of its room than this would hide the zones there. */
 const MOST_COVERED = 0.42;
 const DOOR_RADIUS = 5;
+/** On a longer leader, a door's name would lie among the rooms' own. */
+const DOOR_LEADER = 42;
 /** Room for a pin's number to stand in its place. */
 const PIN_ROOM = 8;
 const ROUND_A_PIN: ScreenPoint[] = [
@@ -96,7 +99,8 @@ function placeInRegion(canvas: Canvas, region: MarkedRegion, smaller: Region[]):
     ({ width, height }) => width * height <= MOST_COVERED * region.size,
   );
   const tags = [...names.map(named), ...(numbered ? [numbered] : [])];
-  return tags.some((tag) => place(canvas.layout, tag, spots, suits));
+  const { width, height } = growBox(region.bounds, CAPTION_PADDING);
+  return tags.some((tag) => tag.caption.width <= width && tag.caption.height <= height && place(canvas.layout, tag, spots, suits));
 }
 
 /** By the pin, and in no room but the pin's own; or else its number in place of the pin, or a label on a leader. */
@@ -115,23 +119,18 @@ function placePinLabel(canvas: Canvas, pin: Detail, regions: Region[]): void {
 
 /** Inside the wall if it can be, since the pada's code goes outside, and always on a leader. */
 function placeDoorLabels(canvas: Canvas): void {
-  const { layout, outline, edges, words } = canvas;
+  const { layout, outline, walls, words } = canvas;
   const inwards = signedArea(outline) < 0 ? -90 : 90;
-  const isOffWalls = clearOf(edges, DOOR_RADIUS - 1);
-  const isInside: Suits = (box) => containsPoint(outline, centreOf(box)) && isOffWalls(box);
+  const suits = clearOf(walls, DOOR_RADIUS - 1);
   for (const { door, segment } of doorsOnScreen(canvas)) {
     const middle = between(...segment, 0.5);
     if (!boxContains(layout.screen, middle)) continue;
     const caption = oneLine(nameOf(door, words));
     const tag = { key: `door-${door.id}`, caption, colour: COLOUR.paper, background: COLOUR.door };
-    const reach = (suits?: Suits): boolean =>
-      placeWithLeader(layout, tag, middle, {
-        towards: imageAngle(...segment) + inwards,
-        colour: COLOUR.door,
-        walls: edges,
-        suits,
-      });
-    if (!reach(isInside)) reach();
+    const along = imageAngle(...segment);
+    [along + inwards, along - inwards].some((towards) =>
+      placeWithLeader(layout, tag, middle, { towards, colour: COLOUR.door, walls, longest: DOOR_LEADER, suits }),
+    );
   }
 }
 

@@ -45,7 +45,7 @@ export function compassShapes({ grid, rim, layout, area }: GridCanvas): Shape[] 
   const isOffFloor =
     (gap: number) =>
     (box: Area): boolean =>
-      clearOf(rim.edges, gap)(box) && !containsPoint(rim.outline, centreOf(box));
+      clearOf(rim.walls, gap)(box) && !containsPoint(rim.outline, centreOf(box));
   const box = free.find(isOffFloor(COMPASS_RADIUS)) ?? free.find(isOffFloor(0)) ?? free[0];
   if (!box) return [];
   const middle = centreOf(box);

@@ -6,7 +6,8 @@ import { PADA_CODES, type PadaCode } from '@/lib/vastu/names';
 
 import { onScreen, type GridCanvas } from './canvas';
 import { gridCaptions } from './captions';
-import { beside, clearOf, place, placeWithLeader, type Suits, type Tag } from './label-layout';
+import { beside, clearOf, place, type Suits, type Tag } from './label-layout';
+import { placeWithLeader } from './leaders';
 import { COLOUR } from './styles';
 import { seenPath, type SeenPath } from './wall-spots';
 import { wedgeSpots } from './wedge-spots';
@@ -14,6 +15,8 @@ import { wedgeSpots } from './wedge-spots';
 /** From the middle of the wall's line. */
 const WALL_GAP = 5.5;
 const ALONG = [0.5, 0.35, 0.65, 0.2, 0.8];
+/** A ragged wall gives a pada many short stretches, all as crowded as these. */
+const STRETCHES_TRIED = 3;
 /** From this length of wall to a pada, there is room for the devatas' names. */
 const NAMES_FROM = 90;
 /** A longer leader would clutter the rooms. */
@@ -43,7 +46,7 @@ function wanted(canvas: GridCanvas, code: PadaCode, named: boolean, fill?: strin
 
 /** Touching its own stretch and no other wall. */
 function placeByWall({ rim, layout }: GridCanvas, tag: Tag, seen: SeenPath, side: WallSide): boolean {
-  const isOffWalls = clearOf(rim.edges, WALL_GAP - 2);
+  const isOffWalls = clearOf(rim.walls, WALL_GAP - 2);
   return ALONG.some((fraction) => {
     const { at, outwards } = seen.spotAt(fraction);
     const way = side === 'inside' ? reversed(outwards) : outwards;
@@ -52,7 +55,7 @@ function placeByWall({ rim, layout }: GridCanvas, tag: Tag, seen: SeenPath, side
 }
 
 function placeAtWall(canvas: GridCanvas, { tags, seen }: Wanted, side: WallSide): boolean {
-  return tags.some((tag) => seen.some((stretch) => placeByWall(canvas, tag, stretch, side)));
+  return tags.some((tag) => seen.slice(0, STRETCHES_TRIED).some((stretch) => placeByWall(canvas, tag, stretch, side)));
 }
 
 function placeOnLeader(
@@ -61,11 +64,17 @@ function placeOnLeader(
   side: WallSide,
   longest?: number,
 ): boolean {
-  const isOffWalls = clearOf(rim.edges, WALL_GAP - 2);
+  const isOffWalls = clearOf(rim.walls, WALL_GAP - 2);
   const suits: Suits = (box) => containsPoint(rim.outline, centreOf(box)) === (side === 'inside') && isOffWalls(box);
-  return seen.some((stretch) => {
+  return seen.slice(0, STRETCHES_TRIED).some((stretch) => {
     const { at, outwardAngle } = stretch.spotAt(0.5);
-    const leading = { towards: outwardAngle, colour: leader, walls: rim.edges, longest, suits };
+    const leading = {
+      towards: outwardAngle + (side === 'inside' ? 180 : 0),
+      colour: leader,
+      walls: rim.walls,
+      longest,
+      suits,
+    };
     return placeWithLeader(layout, tags[tags.length - 1], at, leading);
   });
 }
@@ -76,7 +85,7 @@ function placeInWedge({ grid, camera, centre, rim, layout }: GridCanvas, { code,
   const [start, end] = onScreen(camera, [grid.marks[pada], grid.marks[(pada + 1) % PADA_CODES.length]]);
   const tag = tags[tags.length - 1];
   const spots = wedgeSpots(centre, start, end, centresIn(layout.screen, tag.caption));
-  return !!place(layout, tag, spots, (box) => containsPoint(rim.outline, centreOf(box)));
+  return place(layout, tag, spots, (box) => containsPoint(rim.outline, centreOf(box)));
 }
 
 /** Each way is tried for all the padas before the next is for any. Gives those that are left. */

@@ -7,7 +7,7 @@ import type { Wall } from '@/lib/vastu/walls';
 import type { Shape } from '@/types/scene';
 
 import { onScreen, type GridCanvas } from './canvas';
-import { keepClear } from './label-layout';
+import { addLines, keepClear } from './label-layout';
 import { discsPath, fillsPath, linesPath } from './paths';
 import type { SetOut } from './scene-input';
 import { MARK_RADIUS, shapesOf } from './styles';
@@ -58,7 +58,7 @@ export function measureShapes(canvas: GridCanvas, setOut: SetOut[]): Shape[] {
   const places = moves.map(({ place }) => place);
   const arrows = moves.flatMap(({ arrow }) => arrow);
   for (const end of leftEnds) keepClear(layout, end, MARK_RADIUS.leftEnd);
-  layout.lines.push(...arrows, ...places.flatMap((place) => segmentsAlong(place)));
+  addLines(layout.lines, [...arrows, ...places.flatMap((place) => segmentsAlong(place))]);
   const move = linesPath(arrows, area);
   return shapesOf({
     leftEnd: discsPath(leftEnds, MARK_RADIUS.leftEnd, area),
