@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { RestoreScreen } from '@/components/backup/RestoreScreen';
 import { NamingScreen } from '@/components/import/NamingScreen';
 import { PagesScreen } from '@/components/import/PagesScreen';
 import { SourceScreen } from '@/components/import/SourceScreen';
@@ -17,6 +18,8 @@ export default function ImportRoute(): ReactElement {
       return <WorkingScreen step={current} onCancel={cancel} />;
     case 'pages':
       return <PagesScreen step={current} onChoose={choosePage} onCancel={cancel} />;
+    case 'backup':
+      return <RestoreScreen file={current.file} onAnotherFile={cancel} />;
     case 'naming':
       return (
         <NamingScreen

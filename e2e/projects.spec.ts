@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { button, planArea } from './support/editor';
-import { importPlan } from './support/import-plan';
+import { planFile } from './support/fixtures';
+import { createProject, importPlan, pickFile } from './support/import-plan';
 import { chooseAction, deleteProject, projectCard, projectCards } from './support/project-list';
 import {
   fillStorage,
@@ -59,8 +60,10 @@ test('workspace: a card shows its thumbnail, name, date and status, and opens th
   await expect(page).toHaveURL('/projects/plan1');
 });
 
-test('workspace: the list is searched in either script, and sorted by date or name', async ({ page }) => {
-  const names = ['Plan 2', 'शर्मा निवास', 'Plan 10', 'apartment'];
+test('workspace: the list is searched by everyday spellings, and keeps its order through a restart', async ({
+  page,
+}) => {
+  const names = ['Plan 2', 'पहली मंज़िल २', 'Plan 10', 'Café A-402'];
   await seedProjects(
     page,
     names.map((name, index) => ({ name, updatedAt: editedOn(index + 1) })),
@@ -69,18 +72,40 @@ test('workspace: the list is searched in either script, and sorted by date or na
 
   await button(page, 'Sort by: Last edited').click();
   await page.getByRole('radio', { name: 'Name' }).click();
-  await expectCards(page, ['apartment', 'Plan 2', 'Plan 10', 'शर्मा निवास']);
+  await expect.poll(() => storedValues(page)).toHaveProperty(['vastu:preferences']);
+  await page.reload();
+  await expectCards(page, ['Café A-402', 'Plan 2', 'Plan 10', 'पहली मंज़िल २']);
 
   const search = page.getByRole('searchbox', { name: 'Search by name' });
   await search.pressSequentially('  pLAN ');
   await expectCards(page, ['Plan 2', 'Plan 10']);
   await expect(page.getByText('2 of 4 shown')).toBeVisible();
-  await search.fill('निवास');
-  await expectCards(page, ['शर्मा निवास']);
+  await search.fill('मंजिल 2');
+  await expectCards(page, ['पहली मंज़िल २']);
+  await search.fill('cafe a402');
+  await expectCards(page, ['Café A-402']);
   await search.fill('temple');
   await expect(page.getByRole('heading', { name: 'No plan matches' })).toBeVisible();
   await button(page, 'Clear search').click();
   await expect(projectCards(page)).toHaveCount(4);
+});
+
+test('workspace: the search for a plan that is then deleted does not hide the next', async ({ page }) => {
+  await seedProjects(page, [{ name: 'Old flat' }]);
+  await page.getByRole('searchbox').fill('old');
+  await deleteProject(page, 'Old flat');
+  await button(page, 'Import').click();
+  await pickFile(page, await planFile());
+  await createProject(page, 'New flat');
+  await button(page, 'Back').click();
+  await expectCards(page, ['New flat']);
+});
+
+test('workspace: the duplicate of a long name keeps its ending', async ({ page }) => {
+  const name = `${'Sharma residence, '.repeat(4)}rev C.04`;
+  await seedProjects(page, [{ name }]);
+  await chooseAction(page, name, 'Duplicate');
+  await expect(projectCards(page).first()).toContainText(/^Sharma residence.*….*rev C\.04 copy/);
 });
 
 test('workspace: renaming takes 1 to 80 characters, and keeps the typed name when storage is full', async ({
@@ -89,7 +114,7 @@ test('workspace: renaming takes 1 to 80 characters, and keeps the typed name whe
   await seedProjects(page, [{ name: 'Villa' }]);
   await chooseAction(page, 'Villa', 'Rename');
   const field = page.getByRole('textbox', { name: 'Name', exact: true });
-  await field.fill('   ');
+  await field.fill(' \u200B\u3164');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a name');
   await field.fill('x'.repeat(90));
@@ -182,25 +207,34 @@ test('workspace: a delete can be cancelled, and works on full storage where a du
   expect(await storedFileSizes(page)).toEqual({});
 });
 
-test('workspace: unreadable records are reported above the list, and kept until the user says', async ({ page }) => {
-  await seedProjects(page, [{ name: 'Whole' }, {}, {}, {}]);
-  await storeValues(page, {
-    'vastu:project:plan1': '{"formatVersion":1,"proj',
-    'vastu:project:plan2': null,
-    'vastu:project:plan3': '{"formatVersion":3}',
-  });
+test('workspace: damaged records are shown by what is left, lost ones come back as drafts, and none goes unasked', async ({
+  page,
+}) => {
+  await seedProjects(page, [
+    { name: 'Whole' },
+    { name: 'Villa', doors: [{ id: 'a', edgeIndex: 9, t0: 0, t1: 1, label: '' }] },
+    {},
+    {},
+  ]);
+  await storeValues(page, { 'vastu:project:plan2': null, 'vastu:project:plan3': '{"formatVersion":3}' });
   const before = { files: await storedFileSizes(page), values: await storedValues(page) };
   await page.reload();
 
   await expectCards(page, ['Whole']);
-  await expect(page.getByText('2 plans are damaged')).toBeVisible();
+  await expect(page.getByText('1 plan is damaged')).toBeVisible();
   await expect(page.getByText('1 plan was saved by a newer version')).toBeVisible();
+  await expect(page.locator('img')).toHaveCount(3);
   expect({ files: await storedFileSizes(page), values: await storedValues(page) }).toEqual(before);
 
-  await button(page, 'Delete the damaged plans').click();
+  await button(page, 'Delete the damaged plan “Villa”').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('2 plans are damaged')).toBeHidden();
-  const keptPaths = Object.keys(before.files).filter((path) => /plan[03]/.test(path));
+  await expect(page.getByText('1 plan is damaged')).toBeHidden();
+  await button(page, 'Bring back as a draft').click();
+  await expect(projectCard(page, 'Recovered plan 1')).toContainText('Draft');
+  expect(await storedProjects(page)).toContainEqual(
+    expect.objectContaining({ id: 'plan2', planWidthPx: 170, planHeightPx: 240 }),
+  );
+  const keptPaths = Object.keys(before.files).filter((path) => !path.includes('plan1'));
   expect(Object.keys(await storedFileSizes(page))).toEqual(keptPaths);
 });
 

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { importPlan } from './support/import-plan';
-import { fillStorage, storedProjects } from './support/stored-data';
+import { fillStorage, storedProjects, storedValues } from './support/stored-data';
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const title = (page: Page) => page.getByRole('heading', { name: 'Settings' });
@@ -15,10 +15,12 @@ test.beforeEach(async ({ page }) => {
   await expect(title(page)).toBeVisible();
 });
 
-test('workspace: Settings gives the angle convention, the lack of backup and the disclaimer', async ({ page }) => {
+test('workspace: Settings gives the angle convention, that nothing is backed up unasked and the disclaimer', async ({
+  page,
+}) => {
   await expect(page.getByText('clockwise from the top of the page')).toBeVisible();
   await expect(page.getByText('Everything stays on this device')).toBeVisible();
-  await expect(page.getByText('There is no backup')).toBeVisible();
+  await expect(page.getByText('Nothing is backed up unless you do it')).toBeVisible();
   await expect(
     page.getByText(
       'supports Vastu analysis and documentation only. It does not replace professional architectural, engineering, legal or regulatory advice',
@@ -38,11 +40,15 @@ test('workspace: the theme follows the system until one is chosen', async ({ pag
 test('workspace: settings survive a restart, and a new project takes the default label language', async ({ page }) => {
   const choices = ['देवनागरी', 'Metres', 'Dark'];
   for (const name of choices) await radio(page, name).click();
+  const preparedBy = page.getByRole('textbox', { name: 'Prepared by' });
+  await preparedBy.fill('आर. शर्मा\nStudio Disha\nPune\n98200\n00000');
+  await expect.poll(async () => (await storedValues(page))['vastu:preferences']).toContain('Pune');
   await page.reload();
+  await expect(preparedBy).toHaveValue('आर. शर्मा\nStudio Disha\nPune\n98200 00000');
   for (const name of choices) await expect(radio(page, name)).toBeChecked();
   await expect(title(page)).toHaveCSS('color', DARK_TEXT);
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await importPlan(page);
   expect(await storedProjects(page)).toMatchObject([{ labelLang: 'hi' }]);
 });

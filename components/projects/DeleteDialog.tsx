@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { useDeleteProjects } from '@/lib/hooks/use-projects';
+import { useDeleteProject } from '@/lib/hooks/use-projects';
 
-type Props = { ids: string[]; title: string; message: string; onClose: () => void };
+type Props = { id: string; title: string; message: string; onClose: () => void };
 
-export function DeleteDialog({ ids, onClose, ...words }: Props): ReactElement {
+export function DeleteDialog({ id, onClose, ...words }: Props): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isError } = useDeleteProjects();
+  const { mutate, isError } = useDeleteProject();
   return (
     <Dialog
       {...words}
       destructive
       confirmLabel={t('common.delete')}
-      onConfirm={() => mutate(ids, { onSuccess: onClose })}
+      onConfirm={() => mutate(id, { onSuccess: onClose })}
       onCancel={onClose}
     >
       {isError && <Notice tone="danger" message={t('projects.delete.failed')} />}

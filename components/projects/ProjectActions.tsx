@@ -47,7 +47,7 @@ export function ProjectActions({ project, all, onClose }: Props): ReactElement {
       {renaming && <RenameDialog project={renaming} onClose={() => setRenaming(undefined)} />}
       {deleting && (
         <DeleteDialog
-          ids={[deleting.id]}
+          id={deleting.id}
           title={t('projects.delete.title')}
           message={t('projects.delete.message', { name: deleting.name })}
           onClose={() => setDeleting(undefined)}

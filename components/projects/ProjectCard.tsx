@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ProjectSummary } from '@/lib/storage/project-store';
 import { SPACE } from '@/lib/theme/measures';
+import { showsSomething } from '@/lib/utils/invisible-text';
 
 import { Thumbnail } from './Thumbnail';
 
@@ -19,7 +20,9 @@ const dates = new Intl.DateTimeFormat('en-IN', { day: 'numeric', month: 'short',
 
 export const ProjectCard = memo(function ProjectCard({ project, onActions }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, name, status } = project;
+  const { id, status } = project;
+  // The first release let a name be invisible.
+  const name = showsSomething(project.name) ? project.name : t('import.naming.untitled');
   const date = dates.format(new Date(project.updatedAt));
   return (
     <Card flush style={styles.card}>

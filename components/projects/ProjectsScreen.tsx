@@ -9,8 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useProjectList } from '@/lib/hooks/use-projects';
 import type { ProjectSummary } from '@/lib/storage/project-store';
+import { choosePreference, usePreferences } from '@/lib/stores/preferences';
 import { SPACE } from '@/lib/theme/measures';
-import { searchProjects, sortProjects, type ProjectOrder } from '@/lib/utils/arrange-projects';
+import { searchProjects, sortProjects } from '@/lib/utils/arrange-projects';
 
 import { LoadingCards } from './LoadingCards';
 import { ProjectActions } from './ProjectActions';
@@ -19,8 +20,6 @@ import { SearchCard } from './SearchCard';
 import { SortCard } from './SortCard';
 import { UnreadableNotices } from './UnreadableNotices';
 
-const startImport = (): void => router.navigate('/import');
-
 // A list measures its separators, but not a flex gap.
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
@@ -28,10 +27,18 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const { data, isError, refetch } = useProjectList();
   const [search, setSearch] = useState('');
-  const [order, setOrder] = useState<ProjectOrder>('date');
+  const order = usePreferences((preferences) => preferences.listOrder);
   const [actionsFor, setActionsFor] = useState<ProjectSummary>();
   const all = useMemo(() => sortProjects(data?.projects ?? [], order), [data, order]);
   const shown = useMemo(() => searchProjects(all, search), [all, search]);
+
+  // A search left standing would hide the plans that come next, and with no plan there is no field to clear it in.
+  if (search && !all.length) setSearch('');
+
+  function startImport(): void {
+    setSearch('');
+    router.navigate('/import');
+  }
 
   const count =
     shown.length === all.length
@@ -68,7 +75,7 @@ export function ProjectsScreen(): ReactElement {
     <View style={styles.header}>
       {data && <UnreadableNotices records={data.unreadable} />}
       {all.length > 0 && <SearchCard value={search} onChange={setSearch} />}
-      {all.length > 0 && <SortCard value={order} onChange={setOrder} />}
+      {all.length > 0 && <SortCard value={order} onChange={(listOrder) => choosePreference({ listOrder })} />}
     </View>
   );
 
@@ -80,16 +87,7 @@ export function ProjectsScreen(): ReactElement {
       actions={
         <>
           <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => router.navigate('/settings')} />
-          <IconButton
-            kind="primary"
-            icon="plus"
-            label={t('projects.new')}
-            onPress={() => {
-              // A search left standing would hide the plan that is about to be added.
-              setSearch('');
-              startImport();
-            }}
-          />
+          <IconButton kind="primary" icon="plus" label={t('projects.new')} onPress={startImport} />
         </>
       }
     >

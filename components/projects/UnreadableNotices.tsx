@@ -1,38 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { useRecoverProjects } from '@/lib/hooks/use-projects';
 import type { UnreadableRecord } from '@/lib/storage/project-store';
+import { showToast } from '@/lib/stores/toast';
 
-import { DeleteDialog } from './DeleteDialog';
+import { DamagedPlans } from './DamagedPlans';
+import { LostPlans } from './LostPlans';
 
-/** A damaged plan can be deleted from here. One from a newer release cannot: an update will open it. */
+/** A plan from a newer release cannot be deleted here: an update will open it. */
 export function UnreadableNotices({ records }: { records: UnreadableRecord[] }): ReactElement {
   const { t } = useTranslation();
-  const [removing, setRemoving] = useState<string[]>();
-  const damaged = records.filter(({ reason }) => reason !== 'too-new').map(({ id }) => id);
-  const tooNewCount = records.length - damaged.length;
+  const { mutate: recover, isPending, data: brokenIds } = useRecoverProjects();
+  const isLost = ({ id, planFileUri }: UnreadableRecord): boolean => !!planFileUri && !brokenIds?.includes(id);
+  const lost = records.filter(isLost);
+  const damaged = records.filter((record) => record.reason !== 'too-new' && !isLost(record));
+  const tooNewCount = records.length - lost.length - damaged.length;
+  const recoverLost = (): void =>
+    recover(lost, { onError: ({ fault }) => showToast({ tone: 'danger', message: t(`projects.fault.${fault}`) }) });
   return (
     <>
-      {damaged.length > 0 && (
-        <Notice tone="warning" message={t('projects.unreadable.damaged', { count: damaged.length })}>
-          <IconButton
-            icon="trash-can-outline"
-            label={t('projects.unreadable.remove', { count: damaged.length })}
-            onPress={() => setRemoving(damaged)}
-          />
-        </Notice>
-      )}
+      {lost.length > 0 && <LostPlans records={lost} isBusy={isPending} onRecover={recoverLost} />}
+      {damaged.length > 0 && <DamagedPlans records={damaged} />}
       {tooNewCount > 0 && <Notice tone="info" message={t('projects.unreadable.tooNew', { count: tooNewCount })} />}
-      {removing && (
-        <DeleteDialog
-          ids={removing}
-          title={t('projects.unreadable.removeTitle', { count: removing.length })}
-          message={t('projects.unreadable.removeMessage')}
-          onClose={() => setRemoving(undefined)}
-        />
-      )}
     </>
   );
 }

@@ -5,12 +5,12 @@ import { LanguageChoice } from '@/components/ui/LanguageChoice';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { wordsFor } from '@/lib/i18n';
-import { LENGTH_UNITS, THEMES, usePreferences } from '@/lib/stores/preferences';
+import { choosePreference, LENGTH_UNITS, THEMES, usePreferences } from '@/lib/stores/preferences';
 
+import { BackupTopics } from './BackupTopics';
+import { PreparedByField } from './PreparedByField';
 import { Topic } from './Topic';
 import { TopicGroup } from './TopicGroup';
-
-const change = usePreferences.setState;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,15 +26,16 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen back title={t('settings.title')}>
       <TopicGroup title={t('settings.preferences')}>
+        <PreparedByField />
         <Topic icon="translate" tone="primary" {...wordsOf('language')}>
-          <LanguageChoice value={labelLang} onChange={(chosen) => change({ labelLang: chosen })} />
+          <LanguageChoice value={labelLang} onChange={(chosen) => choosePreference({ labelLang: chosen })} />
         </Topic>
         <Topic icon="ruler" tone="primary" {...wordsOf('lengthUnit')}>
           <Segmented
             label={t('settings.lengthUnit.title')}
             options={LENGTH_UNITS.map((value) => ({ value, label: t(`settings.lengthUnit.${value}`) }))}
             value={lengthUnit}
-            onChange={(chosen) => change({ lengthUnit: chosen })}
+            onChange={(chosen) => choosePreference({ lengthUnit: chosen })}
           />
         </Topic>
         <Topic icon="theme-light-dark" tone="primary" {...wordsOf('theme')}>
@@ -42,10 +43,11 @@ export function SettingsScreen(): ReactElement {
             label={t('settings.theme.title')}
             options={THEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
             value={theme}
-            onChange={(chosen) => change({ theme: chosen })}
+            onChange={(chosen) => choosePreference({ theme: chosen })}
           />
         </Topic>
       </TopicGroup>
+      <BackupTopics />
       <TopicGroup title={t('settings.about')}>
         <Topic icon="compass-outline" tone="info" {...wordsOf('angles')} />
         <Topic icon="shield-lock-outline" tone="success" {...wordsOf('privacy')} />

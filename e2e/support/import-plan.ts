@@ -11,9 +11,10 @@ export async function openImport(page: Page) {
 }
 
 /** `file` may also be a path. */
-export async function pickFile(page: Page, file: PlanFile | string, source: 'Files' | 'Photos' = 'Files') {
+export async function pickFile(page: Page, file: PlanFile | string, source: 'Files' | 'Photos' | 'Restore' = 'Files') {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source, exact: true }).click();
+  // By the keyboard, which need not wait a second for the screen's entrance to end.
+  await page.getByRole('button', { name: source, exact: true }).press('Enter');
   await (await chooser).setFiles(file);
 }
 

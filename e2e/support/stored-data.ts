@@ -12,26 +12,16 @@ export async function seedProjects(page: Page, changes: Partial<Project>[]) {
     const record = JSON.parse(JSON.stringify(formatOne).replaceAll(formatOne.project.id, `plan${index}`));
     return { ...record, project: { ...record.project, ...change } } as typeof formatOne;
   });
-  const image = [...(await drawPlan({ width: 170, height: 240 }).jpeg().toBuffer())];
+  const paths = records.flatMap(({ project, exports }) => [
+    project.planFileUri,
+    project.thumbnailUri,
+    exports[0].fileUri,
+  ]);
 
   // Once the list has loaded, the app has made its databases.
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
-  await page.evaluate(
-    async ({ records, image }) => {
-      const opening = indexedDB.open('vastu');
-      await new Promise((done) => (opening.onsuccess = done));
-      const writing = opening.result.transaction('files', 'readwrite');
-      for (const record of records) {
-        const { planFileUri, thumbnailUri } = record.project;
-        for (const path of [planFileUri, thumbnailUri, record.exports[0].fileUri]) {
-          writing.objectStore('files').put(new Blob([new Uint8Array(image)]), path);
-        }
-      }
-      await new Promise((done) => (writing.oncomplete = done));
-    },
-    { records, image },
-  );
+  await storeFiles(page, paths, await drawPlan({ width: 170, height: 240 }).jpeg().toBuffer());
   await storeValues(page, {
     ...Object.fromEntries(records.map((record) => [`vastu:project:${record.project.id}`, JSON.stringify(record)])),
     'vastu:index': JSON.stringify(records.map(({ project }) => project.id)),
@@ -49,6 +39,36 @@ export function storedFileSizes(page: Page): Promise<Record<string, number>> {
     await new Promise((done) => (blobs.onsuccess = done));
     return Object.fromEntries(paths.result.map((path, index) => [path, blobs.result[index].size]));
   });
+}
+
+export async function storedFile(page: Page, path: string) {
+  const dataUri = await page.evaluate(async (path) => {
+    const opening = indexedDB.open('vastu');
+    await new Promise((done) => (opening.onsuccess = done));
+    const reading = opening.result.transaction('files').objectStore('files').get(path);
+    await new Promise((done) => (reading.onsuccess = done));
+    const reader = new FileReader();
+    reader.readAsDataURL(reading.result);
+    await new Promise((done) => (reader.onload = done));
+    return String(reader.result);
+  }, path);
+  return Buffer.from(dataUri.split(',')[1], 'base64');
+}
+
+/** The same bytes at each path, with zeros after them up to `length`. */
+export function storeFiles(page: Page, paths: string[], bytes: Buffer, length = bytes.length) {
+  return page.evaluate(
+    async ({ paths, base64, padding }) => {
+      const blob = new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)), new Uint8Array(padding)]);
+      const opening = indexedDB.open('vastu');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('files');
+      await new Promise((done) => (opening.onsuccess = done));
+      const store = opening.result.transaction('files', 'readwrite').objectStore('files');
+      for (const path of paths) store.put(blob, path);
+      await new Promise((done) => (store.transaction.oncomplete = done));
+    },
+    { paths, base64: bytes.toString('base64'), padding: length - bytes.length },
+  );
 }
 
 /** Read between two of the app's own calls, so that no save is seen half done. */

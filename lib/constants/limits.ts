@@ -2,6 +2,8 @@ export const LIMITS = {
   nameLength: 80,
   labelLength: 60,
   notesLength: 5000,
+  preparedByLength: 200,
+  preparedByLines: 4,
   polygonPoints: 500,
   /** Each of doors, exclusions and details. */
   items: 200,

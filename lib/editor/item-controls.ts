@@ -1,7 +1,7 @@
 import { LIMITS } from '@/lib/constants/limits';
 import type { Point } from '@/lib/geometry/point';
 import { nameOf } from '@/lib/readings/wording';
-import { DETAIL_CATEGORIES } from '@/lib/validations/project';
+import { DETAIL_CATEGORIES } from '@/lib/validations/marks';
 import { typedLabel, typedOptionalLabel } from '@/lib/validations/typed-values';
 import { detailPoint } from '@/lib/vastu/detail';
 import { doorMidpoint } from '@/lib/vastu/door';

@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/geometry/point';
-import { DETAIL_CATEGORIES } from '@/lib/validations/project';
+import { DETAIL_CATEGORIES } from '@/lib/validations/marks';
 import type { Detail } from '@/types/project';
 
 import { directionText, itemButtons, putDownButton } from './item-controls';

@@ -7,8 +7,11 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import type { NewPlan, ProjectListing, StoreError } from '@/lib/storage/project-store';
+import { i18n } from '@/lib/i18n';
+import { factsOfStoredImage } from '@/lib/import/stored-image-facts';
+import type { NewPlan, ProjectListing, StoreError, UnreadableRecord } from '@/lib/storage/project-store';
 import { projects } from '@/lib/storage/projects';
+import { usePreferences } from '@/lib/stores/preferences';
 import type { Project } from '@/types/project';
 
 export const PROJECT_LIST_KEY = ['projects'] as const;
@@ -48,8 +51,20 @@ export function useRenameProject(): Change<void, Named> {
   );
 }
 
-export function useDeleteProjects(): Change<void, string[]> {
-  return useListChange(async (ids) => {
-    for (const id of ids) await projects.delete(id);
+export function useDeleteProject(): Change<void, string> {
+  return useListChange((id) => projects.delete(id));
+}
+
+/** Makes drafts of the images that lost records left. Its result is the ids of those whose image is not whole. */
+export function useRecoverProjects(): Change<string[], UnreadableRecord[]> {
+  return useListChange(async (lost) => {
+    const { labelLang } = usePreferences.getState();
+    const brokenIds: string[] = [];
+    for (const [index, { id, planFileUri = '' }] of lost.entries()) {
+      const facts = await factsOfStoredImage(planFileUri).catch(() => void brokenIds.push(id));
+      const name = i18n.t('projects.unreadable.recovered', { number: index + 1 });
+      if (facts) await projects.recover(id, { ...facts, name, labelLang });
+    }
+    return brokenIds;
   });
 }

@@ -5,6 +5,7 @@ import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-dev
 import { loadAsync, type FontSource } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { outbox } from '@/lib/platform/outbox/outbox';
 import { finishAutosaves } from '@/lib/stores/autosave';
@@ -29,6 +30,11 @@ export function useStartUp(iconFont: Record<string, FontSource>): boolean {
       setReady(true);
       hide();
     });
+    // Another browser tab may have changed them, and this one's next change would undo that.
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void usePreferences.persist.rehydrate();
+    });
+    return () => listener.remove();
   }, [iconFont]);
   return ready;
 }

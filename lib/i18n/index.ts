@@ -3,6 +3,7 @@ import { createInstance, type TFunction } from 'i18next';
 import type { LabelLanguage } from '@/types/project';
 
 import { analysisWords } from './app/analysis';
+import { backupWords } from './app/backup';
 import { commonWords } from './app/common';
 import { editorWords } from './app/editor';
 import { exportWords } from './app/export';
@@ -26,6 +27,7 @@ const english = {
     analysis: analysisWords,
     export: exportWords,
     settings: settingsWords,
+    backup: backupWords,
   },
   labels: englishLabels,
   report: englishReport,

@@ -19,6 +19,8 @@ const PLAN_FORMATS: [PictureFormat | 'PDF', RegExp][] = [
   ['PDF', /^(?!PK)[^]*%PDF-/],
 ];
 
+const JSON_REPORT = /^(\xef\xbb\xbf)?\s*\{[^]*"schemaVersion"[^]*"disclaimer"/;
+
 /** What people are sent as a plan, and the app cannot read. The first that fits is named. */
 const OTHER_FORMATS: [ImportRefusalReason, string, RegExp][] = [
   ['otherPicture', 'TIFF', /^(II[*+]\0|MM\0[*+])/],
@@ -38,7 +40,7 @@ const OTHER_FORMATS: [ImportRefusalReason, string, RegExp][] = [
   ['archive', 'ZIP', /^PK(\x03\x04|\x05\x06)/],
   ['archive', 'RAR', /^Rar!/],
   ['archive', '7z', /^7z\xbc\xaf/],
-  ['jsonReport', 'JSON', /^(\xef\xbb\xbf)?\s*\{[^]*"schemaVersion"[^]*"disclaimer"/],
+  ['jsonReport', 'JSON', JSON_REPORT],
 ];
 
 /** Throws an ImportRefusal, which names the format if it is a known one. */
@@ -49,3 +51,5 @@ export function formatOf(bytes: Uint8Array): PictureFormat | 'PDF' {
   const [reason = 'notAPlan', format] = OTHER_FORMATS.find(([, , start]) => start.test(head)) ?? [];
   throw new ImportRefusal(reason, { format });
 }
+
+export const isJsonReport = (bytes: Uint8Array): boolean => JSON_REPORT.test(textAt(bytes, 0, HEAD_BYTES));

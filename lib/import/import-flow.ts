@@ -22,7 +22,7 @@ export type PagesStep = {
 type Underway = { file: PickedFile; before: SourceStep | PagesStep };
 export type WorkingStep = Underway & { step: 'working'; task: 'checking' | 'image' | 'pdf' | 'page'; page?: number };
 export type NamingStep = Underway & { step: 'naming'; plan: PreparedPlan };
-export type ImportStep = SourceStep | PagesStep | WorkingStep | NamingStep;
+export type ImportStep = SourceStep | PagesStep | WorkingStep | NamingStep | (Underway & { step: 'backup' });
 
 export type ImportFlow = {
   steps: StoreApi<ImportStep>;
@@ -74,6 +74,7 @@ export function createImportFlow(): ImportFlow {
     show({ ...underway, step: 'working', task: 'checking' }, signal);
     const found = await inspectPicked(file.uri);
     if (signal.aborted) return;
+    if (found === 'backup') return show({ ...underway, step: 'backup' });
     show({ ...underway, step: 'working', task: found.format === 'PDF' ? 'pdf' : 'image' });
     if (found.format !== 'PDF') {
       const plan = await preparePlan(await readPicture(file.uri, found), null, signal);

@@ -1,3 +1,4 @@
+import { startsAsBackup } from '@/lib/backup/backup-format';
 import { LIMITS } from '@/lib/constants/limits';
 import { thumbnailOf } from '@/lib/platform/images';
 import type { ScratchImage } from '@/lib/platform/images.types';
@@ -25,11 +26,13 @@ export function holdFileUntil<File extends { uri: string }>(signal: AbortSignal,
   return holdUntil(signal, file, ({ uri }) => scratch.remove(uri));
 }
 
-export async function inspectPicked(uri: string): Promise<ReturnType<typeof inspectFile>> {
+export async function inspectPicked(uri: string): Promise<ReturnType<typeof inspectFile> | 'backup'> {
   const size = await scratch.sizeOf(uri);
   if (size === 0) throw new ImportRefusal('empty');
+  const head = await scratch.bytesOf(uri, { at: 0, length: HEAD_BYTES });
+  if (startsAsBackup(head)) return 'backup';
   // A smaller copy is no help if the format cannot be read.
-  formatOf(await scratch.bytesOf(uri, { at: 0, length: HEAD_BYTES }));
+  formatOf(head);
   if (size > LIMITS.fileBytes) throw new ImportRefusal('tooLarge');
   return inspectFile(await scratch.bytesOf(uri));
 }

@@ -1,10 +1,12 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { cutText } from '@/lib/utils/cut-text';
+import { showsSomething } from '@/lib/utils/invisible-text';
 
 /** Not the ".5" of "Flat 2.5" or the ".Shah" of "Mr.Shah". Where extensions are hidden, people type a second. */
 const EXTENSIONS = /(\.(jpe?g|jfif|png|hei[cf]|pdf|webp|gif|bmp|avif))+$/i;
 
 /** The file's name as a project's name; empty if it has none. */
 export function suggestedName(fileName: string): string {
-  return cutText(fileName.replace(EXTENSIONS, '').trim(), LIMITS.nameLength);
+  const name = cutText(fileName.replace(EXTENSIONS, '').trim(), LIMITS.nameLength);
+  return showsSomething(name) ? name : '';
 }

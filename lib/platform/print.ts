@@ -2,7 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { PAGE_MARGIN, PAPER } from '@/lib/report/paper';
+import { ENGINES, PAGE_MARGIN, PAPER } from '@/lib/report/paper';
 import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import { withinTime } from '@/lib/utils/within-time';
 
@@ -13,7 +13,7 @@ import { scratch } from './scratch';
 const PRINT_TIMEOUT_MS = 60_000;
 const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
 
-const marginsInCss = Platform.OS !== 'ios';
+const engine = Platform.OS === 'ios' ? 'webkit' : 'chromium';
 
 const queue = oneAtATime();
 
@@ -24,7 +24,12 @@ function removeUnfinished(): void {
 }
 
 const printNow: Printer['print'] = async (html, size) => {
-  const options = { html, ...PAPER[size], textZoom: 100, ...(marginsInCss ? {} : { margins: MARGINS }) };
+  const options = {
+    html,
+    ...PAPER[size],
+    textZoom: 100,
+    ...(ENGINES[engine].marginsInCss ? {} : { margins: MARGINS }),
+  };
   try {
     return (await withinTime(printToFileAsync(options), PRINT_TIMEOUT_MS)).uri;
   } catch (error) {
@@ -34,8 +39,7 @@ const printNow: Printer['print'] = async (html, size) => {
 };
 
 export const printer: Printer = {
-  engine: Platform.OS === 'ios' ? 'webkit' : 'chromium',
-  marginsInCss,
+  engine,
 
   // One at a time: the screen that began the last one may have been left.
   print: (html, size) => queue(() => printNow(html, size)),

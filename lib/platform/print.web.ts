@@ -22,7 +22,6 @@ async function loadFrame(html: string): Promise<Window> {
 // expo-print would ignore the HTML here, and print the app's own page.
 export const printer: Printer = {
   engine: 'chromium',
-  marginsInCss: true,
 
   async print(html) {
     const report = await loadFrame(html);

@@ -4,7 +4,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { Asset } from 'expo-asset';
 
-import type { ReportFonts } from '@/lib/report/embedded';
+import type { ReportFonts } from '@/lib/report/fonts';
 
 import { readFontFile } from './report-font-file';
 

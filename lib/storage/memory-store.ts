@@ -9,7 +9,7 @@ export type Memory = { values: Map<string, string>; files: Map<string, string | 
 
 const SCHEME = 'memory:';
 
-function keyValueIn({ values }: Memory): KeyValue {
+export function keyValueIn({ values }: Pick<Memory, 'values'>): KeyValue {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),

@@ -26,6 +26,25 @@ it.each([
   expect(namesOf(searchProjects(listed('Sharma  Villa (2)', 'लक्ष्मी निवास', 'फ\u093Cलक'), search))).toEqual([name]);
 });
 
+it.each([
+  ['मंजिल', 'पहली मंज़िल'],
+  ['फ्लैट 2', 'फ़्लैट २'],
+  ['पांच', 'पाँच'],
+  ["o'brien", 'O’Brien'],
+  ['obrien', 'O’Brien'],
+  ['cafe', 'Café'],
+  ['café', 'CAFE'],
+  ['A402', 'A-402'],
+  ['a-402', 'Wing A 402'],
+  ['A 402', 'A/402'],
+])('finds by the everyday spelling "%s" the name "%s"', (search, name) => {
+  expect(namesOf(searchProjects(listed(name, 'B-4 02', 'मेज़'), search))).toEqual([name]);
+});
+
+it('does not run two numbers together', () => {
+  expect(searchProjects(listed('Tower 1, 2 BHK'), '12')).toEqual([]);
+});
+
 it('keeps everything for a search of spaces', () => {
   expect(searchProjects(listed('A', 'B'), '  ')).toHaveLength(2);
 });

@@ -1,5 +1,7 @@
 import type { Project } from '@/types/project';
 
+import { searchable } from './searchable';
+
 export const PROJECT_ORDERS = ['date', 'name'] as const;
 export type ProjectOrder = (typeof PROJECT_ORDERS)[number];
 
@@ -14,12 +16,12 @@ const COMPARE: Record<ProjectOrder, (a: Listed, b: Listed) => number> = {
   name: (a, b) => names.compare(a.name, b.name) || newestFirst(a, b),
 };
 
-/** Keyboards differ in how they encode a nukta, and in the invisible joiners that they put into conjuncts. */
-const searchable = (text: string): string =>
-  text
-    .normalize('NFC')
-    .replace(/[\u200C\u200D]/g, '')
-    .toLowerCase();
+/** Without its spaces, so that "A402" finds "A 402". One between two numbers stays, so that "12" does not find "1 2". */
+const searchableName = (name: string): string =>
+  searchable(name).replace(/(\d)\s+(?=\d)|\s+/g, (_, digit?: string) => (digit ? `${digit} ` : ''));
+
+/** Every keystroke searches the same projects again. */
+const knownNames = new WeakMap<Listed, string>();
 
 export function sortProjects<Item extends Listed>(projects: Item[], order: ProjectOrder): Item[] {
   return [...projects].sort(COMPARE[order]);
@@ -29,8 +31,9 @@ export function sortProjects<Item extends Listed>(projects: Item[], order: Proje
 export function searchProjects<Item extends Listed>(projects: Item[], search: string): Item[] {
   const wanted = searchable(search).match(/\S+/g);
   if (!wanted) return projects;
-  return projects.filter(({ name }) => {
-    const text = searchable(name);
+  return projects.filter((project) => {
+    const text = knownNames.get(project) ?? searchableName(project.name);
+    knownNames.set(project, text);
     return wanted.every((word) => text.includes(word));
   });
 }

@@ -4,7 +4,6 @@ import { LIMITS } from '@/lib/constants/limits';
 
 import { checkMarks, detailSchema, doorSchema, exclusionSchema, hasArea, pointsSchema } from './marks';
 
-export { DETAIL_CATEGORIES } from './marks';
 export const LABEL_LANGUAGES = ['en', 'hi'] as const;
 export const EXPORT_FORMATS = ['png', 'pdf', 'svg', 'json'] as const;
 export const PAGE_SIZES = ['a4', 'letter'] as const;

@@ -5,7 +5,6 @@ export const projectWords = {
   saveFailed: 'Not saved. The device’s storage may be full. The last saved version is safe.',
   saveRefused: 'Not saved. {{cause}}',
   leftUnsaved: 'Your last changes could not be saved. The plan is as it was last saved.',
-  reportNotKept: 'The report was shared, but no copy could be kept here. The device’s storage may be full.',
   draftReason: 'Close the boundary first: the zones are measured from it.',
   unopened: 'This plan cannot be opened',
 } as const;

@@ -52,10 +52,16 @@ export const projectsWords = {
     damaged_other: '{{count}} plans are damaged and cannot be opened. They have been left as they are.',
     tooNew_one: '1 plan was saved by a newer version of the app. Update the app to open it.',
     tooNew_other: '{{count}} plans were saved by a newer version of the app. Update the app to open them.',
-    remove_one: 'Delete the damaged plan',
-    remove_other: 'Delete the damaged plans',
-    removeTitle_one: 'Delete the damaged plan?',
-    removeTitle_other: 'Delete {{count}} damaged plans?',
-    removeMessage: 'Whatever is left of the image, drawing and reports will be removed. This cannot be undone.',
+    lost_one:
+      'This device has lost the drawing of 1 plan, but not its image. If you have a backup, restore it in Settings. Or start again from the image.',
+    lost_other:
+      'This device has lost the drawings of {{count}} plans, but not their images. If you have a backup, restore it in Settings. Or start again from the images.',
+    recover_one: 'Bring back as a draft',
+    recover_other: 'Bring back as drafts',
+    recovered: 'Recovered plan {{number}}',
+    unnamed: 'Name unknown',
+    remove: 'Delete the damaged plan “{{name}}”',
+    removeTitle: 'Delete this damaged plan?',
+    removeMessage: 'Whatever is left of its image, drawing and reports will be removed. This cannot be undone.',
   },
 } as const;

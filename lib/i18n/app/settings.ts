@@ -3,6 +3,11 @@ export const settingsWords = {
   preferences: 'Preferences',
   about: 'About',
   saveFailed: 'This setting could not be saved, and lasts only until the app closes. Free some storage.',
+  preparedBy: {
+    title: 'Prepared by',
+    placeholder: 'Your name, firm and phone number',
+    help: 'Optional. Up to {{lines}} lines, printed on your reports.',
+  },
   language: {
     title: 'Default label language',
     description: 'For new plans. Each plan can change its own in Analysis.',
@@ -28,7 +33,7 @@ export const settingsWords = {
   privacy: {
     title: 'Everything stays on this device',
     description:
-      'There is no backup. If you lose the device or remove the app, your plans go with it, so share the reports that you want to keep.',
+      'Nothing is backed up unless you do it. If you lose the device or remove the app, your plans go with it, so keep a backup somewhere else.',
   },
   disclaimer: 'Disclaimer',
 } as const;
