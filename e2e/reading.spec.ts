@@ -153,7 +153,7 @@ test('reading: padas are read off the wall, and a card shows where a door would 
   await openFlat(page);
   for (const text of [
     'Its wall faces West (270.0°)',
-    `3'0" wide, starting 13'1.5" from the left end`,
+    `Width 3'0", starting 13'1.5" from the left end`,
     'W4 62%, W5 38%',
   ])
     await expect(button(page, /^Door 2\./)).toContainText(text);

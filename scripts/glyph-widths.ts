@@ -15,7 +15,7 @@ const VIRAMA = '\u094d';
 const range = (first: number, last: number): string[] =>
   Array.from({ length: last - first + 1 }, (_, i) => String.fromCodePoint(first + i));
 
-const LATIN = [...range(0x20, 0x7e), ...range(0xa0, 0xac), ...range(0xae, 0xff), ...'–—‘’“”•…₹'];
+const LATIN = [...range(0x20, 0x7e), ...range(0xa0, 0xac), ...range(0xae, 0xff), ...'–—‘’“”•…₹\u2060'];
 const DEVANAGARI = range(0x900, 0x96f);
 const CONSONANTS = range(0x915, 0x939);
 const VOWEL_SIGNS = range(0x93e, 0x94c);

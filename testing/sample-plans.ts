@@ -16,7 +16,7 @@ export const rectangle = (x: number, y: number, width: number, height: number) =
 export const SQUARE = rectangle(0, 0, 900, 900);
 export const L_SHAPE = ring(0, 0, 500, 0, 500, 400, 1000, 400, 1000, 900, 0, 900);
 export const U_SHAPE = ring(0, 0, 200, 0, 200, 700, 800, 700, 800, 0, 1000, 0, 1000, 900, 0, 900);
-export const NARROW = rectangle(0, 0, 200, 1000);
+const NARROW = rectangle(0, 0, 200, 1000);
 
 export const planOf = (points: MarkedPlan['points'], rest: Partial<MarkedPlan> = {}): MarkedPlan => ({
   northDeg: 0,

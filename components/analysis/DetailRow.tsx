@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { DetailReading } from '@/lib/readings/detail-reading';
 import { unparted } from '@/lib/readings/shares';
 import { spoken } from '@/lib/readings/wording';
-import { COLOUR } from '@/lib/scene/styles';
+import { TILES } from '@/lib/scene/styles';
 
 import { CodeTile } from './CodeTile';
 import { PickableRow, type Picking } from './PickableRow';
@@ -19,7 +19,7 @@ export const DetailRow = memo(function DetailRow({
   return (
     <PickableRow {...picking} label={spoken(label, kind, place, brahmasthan)} picks={{ kind: 'detail', id }}>
       <View style={styles.head}>
-        <CodeTile small code={String(number)} colour={COLOUR.paper} background={COLOUR.detail} />
+        <CodeTile small code={String(number)} paint={TILES.detail} />
         <Text variant="cardTitle" style={styles.fill}>
           {label}
         </Text>

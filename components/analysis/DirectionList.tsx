@@ -19,7 +19,7 @@ type RowProps = Picking & { zone: DirectionReading; meanBar: number };
 const DirectionRow = memo(function DirectionRow({ zone, meanBar, ...picking }: RowProps): ReactElement {
   const styles = useStyles();
   const { code, name, area, share, extent, bearings, bar, contents } = zone;
-  const { wash, tint, ink } = ZONE_COLOURS[rankOf(code)];
+  const paint = ZONE_COLOURS[rankOf(code)];
   return (
     <PickableRow
       {...picking}
@@ -27,14 +27,14 @@ const DirectionRow = memo(function DirectionRow({ zone, meanBar, ...picking }: R
       picks={{ kind: 'direction', code }}
     >
       <View style={styles.row}>
-        <CodeTile code={code} colour={ink} background={tint} />
+        <CodeTile code={code} paint={paint} />
         <View style={styles.fill}>
           <View style={styles.row}>
             <Text style={styles.fill}>{name}</Text>
             <Text variant="strong">{area ?? share}</Text>
           </View>
           <View style={styles.track}>
-            <View testID="area-bar" style={[styles.bar, { width: `${100 * bar}%`, backgroundColor: wash }]} />
+            <View testID="area-bar" style={[styles.bar, { width: `${100 * bar}%`, backgroundColor: paint.wash }]} />
             <View testID="mean-mark" style={[styles.mean, styles.onTrack, { left: `${100 * meanBar}%` }]} />
           </View>
         </View>

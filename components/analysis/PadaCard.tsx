@@ -11,7 +11,7 @@ import { themedStyles } from '@/lib/hooks/use-palette';
 import { useLabelWords } from '@/lib/hooks/use-workspace';
 import type { PadaReading } from '@/lib/readings/readings';
 import { present, SEPARATOR } from '@/lib/readings/wording';
-import { COLOUR } from '@/lib/scene/styles';
+import { TILES } from '@/lib/scene/styles';
 import { SPACE } from '@/lib/theme/measures';
 import { padaAfter } from '@/lib/vastu/names';
 
@@ -26,6 +26,7 @@ export function PadaCard({ pada, onPick }: { pada: PadaReading; onPick: OnPick }
   const words = useLabelWords();
   const title = `${pada.code} ${pada.name}`;
   const step = (by: number): void => onPick({ kind: 'pada', code: padaAfter(pada.code, by) });
+  const contents = [...pada.doors, ...pada.details];
   const stats = [
     { name: words('bearings'), value: pada.bearings },
     { name: words('floorArea'), value: present(pada.area, pada.share).join(SEPARATOR) },
@@ -44,7 +45,7 @@ export function PadaCard({ pada, onPick }: { pada: PadaReading; onPick: OnPick }
         {pada.stretches.map(({ stretch, wall, span, moves }, index) => (
           <View key={index} accessible style={styles.stretch}>
             <View style={styles.line}>
-              <CodeTile small code={String(stretch.wall.number)} colour={COLOUR.paper} background={COLOUR.boundary} />
+              <CodeTile small code={String(stretch.wall.number)} paint={TILES.wall} />
               <Text variant="caption" ink="mutedText" style={styles.fill}>
                 {wall}
               </Text>
@@ -61,9 +62,11 @@ export function PadaCard({ pada, onPick }: { pada: PadaReading; onPick: OnPick }
         {!pada.stretches.length && <Text ink="mutedText">{words('reading.noWall')}</Text>}
       </View>
       <Stats stats={stats} />
-      <View style={styles.contents}>
-        <Contents names={[...pada.doors, ...pada.details]} />
-      </View>
+      {contents.length > 0 && (
+        <View style={styles.contents}>
+          <Contents names={contents} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { themedStyles } from '@/lib/hooks/use-palette';
 import { useLabelWords, useOpenProject } from '@/lib/hooks/use-workspace';
 import type { PadaReading } from '@/lib/readings/readings';
 import { SEPARATOR, spoken } from '@/lib/readings/wording';
-import { COLOUR, PADA_TONES } from '@/lib/scene/styles';
+import { TILES } from '@/lib/scene/styles';
 import { RADIUS, SPACE } from '@/lib/theme/measures';
 import { PADA_METHODS } from '@/lib/validations/project';
 import { indexOnSide, sideOf } from '@/lib/vastu/names';
@@ -22,17 +22,14 @@ import type { OnPick } from './use-analysis-view';
 
 const PadaRow = memo(function PadaRow({ pada, onPick }: { pada: PadaReading; onPick: OnPick }): ReactElement {
   const styles = useStyles();
-  const { code, name, bearings, doors, area, share } = pada;
-  const tile = doors.length
-    ? { colour: COLOUR.paper, background: COLOUR.door }
-    : { colour: PADA_TONES.dark, background: PADA_TONES.pale };
+  const { code, name, bearings, doors, hasDoor, area, share } = pada;
   return (
     <Touchable
       label={spoken(`${code} ${name}`, bearings, ...doors, area ?? share)}
       onPress={() => onPick({ kind: 'pada', code })}
       style={styles.row}
     >
-      <CodeTile code={code} {...tile} />
+      <CodeTile code={code} paint={hasDoor ? TILES.door : TILES.pada} />
       <View style={styles.fill}>
         <Text variant="cardTitle">{name}</Text>
         <Text variant="caption" ink="mutedText">

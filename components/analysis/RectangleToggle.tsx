@@ -29,7 +29,7 @@ export function RectangleToggle({ on, onChange }: { on: boolean; onChange(on: bo
       style={styles.target}
     >
       <View style={[styles.tile, on && styles.on]}>
-        <Icon name="vector-square" size={18} ink={on ? 'onSolid' : 'text'} />
+        <Icon name="selection" size={18} ink={on ? 'onSolid' : 'text'} />
       </View>
     </Touchable>
   );

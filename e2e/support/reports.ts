@@ -9,7 +9,7 @@ import formatOne from '@/testing/fixtures/stored-format-1.json';
 import type { Project } from '@/types/project';
 
 import { button } from './editor';
-import { seedProjects } from './stored-data';
+import { seedProjects, storeFiles } from './stored-data';
 
 type FileFormat = 'PNG' | 'SVG' | 'JSON';
 
@@ -17,17 +17,7 @@ type FileFormat = 'PNG' | 'SVG' | 'JSON';
 export async function seedExport(page: Page, image: Buffer, change: Partial<Project> = {}) {
   const { width, height } = await sharp(image).metadata();
   await seedProjects(page, [{ planWidthPx: width, planHeightPx: height, ...change }]);
-  await page.evaluate(
-    async ({ base64, path }) => {
-      const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-      const opening = indexedDB.open('vastu');
-      await new Promise((done) => (opening.onsuccess = done));
-      const writing = opening.result.transaction('files', 'readwrite');
-      writing.objectStore('files').put(new Blob([bytes]), path);
-      await new Promise((done) => (writing.oncomplete = done));
-    },
-    { base64: image.toString('base64'), path: formatOne.project.planFileUri.replace(formatOne.project.id, 'plan0') },
-  );
+  await storeFiles(page, [formatOne.project.planFileUri.replace(formatOne.project.id, 'plan0')], image);
   await page.goto('/projects/plan0/export');
   await expect(page.getByRole('heading', { name: 'Export' })).toBeVisible();
 }

@@ -4,7 +4,7 @@ import { segmentsMeet, touchesSegment, type Segment } from './segment';
 
 /** Corners in order, either way round; the last joins the first. */
 export type Polygon<S extends Space = 'plan'> = readonly Point<S>[];
-export type PolygonFault = 'too-few-points' | 'no-area' | 'crosses-itself';
+type PolygonFault = 'too-few-points' | 'no-area' | 'crosses-itself';
 
 /** Edge `index` runs from that corner to the next. */
 export function edgeAt<S extends Space>(polygon: Polygon<S>, index: number): Segment<S> {

@@ -4,7 +4,9 @@ import { exportReport, type ExportStep } from '@/lib/export/export-report';
 import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
 import { StoreError } from '@/lib/storage/project-store';
+import { DOUBLE_TAP_MS } from '@/lib/stores/last-tap';
 import { usePreferences } from '@/lib/stores/preferences';
+import { pause } from '@/lib/utils/pause';
 import type { ExportChoices } from '@/types/project';
 
 import { useExportPicture, type PictureRequest } from './use-export-picture';
@@ -20,11 +22,6 @@ type Exporting = {
   start(choices: ExportChoices): void;
   clearOutcome(): void;
 };
-
-/** A small export is over before the second tap of a double tap lands, so it counts as running for this long. */
-const DOUBLE_TAP_MS = 500;
-
-const pause = (ms: number): Promise<void> => new Promise((resume) => setTimeout(resume, ms));
 
 function failureMessage(error: unknown, reached: ExportStep): string {
   const lacksImage = error instanceof StoreError && error.fault === 'plan-missing';
@@ -62,6 +59,7 @@ export function useExport(): Exporting {
     running.current = new AbortController();
     const { signal } = running.current;
     setOutcome(null);
+    // A small export is over before the second tap of a double tap lands, so it counts as running until then.
     const [result] = await Promise.all([attempt(choices, signal), pause(DOUBLE_TAP_MS)]);
     running.current = null;
     if (signal.aborted) return;

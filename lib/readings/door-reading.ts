@@ -24,7 +24,7 @@ export type DoorReading = {
   wallNumber: number;
   /** "Its wall faces West (270.0°)" */
   facing: string;
-  /** "3'0" wide, starting 11'3" from the left end, looking out" */
+  /** "Width 3'0", starting 11'3" from the left end, looking out" */
   place: string;
   /** "Close to N5", when an error that a hand compass could make would change the pada. */
   closeTo: string | null;

@@ -19,6 +19,7 @@ import {
 } from '@/testing/sample-plans';
 
 import { readingsOf } from './readings';
+import { unparted } from './shares';
 
 /** Makes the 900 px square 30 ft wide. */
 const THIRTY_FEET = (30 * 0.3048) / 900;
@@ -49,7 +50,7 @@ describe('a door', () => {
       zone: ['North (N) zone', 'side N, pada 5'],
       shares: { text: 'N4 50%, N5 50%' },
       facing: 'Its wall faces North (0.0°)',
-      place: `3'0" wide, starting 13'6" from the left end, looking out`,
+      place: `Width 3'0", starting 13'6" from the left end, looking out`,
       closeTo: 'Close to N4',
       certainty: ['N5 for north 346.0° to 0.0°', 'On the N4/N5 line'],
     });
@@ -59,7 +60,7 @@ describe('a door', () => {
     const points = ring(500, 0, 1000, 0, 1000, 900, 0, 900, 0, 400, 500, 400);
     const { pada, facing, place } = read(planOf(points, { doors: [doorOn(5, 0.7, 0.9)] })).doors[0];
     expect([pada, facing]).toEqual(['N4', 'Its wall faces West (270.0°)']);
-    expect(place).toBe('20% of the wall wide, starting 70% from the left end, looking out');
+    expect(place).toBe('Width 20% of the wall, starting 70% from the left end, looking out');
   });
 
   test('gives the other method’s pada only where it differs, and “close to” only under 3°', () => {
@@ -168,6 +169,7 @@ test('a room reads by its shares, whatever its category, and each direction list
     ['Guest room (5%)'],
     ['Guest room (20%)'],
   ]);
+  expect(padaOf(readings, 'E3').details).toEqual(['Guest room (its middle)']);
   expect(readings.centre).toMatchObject({
     extent: '100 sq ft · 11.1% of the floor',
     contents: ['Guest room (25%)', 'Water 1'],
@@ -182,6 +184,10 @@ test.each([
   ['a U', planOf(U_SHAPE), '0%', /^Its cross is the rectangle’s middle/],
 ])('the centre of %s gives its share, and says why it is not the plain middle ninth', (_, plan, share, remark) => {
   expect(read(plan).centre).toMatchObject({ share, remark: expect.stringMatching(remark) });
+});
+
+test('a line of shares can break only after a comma', () => {
+  expect(unparted('पू-उ-पू 62%, NE 38%')).toBe('पू-\u2060उ-\u2060पू\u00a062%, NE\u00a038%');
 });
 
 test('north reads as an angle only once it is set', () => {

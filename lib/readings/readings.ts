@@ -18,7 +18,9 @@ export type PadaReading = ZoneReading & {
   name: string;
   /** Each door with any part in it, and that part: "Door 1 (62%)", or "Door 1" for the whole. */
   doors: string[];
-  /** The pins in it, and the rooms whose centroid is. */
+  /** It is some door's own pada. */
+  hasDoor: boolean;
+  /** The pins in it, and the rooms whose centroid is: "Kitchen 1 (its middle)". */
   details: string[];
   /** Empty when no wall lies in it, for which the words have `reading.noWall`. */
   stretches: StretchReading[];
@@ -79,7 +81,10 @@ function padaReadings(
     code: zone.code,
     name: measuring.words(`devata.${zone.code}`),
     doors: doors.flatMap(({ label, shares }) => partIn(zone.code, label, shares)),
-    details: details.filter(({ pada }) => pada === zone.code).map(({ label }) => label),
+    hasDoor: doors.some(({ pada }) => pada === zone.code),
+    details: details
+      .filter(({ pada }) => pada === zone.code)
+      .map(({ label, shares }) => (shares ? `${label} (${measuring.words('reading.itsMiddle')})` : label)),
     stretches: stretchReadings(zone.stretches, perimeter.doors, measuring),
   }));
 }

@@ -27,5 +27,10 @@ export function withPart(name: string, part: string): string {
   return part === '100%' ? name : `${name} (${part})`;
 }
 
-/** A line must not break between a code and its share, or the share would seem to be the next code's. */
-export const unparted = (text: string): string => text.replace(/ (?=\S+%)/g, '\u00a0');
+/**
+ * A line must not break between a code and its share, which would then seem to be the next code's, nor at a hyphen of
+ * "पू-उ-पू", whose end alone names another direction.
+ */
+export function unparted(text: string): string {
+  return text.replace(/\S+ (?=\d+%)/g, (code) => code.replaceAll('-', '-\u2060')).replace(/ (?=\S+%)/g, '\u00a0');
+}

@@ -21,7 +21,7 @@ export type StretchReading = {
 };
 
 /** Lengths along one wall. `stepPx` is what they are rounded to. */
-export type Tape = { stepPx: number; read(px: number): string; say(...px: number[]): string };
+type Tape = { stepPx: number; read(px: number): string; say(...px: number[]): string };
 
 /** Of a step: less than this is rounding in the arithmetic. */
 const SLACK = 1e-6;

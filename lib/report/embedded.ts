@@ -2,8 +2,6 @@ import { cropBox, type Figure, type PlanCrop } from './figure';
 import type { ReportFonts } from './fonts';
 import { sceneSvg } from './scene-svg';
 
-export type { ReportFonts };
-
 /** What a document carries inside it. */
 export type Embedded = { fonts: ReportFonts; crop: PlanCrop | null };
 

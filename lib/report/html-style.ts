@@ -30,6 +30,7 @@ address { flex: none; max-width: 42%; font-style: normal; font-size: 8.5pt; text
 address div:nth-child(2) { font-weight: 600; }
 .muted { color: ${INK.muted}; }
 .remark { padding: 4pt 0; font-size: 8pt; color: ${INK.muted}; }
+.lead { padding-top: 0; break-after: avoid; }
 .doors { padding-top: 4pt; font-size: 12pt; }
 .door { color: ${COLOUR.door}; }
 .warnings { padding: 4pt 0 0 12pt; color: ${INK.warning}; }

@@ -1,14 +1,14 @@
 import { unparted, type Shares } from '@/lib/readings/shares';
 import { present, SEPARATOR } from '@/lib/readings/wording';
 import type { AreaReading } from '@/lib/readings/zone-reading';
-import { COLOUR, PADA_TONES, rankOf, ZONE_COLOURS } from '@/lib/scene/styles';
+import { rankOf, TILES, ZONE_COLOURS, type TilePaint } from '@/lib/scene/styles';
 
 import type { Report } from './content';
 import { escapeMarkup } from './escape';
 import { element, lines, table, type Column } from './html-elements';
 
 /** A code or a number in the colours that it has on the plan, before its markup. */
-const tiled = (code: string, colour: string, background: string, markup: string): string =>
+const tiled = (code: string, { colour, background }: TilePaint, markup: string): string =>
   `<div class="tiled"><b style="color:${colour};background:${background}">${code}</b><div>${markup}</div></div>`;
 
 const shareBar = ({ parts }: Shares): string =>
@@ -26,12 +26,7 @@ export function detailsTable({ readings, words, reportWords }: Report): string {
     [words('brahmasthan'), 22],
   ];
   const rows = readings.details.map(({ number, label, kind, shares, place, brahmasthan }) => [
-    tiled(
-      `${number}`,
-      COLOUR.paper,
-      COLOUR.detail,
-      element('b', label) + (kind ? element('span', ` (${kind})`, 'muted') : ''),
-    ),
+    tiled(`${number}`, TILES.detail, element('b', label) + (kind ? element('span', ` (${kind})`, 'muted') : '')),
     shares ? shareBar(shares) : '',
     escapeMarkup(unparted(place)),
     lines([brahmasthan]),
@@ -48,12 +43,12 @@ export function directionsTable({ readings: { directions, mean }, words }: Repor
     [words('contents'), 30],
   ];
   const rows = directions.map((zone) => {
-    const { wash, tint, ink } = ZONE_COLOURS[rankOf(zone.code)];
+    const paint = ZONE_COLOURS[rankOf(zone.code)];
     return [
-      tiled(zone.code, ink, tint, escapeMarkup(zone.name)),
+      tiled(zone.code, paint, escapeMarkup(zone.name)),
       escapeMarkup(zone.bearings),
       areaCell(zone),
-      `<div class="bar"><i style="width:${100 * zone.bar}%;background:${wash}"></i><u style="left:${100 * mean.bar}%"></u></div>`,
+      `<div class="bar"><i style="width:${100 * zone.bar}%;background:${paint.wash}"></i><u style="left:${100 * mean.bar}%"></u></div>`,
       escapeMarkup(unparted(zone.contents.join(', '))),
     ];
   });
@@ -72,7 +67,7 @@ export function doorsTable({ readings, words, reportWords }: Report): string {
       element('b', label),
       element('b', headline, 'door') + lines(zone, 'muted'),
       lines([present(unparted(shares.text), closeTo).join(SEPARATOR)]) + lines(certainty, 'muted'),
-      tiled(`${wallNumber}`, COLOUR.paper, COLOUR.boundary, lines([facing]) + lines([place], 'muted')),
+      tiled(`${wallNumber}`, TILES.wall, lines([facing]) + lines([place], 'muted')),
     ],
   );
   return rows.length ? table(columns, rows) : '';
@@ -87,13 +82,12 @@ export function padasTable({ readings, words, reportWords }: Report): string {
     [words('contents'), 15],
   ];
   const rows = readings.padas.map((pada) => {
-    const [colour, background] = pada.doors.length ? [COLOUR.paper, COLOUR.door] : [PADA_TONES.dark, PADA_TONES.pale];
     const stretches = pada.stretches.map(
       ({ wall, range, moves }) => lines([`${wall}: ${range}`]) + lines(moves, 'muted'),
     );
     const contents = [...pada.doors, ...pada.details].join(', ');
     return [
-      tiled(pada.code, colour, background, escapeMarkup(pada.name)),
+      tiled(pada.code, pada.hasDoor ? TILES.door : TILES.pada, escapeMarkup(pada.name)),
       escapeMarkup(pada.bearings),
       areaCell(pada),
       stretches.join('') || lines([words('reading.noWall')], 'muted'),

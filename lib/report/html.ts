@@ -76,8 +76,8 @@ function directionsHtml(report: Report, figure: Figure, crop: PlanCrop | null): 
     readings.details.some(({ shares }) => shares) ? element('p', words('explanation.shares'), 'remark') : '',
     centreHtml(report),
     element('h3', reportWords('allDirections')),
+    element('p', reportWords('bearingsNote'), 'remark lead'),
     directionsTable(report),
-    element('p', reportWords('bearingsNote'), 'remark'),
   ].join('\n');
 }
 

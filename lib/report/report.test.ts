@@ -29,7 +29,7 @@ const reportWith = (change = {}, preparedBy = '') =>
 const textOf = ({ marks }) => marks.lines.map(({ text }) => text).join(' ');
 const htmlOf = (report) => reportHtml(report, pageFigures(report, 'a4'), EMBEDDED, { size: 'a4', engine: 'chromium' });
 const unescaped = (html) => html.replaceAll('&#39;', "'").replaceAll('&quot;', '"').replaceAll('&lt;', '<');
-const squeezed = (text) => text.replace(/\s/g, '');
+const squeezed = (text) => text.replace(/[\s\u2060]/g, '');
 
 const doors = (count, label = '') =>
   Array.from({ length: count }, (_, i) => ({ id: `d${i}`, edgeIndex: i % 6, t0: 0.3, t1: 0.55, label }));

@@ -2,7 +2,7 @@ import type { DetailReading } from '@/lib/readings/detail-reading';
 import type { DoorReading } from '@/lib/readings/door-reading';
 import { unparted } from '@/lib/readings/shares';
 import { present } from '@/lib/readings/wording';
-import { COLOUR } from '@/lib/scene/styles';
+import { COLOUR, TILES } from '@/lib/scene/styles';
 import { textWidth } from '@/lib/text/text-width';
 
 import { gap, overlaid, rule, shifted, stacked, type Block } from './blocks';
@@ -42,7 +42,7 @@ function detailBlock(type: Typesetter, { number, label, kind, place, brahmasthan
     width: Math.max(side, textWidth(`${number}`, font) + 4),
     height: side,
   };
-  const tile = { key: 'number', lines: [`${number}`], box, ...font, colour: COLOUR.paper, background: COLOUR.detail };
+  const tile = { key: 'number', lines: [`${number}`], box, ...font, ...TILES.detail };
   const indent = box.width + GUTTER;
   const name = shifted(type.paragraph(label, strong, type.width * NAME_SHARE - indent), indent, 0);
   return rowBlock(type, { ...name, labels: [tile] }, (width) => [

@@ -1,14 +1,14 @@
 import { centreOf, centresIn } from '@/lib/geometry/box';
-import { moved, type ScreenPoint } from '@/lib/geometry/point';
+import { distance, moved, type ScreenPoint } from '@/lib/geometry/point';
 import { containsPoint } from '@/lib/geometry/polygon';
 import { DIRECTIONS } from '@/lib/vastu/names';
 
-import type { GridCanvas } from './canvas';
+import { onScreen, type GridCanvas } from './canvas';
 import { gridCaptions } from './captions';
 import { beside, clearOf, place, type Tag } from './label-layout';
 import { rayWithin, wayOf } from './rays';
 import { COLOUR, rankOf, ZONE_COLOURS } from './styles';
-import { HUB_RADIUS, wedgeSpots } from './wedge-spots';
+import { wedgeSpots } from './wedge-spots';
 
 /** The quarters come first, then the corners, so that they are the last to lose their room. */
 export const QUARTERS = [0, 4, 8, 12];
@@ -24,34 +24,37 @@ const NUDGES = [0, 0.15, -0.15, 0.3, -0.3];
 function tagOf({ words, presentation }: GridCanvas, direction: number): Tag {
   const code = DIRECTIONS[direction];
   const highlight = presentation?.highlight;
-  const { ink, tint } = ZONE_COLOURS[rankOf(code)];
+  const { colour, background } = ZONE_COLOURS[rankOf(code)];
   const isPicked = highlight?.kind === 'direction' && highlight.code === code;
   return {
     key: `direction-${code}`,
     caption: gridCaptions(words).directions[direction],
-    colour: isPicked ? COLOUR.paper : ink,
-    background: isPicked ? COLOUR.selected : direction % 2 ? COLOUR.paper : tint,
+    colour: isPicked ? COLOUR.paper : colour,
+    background: isPicked ? COLOUR.selected : direction % 2 ? COLOUR.paper : background,
   };
 }
 
-function placeOutside(
-  { grid, centre, rim, layout, forward, moving }: GridCanvas,
-  direction: number,
-  tag: Tag,
-): boolean {
+/** Where a ray last leaves the rim or, if it passes out through a recess, the hull. */
+function exitAlong({ grid, camera, centre, rim }: GridCanvas, way: ScreenPoint): ScreenPoint {
+  const last = rayWithin(rim.outline, centre, way).pop() ?? rayWithin(onScreen(camera, grid.hull), centre, way).pop();
+  return last?.[1] ?? centre;
+}
+
+function placeOutside(canvas: GridCanvas, direction: number, tag: Tag): boolean {
+  const { grid, rim, layout, forward, moving } = canvas;
   const gap = forward.padas && !moving ? GAP_PAST_CODES : WALL_GAP;
   const isOffWalls = clearOf(rim.walls, gap - 1);
   return NUDGES.some((nudge) => {
     const way = wayOf(grid, direction + nudge);
-    const exit = rayWithin(rim.outline, centre, way).pop()?.[1] ?? moved(centre, way, HUB_RADIUS);
+    const exit = exitAlong(canvas, way);
     const spots = STEPS.map((step) => beside(exit, way, gap + step, tag.caption));
     return place(layout, tag, spots, isOffWalls);
   });
 }
 
-function placeInside({ grid, centre, rim, layout }: GridCanvas, direction: number, tag: Tag): void {
-  const exit = rayWithin(rim.outline, centre, wayOf(grid, direction)).pop()?.[1];
-  const reach = exit ? Math.hypot(exit.x - centre.x, exit.y - centre.y) : HUB_RADIUS;
+function placeInside(canvas: GridCanvas, direction: number, tag: Tag): void {
+  const { grid, centre, rim, layout } = canvas;
+  const reach = distance(centre, exitAlong(canvas, wayOf(grid, direction)));
   const edge = (half: number): ScreenPoint => moved(centre, wayOf(grid, direction + half), reach);
   const spots = wedgeSpots(centre, edge(-0.5), edge(0.5), centresIn(layout.screen, tag.caption));
   const isOffWalls = clearOf(rim.walls, WALL_GAP - 1);

@@ -3,7 +3,7 @@ import { fitCamera, type Camera } from '@/lib/geometry/camera';
 import type { Polygon } from '@/lib/geometry/polygon';
 
 /** What one ring of labels needs beyond the wall. */
-export const LABEL_ROOM: Size = { width: 44, height: 28 };
+const LABEL_ROOM: Size = { width: 44, height: 28 };
 
 /** However small the viewport, the labels get no more than this share of it on each side. */
 const MOST_ROOM = 0.14;

@@ -160,7 +160,7 @@ test('the whole rectangle labels the padas that have no wall too', () => {
   expect([whole.labelsOf('pada').length, linesIn(whole.path('rectangle')).length > 0]).toEqual([32, true]);
 });
 
-test('a room too small for its name shows its number in the list, unless it is highlighted or there is no list', () => {
+test('a room too small for its name shows its number, unless it is highlighted, walls are numbered, or no list is near', () => {
   const details = [detailOf('bedroom', rectangle(0, 0, 500, 400)), detailOf('toilet', rectangle(150, 150, 90, 120))];
   const said = (shown) => {
     const scene = sceneOf(planOf(SQUARE, { details }), { shown });
@@ -171,6 +171,8 @@ test('a room too small for its name shows its number in the list, unless it is h
   const bedroom = ['Bedroom 1', false];
   expect(said(SUMMARY)).toEqual([bedroom, ['2', false]]);
   expect(said({ ...SUMMARY, highlight: { kind: 'detail', id: details[1].id } })).toEqual([bedroom, ['Toilet 1', true]]);
+  const { label } = sceneOf(planOf(SQUARE, { details }), { shown: { highlight: { kind: 'pada', code: 'N4' } } });
+  expect([label('wall-1').lines, label(`detail-${details[1].id}`)]).toEqual([['1'], undefined]);
   expect(said(undefined)).toEqual([bedroom, ['Toilet 1', true]]);
 });
 

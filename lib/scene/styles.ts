@@ -18,9 +18,9 @@ export const COLOUR = {
 
 /** As on a compass card: the four quarters share one tint and the four corners another, with clear zones between. */
 export const ZONE_COLOURS = {
-  quarter: { wash: '#5560D6', tint: '#DADDF8', ink: '#343C9C' },
-  corner: { wash: '#12A0A8', tint: '#CDECEE', ink: '#0A6268' },
-  between: { wash: '#9AA1AC', tint: '#F1F2F4', ink: '#4A505A' },
+  quarter: { wash: '#5560D6', background: '#DADDF8', colour: '#343C9C' },
+  corner: { wash: '#12A0A8', background: '#CDECEE', colour: '#0A6268' },
+  between: { wash: '#9AA1AC', background: '#F1F2F4', colour: '#4A505A' },
 } as const;
 
 export type ZoneRank = keyof typeof ZONE_COLOURS;
@@ -34,7 +34,17 @@ export function rankOf(direction: Direction): ZoneRank {
 export const LAYER_HUES = { directions: '#6B75DE', padas: ACCENT.sage, brahmasthan: '#A97B2E' } as const;
 
 /** The two tones that the padas take in turn along the wall. */
-export const PADA_TONES = { dark: COLOUR.boundary, pale: '#CFE8DC' } as const;
+const PADA_TONES = { dark: COLOUR.boundary, pale: '#CFE8DC' } as const;
+
+/** The colours of a code or a number on its tile, on the plan and in every list. */
+export type TilePaint = { colour: string; background: string };
+
+export const TILES = {
+  detail: { colour: COLOUR.paper, background: COLOUR.detail },
+  wall: { colour: COLOUR.paper, background: COLOUR.boundary },
+  door: { colour: COLOUR.paper, background: COLOUR.door },
+  pada: { colour: PADA_TONES.dark, background: PADA_TONES.pale },
+} satisfies Record<string, TilePaint>;
 
 /** A pale line beneath a dark one keeps it visible on black walls and coloured rooms. */
 const casing = (strokeWidth: number, strokeOpacity: number): Paint => ({
@@ -52,9 +62,9 @@ const PAINT = {
   haze: { fill: COLOUR.paper, fillOpacity: 0.5 },
   quarters: wash(ZONE_COLOURS.quarter.wash, 0.27),
   corners: wash(ZONE_COLOURS.corner.wash, 0.27),
-  quietZones: wash(ZONE_COLOURS.quarter.wash, 0.09),
+  quietZones: wash(ZONE_COLOURS.quarter.wash, 0.07),
   directionCasing: casing(2.25, 0.55),
-  direction: { stroke: ZONE_COLOURS.quarter.ink, strokeWidth: 0.8, strokeOpacity: 0.65 },
+  direction: { stroke: ZONE_COLOURS.quarter.colour, strokeWidth: 0.8, strokeOpacity: 0.65 },
   padaRay: { stroke: COLOUR.boundary, strokeWidth: 0.6, strokeOpacity: 0.45 },
   rectangle: { stroke: COLOUR.boundary, strokeWidth: 1, strokeDasharray: '4 3' },
   boundaryCasing: casing(4.5, 0.85),

@@ -7,7 +7,7 @@ import type { Wall } from '@/lib/vastu/walls';
 import { onScreen, type GridCanvas } from './canvas';
 import { beside, clearOf, place, type Suits } from './label-layout';
 import { placeWithLeader } from './leaders';
-import { COLOUR } from './styles';
+import { COLOUR, TILES } from './styles';
 import { seenPath } from './wall-spots';
 
 /** Clears the bold line of a highlighted stretch. */
@@ -22,7 +22,7 @@ function placeWallNumber({ camera, walls, layout }: GridCanvas, wall: Wall): voi
   const seen = seenPath(path, layout.screen);
   if (!seen) return;
   const caption = numberCaption(wall.number);
-  const tag = { key: `wall-${wall.number}`, caption, colour: COLOUR.paper, background: COLOUR.boundary };
+  const tag = { key: `wall-${wall.number}`, caption, ...TILES.wall };
   const isOffWalls = clearOf(walls, WALL_GAP - 1);
   const ownEdges = segmentsAlong(path);
   const isByOwnWall: Suits = (box) => {

@@ -7,7 +7,7 @@ import { segmentsAlong } from '@/lib/geometry/segment';
 import type { Area } from './paths';
 
 /** A point of a wall, and the way out from it as a unit vector and as an angle. */
-export type WallSpot = { at: ScreenPoint; outwards: ScreenPoint; outwardAngle: ImageAngle };
+type WallSpot = { at: ScreenPoint; outwards: ScreenPoint; outwardAngle: ImageAngle };
 
 /** What shows of a clockwise path: its length, and its spots by fractions of that. */
 export type SeenPath = { length: number; spotAt(fraction: number): WallSpot };

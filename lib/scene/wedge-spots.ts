@@ -7,7 +7,7 @@ import type { Area } from './paths';
 const STEP = 12;
 const MOST_STEPS = 12;
 /** Nearer to the centre than this, a label would lie across many wedges and hide the centre. */
-export const HUB_RADIUS = 40;
+const HUB_RADIUS = 40;
 
 /**
  * Places inside the wedge from `centre` to `start` and `end`, for a label whose usual place is out of view: along the

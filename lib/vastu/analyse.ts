@@ -13,8 +13,8 @@ import { perimeterOf, type Perimeter, type Stretch } from './perimeter';
 import { warningsOf, type Warning } from './warnings';
 
 export type Zone = { start: Bearing; end: Bearing; areaPx: number };
-export type DirectionZone = Zone & { code: Direction };
-export type PadaZone = Zone & { code: PadaCode; stretches: Stretch[] };
+type DirectionZone = Zone & { code: Direction };
+type PadaZone = Zone & { code: PadaCode; stretches: Stretch[] };
 
 export type Analysis = {
   floor: Floor;

@@ -5,7 +5,7 @@ import { padaIndexAt, type Grid } from './grid';
 import { PADA_CODES, type PadaCode } from './names';
 
 /** North can turn this far with the reading unchanged; one step more gives `next`. */
-export type Leeway = { degrees: number; next: PadaCode };
+type Leeway = { degrees: number; next: PadaCode };
 export type NorthSlack = { anticlockwise: Leeway; clockwise: Leeway };
 
 const STEPS_PER_DEGREE = 10;

@@ -16,7 +16,6 @@ export const hindiLabels: Translation<typeof englishLabels> = {
   door: 'द्वार',
   pada: 'पद',
   direction: 'दिशा',
-  boundary: 'सीमा',
   exclusion: 'छोड़ा गया क्षेत्र',
   disclaimer:
     'यह ऐप केवल वास्तु विश्लेषण और दस्तावेज़ीकरण में सहायता करता है। यह पेशेवर स्थापत्य, इंजीनियरिंग, कानूनी या नियामक सलाह का विकल्प नहीं है।',
@@ -69,6 +68,7 @@ export const hindiLabels: Translation<typeof englishLabels> = {
     closeTo: '{{pada}} के निकट',
     closeToBoth: '{{pada}} और {{other}} के निकट',
     atCentre: 'केंद्र पर',
+    itsMiddle: 'मध्य',
     inBrahmasthan: 'ब्रह्मस्थान में',
     shareInBrahmasthan: '{{share}} ब्रह्मस्थान में',
     floorShare: 'फ़र्श का {{share}}',
