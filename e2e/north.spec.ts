@@ -6,6 +6,7 @@ import {
   fingers,
   northField,
   openAnalysis,
+  openTab,
   readyPlan,
   setNorth,
   tapPlan,
@@ -20,9 +21,10 @@ test('acceptance 5: with north at 90 the N sector is centred on the right-hand e
   await readyPlan(page);
   await setNorth(page, '90');
   await openAnalysis(page);
-  const north = await boxOnPlan(page, planLabel(page, 'N'));
+  const north = await boxOnPlan(page, planLabel(page, 'N').first());
   expect(north.x).toBeGreaterThan(1050);
   expect(north.y).toEqual(about(600, 12));
+  await openTab(page, 'Padas');
   await tapPlan(page, { x: 1040, y: 640 });
   await expect(page.getByRole('region', { name: 'N5 Soma' })).toBeVisible();
 });

@@ -60,9 +60,9 @@ function marks(sight: EditorSight, { gridFrom = sight.context, ...options }: Mar
     closed: drawing.boundary.closed,
     grid: shows === 'lines' ? null : drawingGrid(gridFrom),
     layers: state.gridShown ? { ...layers, padas: true } : NO_LAYERS,
-    wholePage: shows === 'grid-on-page',
+    wholePage: shows !== 'grid',
   });
-  return over(shows === 'lines' ? { ...scene, labels: [] } : scene, open);
+  return over(scene, open);
 }
 
 function handles({ state, context, view }: EditorSight, preview: Preview = {}): Scene {

@@ -1,6 +1,7 @@
 import type { Outcome, Task } from '@/lib/editor/tool';
 import { files } from '@/lib/platform/files';
 import { readPixels } from '@/lib/platform/pixels';
+import { pause } from '@/lib/utils/pause';
 import type { Pause, PlanPixels } from '@/types/pixels';
 import type { Drawing, Project } from '@/types/project';
 
@@ -16,8 +17,6 @@ type TaskHost = {
 const SLICE_MS = 30;
 const BUSY_POLL_MS = 100;
 
-const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
-
 export function planPixelsOf({ planFileUri, planWidthPx, planHeightPx }: Project): PlanPixels {
   return {
     page: { width: planWidthPx, height: planHeightPx },
@@ -27,18 +26,18 @@ export function planPixelsOf({ planFileUri, planWidthPx, planHeightPx }: Project
 
 export async function runTask(task: Task<unknown>, plan: PlanPixels, host: TaskHost): Promise<void> {
   let sliceEnd = Date.now() + SLICE_MS;
-  const pause: Pause = async (progress) => {
+  const betweenSteps: Pause = async (progress) => {
     if (!host.isWanted()) throw new Error('The task is no longer wanted.');
     if (Date.now() < sliceEnd) return;
     host.report(progress);
-    await wait(0);
+    await pause();
     sliceEnd = Date.now() + SLICE_MS;
   };
   host.report(0);
   // What started the task is drawn first.
-  await wait(0);
-  const action = await task.run(plan, pause).catch(() => () => task.failure);
-  while (host.isWanted() && host.isUserBusy()) await wait(BUSY_POLL_MS);
+  await pause();
+  const action = await task.run(plan, betweenSteps).catch(() => () => task.failure);
+  while (host.isWanted() && host.isUserBusy()) await pause(BUSY_POLL_MS);
   if (host.isWanted()) host.finish(action);
   host.report(null);
 }
