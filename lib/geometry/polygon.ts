@@ -42,14 +42,21 @@ function liesOnOneLine<S extends Space>(polygon: Polygon<S>): boolean {
   return polygon.every((point) => Math.abs(turn(first, far, point)) <= TOLERANCE * distance(first, far));
 }
 
+/** It runs in every frame of a drag, so only edges that overlap from left to right are compared. */
 function crossesItself<S extends Space>(polygon: Polygon<S>): boolean {
   const edges = edgesOf(polygon);
-  return edges.some((edge, i) => {
-    const next = edges[(i + 1) % edges.length];
-    const doublesBack = touchesSegment(edge, next[1]) || touchesSegment(next, edge[0]);
-    const end = i === 0 ? edges.length - 1 : edges.length;
-    for (let other = i + 2; other < end; other++) if (segmentsMeet(edge, edges[other])) return true;
-    return doublesBack;
+  const count = edges.length;
+  const spans = edges
+    .map((edge, index) => ({ index, left: Math.min(edge[0].x, edge[1].x), right: Math.max(edge[0].x, edge[1].x) }))
+    .sort((a, b) => a.left - b.left);
+  return spans.some(({ index, right }, i) => {
+    const edge = edges[index];
+    for (let later = i + 1; later < count && spans[later].left <= right; later++) {
+      const apart = Math.abs(spans[later].index - index);
+      if (apart > 1 && apart < count - 1 && segmentsMeet(edge, edges[spans[later].index])) return true;
+    }
+    const next = edges[(index + 1) % count];
+    return touchesSegment(edge, next[1]) || touchesSegment(next, edge[0]);
   });
 }
 
