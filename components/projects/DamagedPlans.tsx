@@ -18,7 +18,7 @@ const MOST_SHOWN = 3;
 /** Each is shown by what is left of it, so that the user knows what a deletion would remove. */
 export function DamagedPlans({ records }: { records: UnreadableRecord[] }): ReactElement {
   const { t } = useTranslation();
-  const [deleting, setDeleting] = useState<string>();
+  const [deleting, setDeleting] = useState<{ id: string; name: string }>();
   return (
     <Card style={styles.card}>
       <Notice tone="warning" message={t('projects.unreadable.damaged', { count: records.length })} />
@@ -31,15 +31,15 @@ export function DamagedPlans({ records }: { records: UnreadableRecord[] }): Reac
           <IconButton
             icon="trash-can-outline"
             label={t('projects.unreadable.remove', { name })}
-            onPress={() => setDeleting(id)}
+            onPress={() => setDeleting({ id, name })}
           />
         </View>
       ))}
       {deleting && (
         <DeleteDialog
-          id={deleting}
+          id={deleting.id}
           title={t('projects.unreadable.removeTitle')}
-          message={t('projects.unreadable.removeMessage')}
+          message={t('projects.unreadable.removeMessage', { name: deleting.name })}
           onClose={() => setDeleting(undefined)}
         />
       )}

@@ -25,6 +25,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen back title={t('settings.title')}>
+      <BackupTopics />
       <TopicGroup title={t('settings.preferences')}>
         <PreparedByField />
         <Topic icon="translate" tone="primary" {...wordsOf('language')}>
@@ -47,7 +48,6 @@ export function SettingsScreen(): ReactElement {
           />
         </Topic>
       </TopicGroup>
-      <BackupTopics />
       <TopicGroup title={t('settings.about')}>
         <Topic icon="compass-outline" tone="info" {...wordsOf('angles')} />
         <Topic icon="shield-lock-outline" tone="success" {...wordsOf('privacy')} />

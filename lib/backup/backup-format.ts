@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
+import { BACKUP_FOLDER } from '@/lib/constants/app-folder';
 import { LIMITS } from '@/lib/constants/limits';
 import type { Files } from '@/lib/platform/files.types';
 import type { Scratch } from '@/lib/platform/scratch.types';
 import type { ProjectStore } from '@/lib/storage/project-store';
-import { textAt } from '@/lib/utils/bytes';
 
 export const BACKUP_VERSION = 1;
 
-/** Every entry lies in it, so that a backup is known by its first bytes even when its end is cut off. */
-export const BACKUP_FOLDER = 'vastu-backup';
 export const MANIFEST = `${BACKUP_FOLDER}/manifest.json`;
 
 /** In bytes, unpacked. A record's limit is the store's, at three bytes a character. */
@@ -50,6 +48,3 @@ export type Progress = { done: number; total: number };
 
 /** Aborting stops the work at its next pause. */
 export type Watcher = { signal: AbortSignal; onProgress(progress: Progress): void };
-
-export const startsAsBackup = (head: Uint8Array): boolean =>
-  textAt(head, 0, 4) === 'PK\x03\x04' && textAt(head, 30, BACKUP_FOLDER.length + 1) === `${BACKUP_FOLDER}/`;

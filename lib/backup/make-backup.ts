@@ -1,17 +1,10 @@
 import { strToU8 } from 'fflate';
 
+import { BACKUP_FOLDER } from '@/lib/constants/app-folder';
 import { encodeRecord } from '@/lib/storage/record-format';
 import type { Project } from '@/types/project';
 
-import {
-  BACKUP_FOLDER,
-  BACKUP_VERSION,
-  MANIFEST,
-  type Device,
-  type Manifest,
-  type PlanEntries,
-  type Watcher,
-} from './backup-format';
+import { BACKUP_VERSION, MANIFEST, type Device, type Manifest, type PlanEntries, type Watcher } from './backup-format';
 import { checkImage } from './check-image';
 import { paceUntil } from './pacing';
 import { zipWriter, type ZipWriter } from './zip-writer';

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { HEAD_BYTES, isJsonReport } from '@/lib/import/file-format';
+import { HEAD_BYTES, isJsonReport, startsAsBackup } from '@/lib/import/file-format';
 import type { Scratch } from '@/lib/platform/scratch.types';
 import { extensionOf } from '@/lib/storage/project-files';
 import type { RestoredImages } from '@/lib/storage/project-store';
@@ -13,7 +13,6 @@ import {
   MANIFEST,
   manifestSchema,
   MOST_BYTES,
-  startsAsBackup,
   type Manifest,
   type PlanEntries,
 } from './backup-format';

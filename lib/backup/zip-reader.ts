@@ -1,9 +1,10 @@
 // fflate's own reader does not suit: it checks no checksum, and finds the end of a streamed entry by searching for
-// bytes that an image may hold too. So entries are found by the ZIP's directory, and fflate unpacks and sums them.
-import { Inflate, ZipPassThrough } from 'fflate';
+// bytes that an image may hold too. So entries are found by the ZIP's directory, and fflate only unpacks them.
+import { Inflate } from 'fflate';
 
 import { lastPlaceOf, textAt, viewOf } from '@/lib/utils/bytes';
 
+import { checksumOf } from './checksum';
 import { inSlices, type Pace } from './pacing';
 
 const END = { signature: 'PK\x05\x06', bytes: 22, reach: 22 + 2 ** 16 };
@@ -52,12 +53,6 @@ async function inflate(packed: Uint8Array, length: number, pace: Pace): Promise<
   });
   await inSlices(packed, pace, (slice, isLast) => inflater.push(slice, isLast), DEFLATED_SLICE_BYTES);
   return bytes;
-}
-
-async function checksumOf(bytes: Uint8Array, pace: Pace): Promise<number> {
-  const counter = Object.assign(new ZipPassThrough(''), { ondata: () => undefined });
-  await inSlices(bytes, pace, (slice, isLast) => counter.push(slice, isLast));
-  return counter.crc >>> 0;
 }
 
 /** Null if the file does not end as a ZIP does. */

@@ -1,7 +1,8 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { BackupError } from './backup-format';
-import { inSlices, type Pace } from './pacing';
+import { checksumOf } from './checksum';
+import type { Pace } from './pacing';
 
 /** What a ZIP can address without its 64-bit extension, which fflate does not write. */
 const MOST = { bytes: 2 ** 32 - 1, entries: 2 ** 16 - 1 };
@@ -19,10 +20,15 @@ export function zipWriter(append: (bytes: Uint8Array) => void, pace: Pace): ZipW
   });
   return {
     async add(name, bytes) {
-      const entry = new ZipPassThrough(name);
+      const entry: ZipInputFile = {
+        filename: name,
+        size: bytes.length,
+        crc: await checksumOf(bytes, pace),
+        compression: 0,
+      };
       written.entries++;
       zip.add(entry);
-      await inSlices(bytes, pace, (slice, isLast) => entry.push(slice, isLast));
+      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
     },
     end: () => zip.end(),
   };

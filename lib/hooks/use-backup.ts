@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Progress, Watcher } from '@/lib/backup/backup-format';
 import { haptics } from '@/lib/platform/haptics';
@@ -35,6 +36,8 @@ export function useBackup(): Backup {
       running.current = null;
       setJob(verdict && { task, verdict });
       if (verdict && !signal.aborted) (verdict.tone === 'success' ? haptics.success : haptics.error)();
+      // A notice of any other tone announces itself.
+      if (verdict?.tone === 'warning') AccessibilityInfo.announceForAccessibility(verdict.message);
       return client.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
     });
   };

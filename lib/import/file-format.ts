@@ -1,4 +1,5 @@
 // A file is known by its first bytes, since names and stated types lie.
+import { BACKUP_FOLDER } from '@/lib/constants/app-folder';
 import { textAt } from '@/lib/utils/bytes';
 import { ImportRefusal, type ImportRefusalReason } from '@/lib/utils/import-refusal';
 
@@ -53,3 +54,6 @@ export function formatOf(bytes: Uint8Array): PictureFormat | 'PDF' {
 }
 
 export const isJsonReport = (bytes: Uint8Array): boolean => JSON_REPORT.test(textAt(bytes, 0, HEAD_BYTES));
+
+export const startsAsBackup = (bytes: Uint8Array): boolean =>
+  textAt(bytes, 0, 4) === 'PK\x03\x04' && textAt(bytes, 30, BACKUP_FOLDER.length + 1) === `${BACKUP_FOLDER}/`;

@@ -1,4 +1,3 @@
-import { startsAsBackup } from '@/lib/backup/backup-format';
 import { LIMITS } from '@/lib/constants/limits';
 import { thumbnailOf } from '@/lib/platform/images';
 import type { ScratchImage } from '@/lib/platform/images.types';
@@ -6,7 +5,7 @@ import { scratch } from '@/lib/platform/scratch';
 import type { NewPlan } from '@/lib/storage/project-store';
 import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
 
-import { formatOf, HEAD_BYTES } from './file-format';
+import { formatOf, HEAD_BYTES, startsAsBackup } from './file-format';
 import { inspectFile, inspectStoredImage } from './inspect-file';
 import { isBlank } from './is-blank';
 

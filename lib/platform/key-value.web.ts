@@ -1,5 +1,5 @@
 // Not AsyncStorage, which in a browser is localStorage: that reaches the disk up to a minute after it says so.
-import { createStore, del, get, keys, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { createStore, del, getMany, keys, promisifyRequest, set, type UseStore } from 'idb-keyval';
 
 import type { KeyValue } from './key-value.types';
 
@@ -36,11 +36,31 @@ const values: UseStore = async (mode, work) => {
   return database(mode, work);
 };
 
+type Batch = { wanted: string[]; found: Promise<(string | undefined)[]> };
+
+let batch: Batch | undefined;
+
+function newBatch(): Batch {
+  const wanted: string[] = [];
+  const found = Promise.resolve().then(() => {
+    batch = undefined;
+    return getMany<string>(wanted, values);
+  });
+  return { wanted, found };
+}
+
+/** Reads that are asked for together share a transaction. With one each, a thousand records take ten seconds. */
+async function getItem(key: string): Promise<string | null> {
+  const { wanted, found } = (batch ??= newBatch());
+  const place = wanted.push(key) - 1;
+  return (await found)[place] ?? null;
+}
+
 let persistence: Promise<boolean> | undefined;
 
 // A page served over plain HTTP has neither `navigator.storage` nor `navigator.locks`.
 export const keyValue: KeyValue = {
-  getItem: async (key) => (await get<string>(key, values)) ?? null,
+  getItem,
 
   setItem(key, value) {
     // Or a browser that runs short of room may clear the site. Firefox asks the user, so wait for something to keep.

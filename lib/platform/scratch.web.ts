@@ -1,6 +1,8 @@
 import { blobAt, holdBlob, scratchBlobs } from './scratch-blobs';
 import type { Scratch } from './scratch.types';
 
+const BLOB_BYTES = 4 * 2 ** 20;
+
 export const scratch: Scratch = {
   sizeOf: async (uri) => (await blobAt(uri)).size,
 
@@ -10,10 +12,16 @@ export const scratch: Scratch = {
   },
 
   async write(fill) {
-    // The browser holds a blob outside the page's memory, and on disk if need be.
-    const pieces: Blob[] = [];
-    await fill((bytes) => pieces.push(new Blob([bytes as BlobPart])));
-    return holdBlob(new Blob(pieces));
+    // The browser holds a blob outside the page's memory, and on disk if need be. Each is slow to make, so they are few.
+    const blobs: Blob[] = [];
+    let [pieces, length]: [BlobPart[], number] = [[], 0];
+    await fill((bytes) => {
+      pieces.push(bytes as BlobPart);
+      if ((length += bytes.length) < BLOB_BYTES) return;
+      blobs.push(new Blob(pieces));
+      [pieces, length] = [[], 0];
+    });
+    return holdBlob(new Blob([...blobs, ...pieces]));
   },
 
   remove(uri) {

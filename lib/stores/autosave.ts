@@ -20,7 +20,9 @@ closingNote.onClose(() => unsaved && JSON.stringify(unsaved));
 /** Stores the last changes of a browser tab that closed before it could. */
 export function finishAutosaves(): Promise<void> {
   return closingNote.actOnEach(async (note) => {
-    const { project, replaces } = unsavedSchema.parse(JSON.parse(note));
+    const { data } = unsavedSchema.safeParse(JSON.parse(note));
+    if (!data) return;
+    const { project, replaces } = data;
     const listed = (await projects.list()).projects.find(({ id }) => id === project.id);
     if (listed && replaces.includes(listed.updatedAt)) await projects.save(project);
   });

@@ -62,6 +62,6 @@ export const projectsWords = {
     unnamed: 'Name unknown',
     remove: 'Delete the damaged plan “{{name}}”',
     removeTitle: 'Delete this damaged plan?',
-    removeMessage: 'Whatever is left of its image, drawing and reports will be removed. This cannot be undone.',
+    removeMessage: 'What is left of “{{name}}” will be removed, with its image and reports. This cannot be undone.',
   },
 } as const;
