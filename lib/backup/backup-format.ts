@@ -31,7 +31,7 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 export type PlanEntries = z.infer<typeof planEntriesSchema>;
 
-export type BackupFault = 'notABackup' | 'jsonReport' | 'cutShort' | 'damaged' | 'tooNew' | 'tooLarge';
+type BackupFault = 'notABackup' | 'jsonReport' | 'cutShort' | 'damaged' | 'tooNew' | 'tooLarge';
 
 export class BackupError extends Error {
   constructor(

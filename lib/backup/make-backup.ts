@@ -9,7 +9,7 @@ import { checkImage } from './check-image';
 import { paceUntil } from './pacing';
 import { zipWriter, type ZipWriter } from './zip-writer';
 
-export type MadeBackup = {
+type MadeBackup = {
   /** The caller shares it and removes it. */
   scratchUri: string;
   plans: number;

@@ -14,7 +14,7 @@ async function readWithEnding(jpeg: Uint8Array, ending: Uint8Array[]): Promise<S
   return normaliseImage(uri, 'jpg').finally(() => scratch.remove(uri));
 }
 
-/** A decoder passes over what follows a whole picture, and draws what follows a cut one. So only a whole one stays the same. */
+/** A decoder passes over what follows a whole picture, but draws what follows a cut one. */
 async function readJpegWithoutEnd(uri: string): Promise<ScratchImage> {
   const bytes = await scratch.bytesOf(uri);
   const jpeg = bytes.at(-1) === JPEG_END[0] ? bytes.subarray(0, -1) : bytes;

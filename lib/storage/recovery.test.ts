@@ -105,6 +105,14 @@ it('lists the other projects when one row cannot be read at all', async () => {
   expect(storedFiles().size).toBe(5);
 });
 
+it('calls no plan damaged when the key store fails every read, and recovers at the next call', async () => {
+  const reading = jest.spyOn(keyValue, 'getItem').mockRejectedValue(new Error('The device is locked.'));
+  const store = startApp();
+  await expect(store.list()).rejects.toMatchObject({ fault: 'read-failed' });
+  reading.mockRestore();
+  expect((await store.list()).projects).toHaveLength(2);
+});
+
 it('sweeps nothing when the keys cannot be listed, and recovers at the next call', async () => {
   jest.spyOn(keyValue, 'getAllKeys').mockRejectedValueOnce(new Error('The device is locked.'));
   const store = startApp();

@@ -26,9 +26,14 @@ export async function checkAtStartUp(records: Records, files: Files): Promise<Ca
   for (const folder of looseFolders) await bestEffort(() => settleLooseFolder(records, files, folder));
 
   const catalogue = new Catalogue();
+  let failedReads = 0;
   await Promise.all(
     [...ids].map(async (id) => {
-      const found = await records.read(id).catch(() => 'corrupt' as const);
+      const found = await records.read(id).catch(() => {
+        // One row may be beyond reading. If several are, and all of them, the fault is the key store's.
+        if (++failedReads === ids.size && failedReads > 1) throw new Error('No record could be read.');
+        return 'corrupt' as const;
+      });
       if (typeof found === 'object') catalogue.note(found.project);
       else if (found !== 'not-found') catalogue.noteUnreadable(id, { reason: found, name: await records.nameIn(id) });
     }),
