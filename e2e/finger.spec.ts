@@ -22,6 +22,7 @@ import {
   toggle,
 } from './support/editor';
 import { rectangle, SQUARE_FLAT } from './support/fixtures';
+import { importPlan } from './support/import-plan';
 import { projectCard, projectCards } from './support/project-list';
 import { storedProjects } from './support/stored-data';
 
@@ -219,4 +220,20 @@ test('finger: 9, a door moves when grabbed off its middle, a new one starts besi
   await expectStored(page, { doors: [spanning(600, 690)] });
   await dragOnPlan(page, onTop(690 + 17 * points), onTop(500));
   await expectStored(page, { doors: [spanning(600, 690), spanning(690, 690 + 17 * points)] });
+});
+
+test('finger: 8, a double tap on the closing point does not turn the dial that comes up under it', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await importPlan(page);
+  const corners = [{ x: 250, y: 1170 }, ...SQUARE_FLAT.slice(0, 3)];
+  await tapPlan(page, ...corners);
+  const [first] = await onScreen(page, corners[0]);
+  await page.touchscreen.tap(first.x, first.y);
+  await page.touchscreen.tap(first.x, first.y);
+  const dial = await page.getByRole('slider').boundingBox();
+  expect([first.y > dial.y, first.x < dial.x + dial.width]).toEqual([true, true]);
+  await afterDoubleTap(page);
+  await expect(toggle(page, 'Set north')).toBeVisible();
+  await page.touchscreen.tap(dial.x + dial.width - 10, dial.y + dial.height / 2);
+  await expect(toggle(page, 'North 90.0°')).toBeVisible();
 });

@@ -4,7 +4,6 @@ import { about, boxOnPlan, expectStored, planLabel, shape } from './support/draw
 import {
   button,
   fingers,
-  northField,
   openAnalysis,
   openTab,
   readyPlan,
@@ -37,7 +36,7 @@ test('north: the grid follows the dial live, and the turn is one step', async ({
   const touch = await fingers(page);
   await touch.down({ x, y: y - 45 });
   await touch.move([{ x: x + 45, y }]);
-  await expect(northField(page)).toHaveValue('90');
+  await expect(page.getByTestId('live-text')).toHaveValue('90');
   expect((await boxOnPlan(page, shape(page, 'northArrow'))).x).toBeGreaterThan(620);
   await touch.up();
   await expectStored(page, { northDeg: 90 });

@@ -34,6 +34,7 @@ export function EditorFooter({ controls }: { controls: Controls<unknown> }): Rea
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: WIDE_SCREEN, alignSelf: 'center' },
+  // Above a keyboard on a small phone, it is the hint that gives way, not the buttons.
+  column: { flexShrink: 1, justifyContent: 'flex-end', width: '100%', maxWidth: WIDE_SCREEN, alignSelf: 'center' },
   hint: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.between },
 });

@@ -1,25 +1,24 @@
 import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import type { Outcome } from '@/lib/editor/tool';
-import { imageAngle, pointAtAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
+import { pointAtAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
 import type { ScreenPoint } from '@/lib/geometry/point';
 import { usePalette } from '@/lib/hooks/use-palette';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
 import { formatDegrees } from '@/lib/units/format';
-import { oncePerFrame } from '@/lib/utils/once-per-frame';
+
+import { dialGesture } from './dial-gesture';
 
 const SIZE = 112;
 const RADIUS = SIZE / 2;
 const MIDDLE: ScreenPoint = { x: RADIUS, y: RADIUS };
 const KNOB = 26;
-/** A thumb cannot do better than this; the field takes tenths. */
-const STEP_DEG = 0.5;
 
 const at = (angle: number, length: number): string => {
   const { x, y } = pointAtAngle(MIDDLE, angle, length);
@@ -45,28 +44,7 @@ export function NorthDial({ turnTo }: { turnTo: (angle: ImageAngle) => Outcome<u
   );
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${ahead.get()}deg` }] }));
 
-  const gesture = useMemo(() => {
-    const nextFrame = oncePerFrame();
-    const pointAt = (finger: ScreenPoint): Outcome<unknown> => {
-      const angle = Math.round(imageAngle(MIDDLE, finger) / STEP_DEG) * STEP_DEG;
-      return turnTo(roundDegrees(angle));
-    };
-    const show = (finger: ScreenPoint): void => nextFrame.run(() => editor.show(pointAt(finger)));
-    const keep = (finger: ScreenPoint, completed: boolean): void => {
-      if (completed) editor.apply(pointAt(finger));
-    };
-    const turn = Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(2)
-      .maxPointers(1)
-      .onUpdate(show)
-      .onEnd(keep)
-      .onFinalize(() => {
-        nextFrame.cancel();
-        editor.show(null);
-      });
-    return Gesture.Exclusive(turn, Gesture.Tap().runOnJS(true).onEnd(keep));
-  }, [editor, turnTo]);
+  const gesture = useMemo(() => dialGesture(editor, MIDDLE, turnTo), [editor, turnTo]);
 
   return (
     <GestureDetector gesture={gesture}>

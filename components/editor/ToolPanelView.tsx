@@ -78,7 +78,16 @@ export function ToolPanelView({ panel }: { panel: ToolPanel<unknown> }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: 6, paddingHorizontal: SPACE.between, paddingTop: 6, paddingBottom: 10 },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    gap: 6,
+    paddingHorizontal: SPACE.between,
+    paddingTop: 6,
+    paddingBottom: 10,
+  },
   hint: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   twoLines: { minHeight: 40 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.between },

@@ -7,7 +7,7 @@ import { TAP_SLOP } from '@/lib/editor/finger';
 import { toPlan, type Camera } from '@/lib/geometry/camera';
 import type { Point, ScreenPoint } from '@/lib/geometry/point';
 import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/touches';
-import { DOUBLE_TAP_MS, echoesLastTap, noteTap } from '@/lib/stores/last-tap';
+import { landTap } from '@/lib/stores/last-tap';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 type Finger = { id: number; x: number; y: number };
@@ -43,12 +43,9 @@ export function createPlanGesture({ camera, limits, touch, onCameraStart, onCame
   const freeSerial = makeMutable(0);
 
   let held: HeldTouch | null = null;
-  let landing = { at: { x: 0, y: 0 }, target: 'plan' };
-  let echoUntil = 0;
+  let tapCounts = (): boolean => true;
   const press = (at: Point, zoom: number, serial: number, inWindow: ScreenPoint): void => {
-    landing = { ...landing, at: inWindow };
-    // A finger that stays down is aiming or holding, wherever it has landed.
-    echoUntil = echoesLastTap(landing, TAP_SLOP) ? Date.now() + DOUBLE_TAP_MS : 0;
+    tapCounts = landTap({ at: inWindow, target: 'plan' }, TAP_SLOP);
     held = touch.press?.(at, zoom) ?? null;
     if (!held) freeSerial.set(serial);
   };
@@ -58,8 +55,7 @@ export function createPlanGesture({ camera, limits, touch, onCameraStart, onCame
   };
   const move = (at: Point): void => held?.move(at);
   const release = (at: Point, zoom: number, strayed: boolean): void => {
-    if (!strayed && Date.now() < echoUntil) return cancel();
-    if (!strayed) noteTap(landing);
+    if (!strayed && !tapCounts()) return cancel();
     if (held) held.release(at);
     else if (!strayed) touch.tap(at, zoom);
     held = null;

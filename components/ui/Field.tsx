@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
@@ -15,7 +15,7 @@ type Props = TextInputProps & {
   ref?: RefObject<TextInput | null>;
   label: string;
   value: string;
-  /** Shown in place of the value while a finger is changing that. */
+  /** Shown over the value while a finger is changing that. */
   liveText?: SharedValue<string>;
   error?: string;
   /** Shown under the input while there is no error. */
@@ -66,10 +66,10 @@ export function Field({
         )}
       </View>
       <View style={[styles.row, input.multiline && styles.filling]}>
-        {liveText ? (
-          <LiveInput {...look} text={liveText} />
-        ) : (
-          <TextInput {...look} {...input} ref={inputRef} onFocus={onFocus} />
+        <TextInput {...look} {...input} ref={inputRef} onFocus={onFocus} />
+        {/* Over the input, which must keep its focus: a keyboard that closed would move things under the finger. */}
+        {liveText && (
+          <LiveInput style={[look.style, StyleSheet.absoluteFill]} text={liveText} testID="live-text" aria-hidden />
         )}
         {beside}
       </View>

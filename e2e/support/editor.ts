@@ -124,7 +124,7 @@ export async function closeAsTapped(page: Page, corners: Corner[]) {
   await tapRound(page, corners);
   await expect(button(page, 'Analysis')).toBeEnabled();
   await workEnded(page);
-  if ((await hint(page).textContent()).includes('walls were moved')) await button(page, 'Undo').tap();
+  if ((await hint(page).textContent()).includes('Walls moved')) await button(page, 'Undo').tap();
 }
 
 /** Imports a plan, closes its boundary and confirms that north is up. */

@@ -36,15 +36,20 @@ test('a door that its wall can no longer hold is dropped and counted, and Undo b
   expect(editor.drawing.doors).toEqual([ON_TOP]);
 });
 
-test.each([false, true])('a corner dragged far in and back moves no door (another tool between: %p)', (between) => {
-  const editor = onTheL([ON_TOP, door(1, 0.7, 0.8)]);
-  const before = editor.doorEnds();
-  editor.drag(L[1], at(400, 200));
-  expect(doorMidpoint(editor.drawing.points, editor.drawing.doors[0]).x).toBeCloseTo(250);
-  if (between) ['door', 'boundary'].forEach(editor.choose);
-  editor.drag(at(400, 200), L[1]);
-  expect(editor.doorEnds()).toEqual(before);
-});
+test.each(['nothing', 'another tool', 'a restart'])(
+  'a corner dragged far in and back moves no door, with %s between',
+  (pause) => {
+    let editor = onTheL([ON_TOP, door(1, 0.7, 0.8)]);
+    const before = editor.doorEnds();
+    for (const corner of ring(420, 220, 555, 82, 555, 62)) {
+      editor.drag(editor.drawing.points[1], corner);
+      expect(doorMidpoint(editor.drawing.points, editor.drawing.doors[0]).x).toBeCloseTo(250);
+      if (pause === 'another tool') ['door', 'boundary'].forEach(editor.choose);
+      if (pause === 'a restart') editor = open(JSON.parse(JSON.stringify(editor.drawing)), 'boundary');
+    }
+    expect(editor.doorEnds()[0]).toEqual(before[0]);
+  },
+);
 
 test('deleting a spare corner of a straight wall and closing again keeps its doors', () => {
   const points = [SQUARE[0], at(500, 104), ...SQUARE.slice(1)];
@@ -88,6 +93,8 @@ test('over any edits a door is never slid or narrowed, and each that goes is cou
         const gone = before.doors.length - editor.drawing.doors.length;
         expect(editor.hint.match(/(\d+) doors? w/)?.[1]).toBe(gone ? String(gone) : undefined);
         if (!editor.drawing.boundary.closed) editor.tap(editor.drawing.points[0]);
+        if (pick % 3 === 0) ['door', 'boundary'].forEach(editor.choose);
+        if (pick % 4 === 0) [editor.undo, editor.redo].forEach((step) => step());
 
         for (const now of editor.drawing.doors) {
           const first = doors.find(({ id }) => id === now.id);

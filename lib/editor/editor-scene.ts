@@ -10,6 +10,7 @@ import type { Label, Scene, Shape } from '@/types/scene';
 import { drawingGrid } from './drawing-grid';
 import { contextAfter, type EditorState } from './editor-state';
 import { hairlinePainter, handlePainter, ring, type HandlePainter } from './handle-painter';
+import { selectedIn } from './items';
 import { isRefused, type ItemRef, type Preview, type ToolContext } from './tool';
 import { TOOL_NAMES, toolNamed } from './toolbox';
 
@@ -123,6 +124,7 @@ export function magnifiedScene({ state, context }: EditorSight, preview: Preview
   const { points, boundary } = moved.drawing;
   return sceneOf([
     paint.line('boundary', tool.shows === 'nothing' ? [] : points, boundary.closed, { stroke: LIGHT.success }),
+    paint.line('exclusion', selectedIn(moved, 'exclusions')?.points ?? [], true, { stroke: COLOUR.exclusion }),
     ...(tool.handles?.(moved, paint) ?? []),
   ]);
 }

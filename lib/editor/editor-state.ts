@@ -14,6 +14,7 @@ import {
   type Task,
   type ToolContext,
   type ToolName,
+  type WayOut,
 } from './tool';
 import { TOOL_NAMES, toolNamed } from './toolbox';
 
@@ -37,8 +38,6 @@ export type EditorState = {
   leaveRefused: boolean;
 };
 
-export type WayOut = 'tool' | 'analysis' | 'back' | 'background';
-
 /** With fewer, an open shape encloses nothing that Analysis could miss. */
 const ENCLOSING_CORNERS = 3;
 
@@ -56,7 +55,7 @@ export function contextAfter(context: ToolContext, outcome: Outcome<unknown>): T
 }
 
 function withFreshState(state: EditorState, tool: ToolName): EditorState {
-  const fresh = toolNamed(tool).freshState(state.history.present, state.toolStates[tool]);
+  const fresh = toolNamed(tool).freshState(state.toolStates[tool]);
   return { ...state, toolStates: { ...state.toolStates, [tool]: fresh } };
 }
 
@@ -113,7 +112,7 @@ export function applyOutcome(
  * Back always gets out. An open shape closes the way to Analysis too, so that it is not left out unseen.
  */
 export function leaveTool(state: EditorState, around: Surroundings, way: WayOut): EditorState {
-  const outcome = toolNamed(state.tool).leave?.(contextOf(state, around)) ?? {};
+  const outcome = toolNamed(state.tool).leave?.(contextOf(state, around), way) ?? {};
   if (way === 'background') return outcome.changes ? applyOutcome(state, around, outcome) : state;
   const left = applyOutcome(state, around, outcome);
   if (isRefused(outcome)) return { ...left, leaveRefused: !(way === 'back' && state.leaveRefused) };
@@ -143,9 +142,9 @@ function stepTo(state: EditorState, around: Surroundings, history: History<Drawi
   );
   const moved = { ...state, ...AT_REST, history };
   if (reopened && reopened !== state.tool) return takeUp(moved, around, reopened);
-  const { passing, enter } = toolNamed(state.tool);
-  // Its work began from the step that has gone.
-  return passing && enter ? takeUp(moved, around, state.recentTools[0]) : withFreshState(moved, state.tool);
+  // A step must be seen to be taken.
+  const isHidden = toolNamed(state.tool).shows === 'nothing';
+  return isHidden ? takeUp(moved, around, state.recentTools[0]) : withFreshState(moved, state.tool);
 }
 
 export function canUndo(state: EditorState, around: Surroundings): boolean {

@@ -1,6 +1,7 @@
 import { LIMITS } from '@/lib/constants/limits';
 import type { Point } from '@/lib/geometry/point';
 import { nameOf } from '@/lib/readings/wording';
+import { cutText } from '@/lib/utils/cut-text';
 import { DETAIL_CATEGORIES } from '@/lib/validations/marks';
 import { typedLabel, typedOptionalLabel } from '@/lib/validations/typed-values';
 import { detailPoint } from '@/lib/vastu/detail';
@@ -13,6 +14,9 @@ import { freshNumber, putItem, selectedIn, type Item } from './items';
 import type { ItemList, Question, ToolButton, ToolContext } from './tool';
 
 // What the hint says of the selected item, and the buttons beside it.
+
+/** In characters. A longer name would push its reading out of the hint. */
+const LONGEST_NAME = 20;
 
 /** Null until the boundary is closed. */
 export function directionText(context: ToolContext, point: Point): string | null {
@@ -31,7 +35,10 @@ function placeText(context: ToolContext, item: Item): string | null {
 /** "Door 1: N4 Bhallata", "Toilet 2: ENE". Undefined while nothing is selected. */
 export function selectedText(context: ToolContext): string | undefined {
   const item = context.selected && selectedIn(context, context.selected.list);
-  return item ? [nameOf(item, context.words), placeText(context, item)].filter(Boolean).join(': ') : undefined;
+  if (!item) return undefined;
+  const name = nameOf(item, context.words);
+  const shortName = name.length > LONGEST_NAME ? `${cutText(name, LONGEST_NAME - 1)}…` : name;
+  return [shortName, placeText(context, item)].filter(Boolean).join(': ');
 }
 
 function detailQuestion({ drawing, t, words }: ToolContext, detail: Detail): Question<never> {

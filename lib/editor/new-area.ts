@@ -1,5 +1,5 @@
 import { centreOf, boundingBox } from '@/lib/geometry/box';
-import { moved, type Point } from '@/lib/geometry/point';
+import { distance, moved, type Point } from '@/lib/geometry/point';
 import { runAlong, squareWays } from '@/lib/geometry/square';
 import { nameOf } from '@/lib/readings/wording';
 import type { Drawing } from '@/types/project';
@@ -21,6 +21,8 @@ export type NewArea<State> = { kind: AreaKind; finish(points: Point[], by: 'taps
 const LIST_OF = { exclusion: 'exclusions', room: 'details' } as const;
 /** In screen units: anything narrower is a slip of the finger. */
 const NARROWEST = 6;
+/** In screen units: how far a thumb may roll in a tap. */
+const ROLL = 16;
 
 export function withOpenShape({ openShapes }: Drawing, kind: AreaKind, points: Point[]): Pick<Drawing, 'openShapes'> {
   return { openShapes: { ...openShapes, [kind]: points } };
@@ -63,7 +65,11 @@ export function gripNewArea<State>(context: ToolContext, area: NewArea<State>, a
   const outline = openOutline(context, area);
   // After one tap, which may have been a stray one, a drag still draws. After two, it pans.
   const rectangle = outline.points.length < 2 ? gripRectangle(context, area, at) : null;
-  return gripOutline(outline, context, at) ?? (rectangle && { ...rectangle, tap: () => tapNewArea(context, area, at) });
+  const corner = gripOutline(outline, context, at);
+  if (corner || !rectangle) return corner;
+  const tap = (): Outcome<State> => tapNewArea(context, area, at);
+  const hasOnlyRolled = (to: Point): boolean => distance(rectangle.anchor, to) * context.zoom < ROLL;
+  return { ...rectangle, tap, drag: (to) => (hasOnlyRolled(to) ? { focus: at, ...tap() } : rectangle.drag(to)) };
 }
 
 export function openShapeHint(context: ToolContext, kind: AreaKind): Hint {

@@ -141,11 +141,13 @@ export type Framing = { subject: 'page' | 'floor' | 'detail'; box: Box; margin: 
 /** A shape that a tool has begun and not closed. It is stored, and drawn under every tool. */
 export type OpenShape = { points: Point[]; colour: string };
 
+export type WayOut = 'tool' | 'analysis' | 'back' | 'background';
+
 export type ToolSwitch = { place: 'toolbar' | 'top'; icon: IconName; label: string; caption?: string };
 
 export type Tool<State> = {
   /** Its state when it is taken up or put down, and after Undo. It may keep some of what it had. */
-  freshState(drawing: Drawing, before: State | undefined): State;
+  freshState(before: State | undefined): State;
   /** Its own button, or the tool whose button it shares. */
   button?: ToolName | ((context: ToolContext) => ToolSwitch);
   /** It gives way to the previous tool when it is done, and to Android's back button. */
@@ -165,7 +167,7 @@ export type Tool<State> = {
   /** Takes back a step of its own, before any of the drawing's. Null when it has none. */
   undo?(context: ToolContext<State>): Outcome<State> | null;
   /** Asked on every way out. It may finish its work, or refuse and so stay in hand. */
-  leave?(context: ToolContext<State>): Outcome<State>;
+  leave?(context: ToolContext<State>, way: WayOut): Outcome<State>;
 };
 
 export function refuse(text: string): Outcome {

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { echoesLastTap, noteTap } from '@/lib/stores/last-tap';
+import { landTap } from '@/lib/stores/last-tap';
 
 /** Gives `onPress`, deaf to a double tap that began on another control. Controls that share a `tapGroup` count as one. */
 export function useSingleTap(
@@ -13,11 +13,7 @@ export function useSingleTap(
   return (event) => {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
     // A press by a key or a screen reader has no place.
-    if (x || y) {
-      const tap = { at: { x, y }, target: tapGroup ?? id + label };
-      if (echoesLastTap(tap)) return;
-      noteTap(tap);
-    }
+    if ((x || y) && !landTap({ at: { x, y }, target: tapGroup ?? id + label })()) return;
     onPress?.();
   };
 }

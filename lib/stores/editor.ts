@@ -11,9 +11,8 @@ import {
   reframe,
   undoStep,
   type EditorState,
-  type WayOut,
 } from '@/lib/editor/editor-state';
-import type { Outcome, Preview, Surroundings, ToolContext, ToolName } from '@/lib/editor/tool';
+import type { Outcome, Preview, Surroundings, ToolContext, ToolName, WayOut } from '@/lib/editor/tool';
 import { visibleRegion } from '@/lib/geometry/visible-region';
 import { i18n, wordsFor } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';

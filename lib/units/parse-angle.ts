@@ -2,7 +2,8 @@ import { roundDegrees } from '@/lib/geometry/angle';
 
 import { plainTyping } from './typed-text';
 
-const NUMBER = String.raw`(\d{1,6}[.,]?|\d{0,6}[.,]\d+)`;
+/** A fourth digit is a slip, such as 1730 for 17°30'. */
+const NUMBER = String.raw`(\d{1,3}[.,]?|\d{0,3}[.,]\d+)`;
 const DEGREES = String.raw`(?:°|d|degs?\.?|degrees?|डिग्री|अंश)`;
 const MINUTES = String.raw`(?:'|m|mins?\.?|minutes?)`;
 const SECONDS = String.raw`(?:"|secs?\.?|seconds?)`;

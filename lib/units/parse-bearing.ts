@@ -53,7 +53,7 @@ export function parseBearing(typed: string): Bearing | BearingFault {
   const named = BEARING_BY_NAME.get(squeezed(text));
   if (named !== undefined) return named;
   const split = splitAtAngle(text);
-  if (!split) return 'not-a-bearing';
+  if (!split || Math.abs(split.degrees) > 360) return 'not-a-bearing';
   const { before, degrees, after } = split;
   if (before !== undefined && after !== undefined) return quadrantBearing(before, degrees, after);
   const offName = Math.abs(wrapDegrees(degrees - (before ?? after ?? degrees) + 180) - 180);

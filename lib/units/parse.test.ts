@@ -32,7 +32,7 @@ test.each([
   ['१७ डिग्री', 17],
 ])('north %p is %p', (text, degrees) => expect(parseAngle(text)).toBe(degrees));
 
-test.each(['', ' ', '-', '.', 'north', '12.5.1', '1e3', '0x10', '12 5', "12°60'", 'Infinity'])(
+test.each(['', ' ', '-', '.', 'north', '12.5.1', '1730', '1e3', '0x10', '12 5', "12°60'", 'Infinity'])(
   'north %p is refused',
   (text) => expect(parseAngle(text)).toBeNull(),
 );
@@ -56,6 +56,7 @@ test.each([
   ['30° W', 'disagrees'],
   ['N 120 E', 'not-a-bearing'],
   ['E 30 N', 'not-a-bearing'],
+  ['730', 'not-a-bearing'],
   ['73 75', 'not-a-bearing'],
   ['left', 'not-a-bearing'],
   ['', 'not-a-bearing'],

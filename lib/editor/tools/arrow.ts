@@ -32,10 +32,8 @@ const SQUARE_WITHIN_DEG = 1;
 
 const angleOf = ([tail, tip]: End[]): ImageAngle => roundDegrees(imageAngle(tail.at, tip.at));
 
-/** After one close-up the ends are as far apart as the arrow allows, however small it is printed. */
-function areTooClose({ ends, closeUp }: State): boolean {
-  const apart = distance(ends[0].at, ends[1].at) * Math.min(...ends.map(({ zoom }) => zoom));
-  return apart < (closeUp ? REACH : LEAST_APART);
+function areTooClose({ ends: [tail, tip] }: State): boolean {
+  return distance(tail.at, tip.at) * Math.min(tail.zoom, tip.zoom) < LEAST_APART;
 }
 
 /** The angle that is square with the walls, if the arrow is nearly so. */
@@ -46,13 +44,21 @@ function squareWithWalls({ drawing, state }: Context): ImageAngle | null {
   return Math.abs(off) <= SQUARE_WITHIN_DEG && square !== angle ? square : null;
 }
 
-/** A third tap starts again. */
-function addEnd(context: Context, at: Point): Outcome<State> {
+function moveEnd({ state, zoom }: Context, moved: End | undefined, at: Point): Outcome<State> {
+  return { state: { ...state, ends: state.ends.map((end) => (end === moved ? { at, zoom } : end)) } };
+}
+
+/** A third tap moves the nearer end. */
+function placeEnd(context: Context, tap: Point): Outcome<State> {
   const { state, zoom } = context;
-  const point = tappedPoint(at, context);
-  return point
-    ? { state: { ...state, ends: [...(state.ends.length === 1 ? state.ends : []), { at: point, zoom }] } }
-    : {};
+  const at = tappedPoint(tap, context);
+  if (!at) return {};
+  if (state.ends.length < 2) return { state: { ...state, ends: [...state.ends, { at, zoom }] } };
+  return moveEnd(
+    context,
+    nearest(state.ends, (end) => distance(end.at, at), Infinity),
+    at,
+  );
 }
 
 function zoomInButton({ state, t }: Context): ToolButton<State> {
@@ -88,9 +94,9 @@ export const arrowTool: Tool<State> = {
   button: 'north',
   passing: true,
   shows: 'nothing',
-  tap: addEnd,
+  tap: placeEnd,
   controls: (context) => ({ panel: { rows: [[backToDialButton(context), ...setButtons(context)]] } }),
-  undo: ({ state }) => (state.ends.length ? { state: { ...state, ends: state.ends.slice(0, -1) } } : null),
+  undo: ({ state }) => (state.ends.length ? { state: { ...state, ends: state.ends.slice(0, -1) } } : { next: 'north' }),
   leave: ({ state, t }) =>
     state.ends.length === 2 && !areTooClose(state) ? refuse(t('editor.north.confirmFirst')) : {},
 
@@ -105,13 +111,10 @@ export const arrowTool: Tool<State> = {
     if (!held) return null;
     return {
       anchor: held.at,
-      tap: state.ends.length === 1 ? () => addEnd(context, at) : undefined,
+      tap: state.ends.length === 1 ? () => placeEnd(context, at) : undefined,
       drag(to) {
         const focus = ontoPage(to, page);
-        return {
-          focus,
-          state: { ...state, ends: state.ends.map((end) => (end === held ? { at: focus, zoom } : end)) },
-        };
+        return { focus, ...moveEnd(context, held, focus) };
       },
     };
   },

@@ -128,7 +128,7 @@ describe('settling', () => {
     expect(editor.drawing).toMatchObject({ points: ROUGH, boundary: { closed: true } });
     await editor.work(await plan());
     expect([editor.drawing.points, editor.state.tool]).toEqual([OUTER_FACE, 'north']);
-    expect(editor.hint).toContain('moved onto the drawn');
+    expect(editor.hint).toMatch(/moved onto the drawn.*Which way is north/);
     editor.undo();
     expect(editor.drawing).toMatchObject({ points: ROUGH, boundary: { closed: true } });
   });

@@ -1,5 +1,5 @@
 import { settleWalls } from '@/lib/detect/settle/settle-walls';
-import { carryDoors, doorPlacesOf, type DoorPlaces } from '@/lib/editor/carry-doors';
+import { carryDoors } from '@/lib/editor/carry-doors';
 import { frameFloorOrPage } from '@/lib/editor/framing';
 import { putDownButton } from '@/lib/editor/item-controls';
 import { gripOutline, outlineHandles, tapOutline, type Outline } from '@/lib/editor/outline';
@@ -9,7 +9,7 @@ import { COLOUR } from '@/lib/scene/styles';
 import type { Door, Drawing } from '@/types/project';
 
 /** `tapZooms` has the corners that may settle: those that were tapped, and have not been dragged or reopened since. */
-type State = { tapZooms: Map<Point, number>; doorPlaces: DoorPlaces };
+type State = { tapZooms: Map<Point, number> };
 type Context = ToolContext<State>;
 
 declare module '@/lib/editor/tool' {
@@ -38,12 +38,12 @@ function removeCorner(context: Context, index: number): Outcome<State> {
   const { closed } = drawing.boundary;
   const [head, tail] = [drawing.points.slice(0, index), drawing.points.slice(index + 1)];
   const points = closed ? [...tail, ...head] : [...head, ...tail];
-  const doors = carryDoors(drawing, points, state.doorPlaces, false);
+  const doors = carryDoors(drawing, points, false);
   const closable = closed && points.length >= 3 && doors.length === drawing.doors.length;
   const done = t(closable ? 'editor.boundary.opened' : 'editor.outline.pointDeleted');
   return {
     changes: { points, doors, boundary: OPEN },
-    state: closed ? { ...state, tapZooms: new Map() } : state,
+    state: closed ? { tapZooms: new Map() } : state,
     notice: boundaryNotice(context, done, drawing.doors, doors),
   };
 }
@@ -60,7 +60,7 @@ function settling(context: Context): Task<State> | undefined {
       const points = await settleWalls(plan, corners);
       return (drawing) => {
         if (!points) return {};
-        const doors = carryDoors(drawing, points, doorPlacesOf(drawing), true);
+        const doors = carryDoors(drawing, points, true);
         const done = context.t('editor.boundary.settled');
         return { changes: { points, doors }, notice: boundaryNotice(context, done, drawing.doors, doors) };
       };
@@ -75,11 +75,11 @@ function outlineOf(context: Context): Outline<State> {
     closed: drawing.boundary.closed,
     blocked: drawing.doors,
     reshape(points, tapped) {
-      const doors = carryDoors(drawing, points, state.doorPlaces, true);
+      const doors = carryDoors(drawing, points, true);
       return {
         // Once adjusted by hand, a detected boundary is the user's work and is not replaced unasked.
         changes: { points, doors, boundary: { ...drawing.boundary, source: 'manual' } },
-        state: tapped && { ...state, tapZooms: new Map(state.tapZooms).set(tapped, zoom) },
+        state: tapped && { tapZooms: new Map(state.tapZooms).set(tapped, zoom) },
         notice: boundaryNotice(context, '', drawing.doors, doors),
       };
     },
@@ -112,7 +112,7 @@ function clearButton(context: Context): ToolButton {
 }
 
 export const boundaryTool: Tool<State> = {
-  freshState: (drawing, before) => ({ tapZooms: before?.tapZooms ?? new Map(), doorPlaces: doorPlacesOf(drawing) }),
+  freshState: (before) => before ?? { tapZooms: new Map() },
   button: ({ t }) => ({ place: 'toolbar', icon: 'vector-polygon', label: t('editor.boundary.name') }),
   shows: 'grid',
   framing: frameFloorOrPage,

@@ -63,3 +63,20 @@ test('a result that comes after Cancel is dropped', async () => {
   await editor.work();
   expect(editor.state).toBe(state);
 });
+
+test('a proposal is not passed over for Analysis, nor its corrections for anything', async () => {
+  const editor = await proposing(SQUARE, READY);
+  expect([editor.leave('analysis'), editor.hint]).toEqual([false, 'Accept this outline, or discard it.']);
+  expect(editor.leave('tool')).toBe(true);
+  await correct(editor, SMALLER);
+  expect(editor.leave('tool')).toBe(false);
+});
+
+test('Undo gives up a proposal, and nothing that lies hidden beneath it', async () => {
+  const editor = open(READY, 'door');
+  editor.drag(at(300, 100), at(400, 100));
+  editor.choose('detect');
+  await editor.work();
+  editor.undo();
+  expect([editor.state.tool, editor.drawing.doors.length]).toEqual(['door', 1]);
+});

@@ -1,5 +1,5 @@
 import { correctProposal, proposeBoundary, type Correction, type Proposal } from '@/lib/detect/proposal';
-import { carryDoors, doorPlacesOf } from '@/lib/editor/carry-doors';
+import { carryDoors } from '@/lib/editor/carry-doors';
 import { framePage } from '@/lib/editor/framing';
 import { bold } from '@/lib/editor/handle-painter';
 import { ontoPage, tappedPoint } from '@/lib/editor/reach';
@@ -62,7 +62,7 @@ function accept(context: Context, outline: Point[]): Outcome {
   const points = outline.map((corner) => ontoPage(corner, page));
   const fault = polygonFault(points);
   if (fault) return refuse(t(`editor.outline.${fault}`));
-  const doors = carryDoors(drawing, points, doorPlacesOf(drawing), false);
+  const doors = carryDoors(drawing, points, false);
   const confirmed: Outcome = {
     changes: { points, doors, boundary: { closed: true, source: 'auto' } },
     notice: boundaryNotice(context, '', drawing.doors, doors),
@@ -110,7 +110,13 @@ export const detectTool: Tool<State> = {
   undo: ({ state }) =>
     state.proposals.length > 1
       ? showing(state, { ...state, proposals: state.proposals.slice(0, -1), busy: false, said: null })
-      : null,
+      : { next: 'previous' },
+
+  // Analysis would read the old boundary, and corrections are the user's work.
+  leave: ({ state, t }, way) =>
+    outlineIn(state) && (way === 'analysis' || state.proposals.length > 1)
+      ? refuse(t('editor.detect.acceptFirst'))
+      : {},
 
   hint({ state, t }) {
     if (state.busy) return { text: t(state.proposals.length ? 'editor.detect.correcting' : 'editor.detect.looking') };

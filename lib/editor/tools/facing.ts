@@ -46,6 +46,7 @@ export const facingTool: Tool<State> = {
   shows: 'lines',
   framing: frameFloorOrPage,
   hint: ({ state, t }) => ({ text: t(state.edgeIndex === null ? 'editor.facing.tapWall' : 'editor.facing.typeIt') }),
+  undo: ({ state }) => (state.typed ? { state: { ...state, typed: '' } } : null),
   leave: ({ state, t }) => (state.typed.trim() ? refuse(t('editor.north.confirmFirst')) : {}),
 
   tap({ drawing, state, zoom }, at) {

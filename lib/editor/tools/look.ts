@@ -5,7 +5,7 @@ import { itemButtons, putDownButton, selectedText } from '@/lib/editor/item-cont
 import { gripWhole, pinHandles } from '@/lib/editor/item-grip';
 import { itemAt, putItem, selectedIn, type Item } from '@/lib/editor/items';
 import { gripOutline, outlineHandles, type Outline } from '@/lib/editor/outline';
-import { REACH } from '@/lib/editor/reach';
+import { REACH, SAME_SPOT } from '@/lib/editor/reach';
 import type { Outcome, Tool, ToolContext } from '@/lib/editor/tool';
 import { distance, type Point } from '@/lib/geometry/point';
 import { containsPoint } from '@/lib/geometry/polygon';
@@ -28,14 +28,12 @@ function heldIn(context: ToolContext): Held | null {
   return { list, item, outline: { points: item.points, closed: true, reshape } };
 }
 
-const select = (context: ToolContext, at: Point): Outcome => ({ selected: itemAt(context, at) ?? null });
-
 /** No tool in hand. A tap selects an item, and only that item can be changed. */
 export const lookTool: Tool<null> = {
   freshState: () => null,
   shows: 'grid',
   framing: frameFloorOrPage,
-  tap: select,
+  tap: (context, at) => ({ selected: itemAt(context, at) ?? null }),
 
   grip(context, at) {
     const door = selectedIn(context, 'doors');
@@ -48,7 +46,12 @@ export const lookTool: Tool<null> = {
       return distance(first, at) * context.zoom <= REACH ? gripWhole(context, list, item, first) : null;
     }
     const whole = containsPoint(item.points, at) ? gripWhole(context, list, item, at) : null;
-    return gripOutline(outline, context, at) ?? (whole && { ...whole, tap: () => select(context, at) });
+    const grip = gripOutline(outline, context, at) ?? whole;
+    if (!grip) return null;
+    // A handle reaches over its neighbours for a drag, but a tap on one of those means the neighbour.
+    const isOnHandle = grip !== whole && distance(grip.anchor, at) * context.zoom <= SAME_SPOT;
+    const other = itemAt(context, at);
+    return other && other.id !== item.id && !isOnHandle ? { ...grip, tap: () => ({ selected: other }) } : grip;
   },
 
   hint(context) {

@@ -40,6 +40,21 @@ describe('a room', () => {
     expect([editor.hint, editor.drawing.openShapes.room]).toEqual(['Bedroom 1: NW', []]);
   });
 
+  test('that is dragged and then adjusted is still one step', () => {
+    const editor = open(READY, 'room');
+    editor.drag(at(200, 200), at(400, 400));
+    editor.drag(at(400, 400), at(450, 450));
+    editor.press('Kitchen');
+    expect(editor.state.history.past).toHaveLength(1);
+  });
+
+  test('takes a corner, and no rectangle, from a tap that rolls', () => {
+    const editor = open(READY, 'room');
+    editor.tap(at(200, 200));
+    editor.touch([at(400, 200), at(408, 208)], 120);
+    expect(editor.drawing.openShapes.room).toEqual(ring(200, 200, 400, 200));
+  });
+
   test('is not made by a drag along one line', () => {
     const editor = open(READY, 'room');
     editor.drag(at(200, 200), at(500, 203));
@@ -76,6 +91,12 @@ describe('with no tool in hand', () => {
       return editor.hint;
     });
     expect(hints).toEqual(['Bedroom 1: NW', 'Toilet 1: NW', 'Water 1: WNW', 'Shaft', 'Door: N2 Naga']);
+  });
+
+  test('a tap on a room inside the selected one selects it, though a + is near', () => {
+    const editor = open({ ...READY, ...items });
+    editor.tap(at(200, 200), at(385, 255));
+    expect([editor.hint, editor.state.history.past]).toEqual(['Toilet 1: NW', []]);
   });
 
   test('the selected item is reshaped, moved and deleted', () => {

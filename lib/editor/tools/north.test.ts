@@ -27,12 +27,12 @@ describe('a typed north', () => {
     expect([editor.controls.panel.field.value, editor.leave('back'), editor.leave('back')]).toEqual(['x', false, true]);
   });
 
-  test('is not set by Undo', () => {
-    const editor = open({ northSet: false });
-    editor.tap(...READY.points, READY.points[0]);
-    editor.type('30');
+  test('is what Undo takes back first', () => {
+    const editor = unset('north');
+    editor.apply(editor.controls.panel.turnDial(17));
+    editor.type('25');
     editor.undo();
-    expect([editor.drawing.northSet, editor.state.tool]).toEqual([false, 'boundary']);
+    expect([editor.drawing.northDeg, editor.controls.panel.field.value]).toEqual([17, '17']);
   });
 });
 
@@ -101,6 +101,9 @@ describe('the printed arrow', () => {
     expect([editor.hint, editor.buttons.at(-1).label]).toEqual([expect.stringContaining('zoom in'), 'Zoom in']);
     editor.press('Zoom in');
     expect(editor.state.framing.box.height).toBeLessThan(50);
+    editor.around.zoom = 2;
+    editor.tap(TAIL, pointAtAngle(TAIL, 152, 30));
+    editor.press('Zoom in');
     editor.around.zoom = 7;
     editor.tap(TAIL, pointAtAngle(TAIL, 152, 30));
     editor.press('Set north');

@@ -46,8 +46,9 @@ export const northTool: Tool<State> = {
   passing: true,
   shows: 'grid-on-page',
   framing: framePage,
-  hint: ({ t }) => ({ text: t('editor.north.hint') }),
+  hint: ({ t }) => ({ text: t('editor.north.hint'), aside: t('editor.north.ways') }),
   leave: takeTyped,
+  undo: ({ state }) => (state.typed === null ? null : { state: UNTOUCHED }),
 
   button({ drawing: { northSet, northDeg }, t }) {
     const caption = northSet ? formatDegrees(northDeg) : t('editor.north.set');

@@ -29,21 +29,25 @@ declare module '@/lib/editor/tool' {
 
 const DRAWING: State = { closedBy: null };
 
-function newRoom({ drawing }: Context): NewArea<State> {
+function newRoom({ drawing, state }: Context): NewArea<State> {
   return {
     kind: 'room',
     finish: (points, closedBy) => ({
       changes: closedBy === 'drag' ? withOpenShape(drawing, 'room', points) : undefined,
+      completesStep: state.closedBy === 'drag',
       state: { closedBy },
       selected: null,
     }),
   };
 }
 
-const outlineOf = (context: Context): Outline<State> => ({
-  ...openOutline(context, newRoom(context)),
-  closed: context.state.closedBy !== null,
-});
+/** A dragged room is one step, however it is adjusted before it has a category. */
+function outlineOf(context: Context): Outline<State> {
+  const { closedBy } = context.state;
+  const open = openOutline(context, newRoom(context));
+  const completesStep = closedBy === 'drag';
+  return { ...open, closed: closedBy !== null, reshape: (points) => ({ ...open.reshape(points), completesStep }) };
+}
 
 export const roomTool: Tool<State> = {
   freshState: () => DRAWING,

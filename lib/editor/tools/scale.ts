@@ -11,8 +11,9 @@ import { formatArea, formatLength } from '@/lib/units/format';
 import { otherLengths, parseLength } from '@/lib/units/parse-length';
 import type { LengthUnit } from '@/types/project';
 
-/** `doubted` is a length that no building would have, with what it more likely meant. Both are in metres. */
-type State = { ends: Point[]; doubted: { metres: number; likely: number | undefined } | null };
+/** A length that no building would have, and what it more likely meant. Both are in metres. */
+type Doubt = { typed: string; metres: number; likely: number | undefined };
+type State = { ends: Point[]; doubted: Doubt | null };
 type Context = ToolContext<State>;
 
 declare module '@/lib/editor/tool' {
@@ -47,15 +48,16 @@ function takeLength(context: Context, typed: string, metres: number): Outcome<St
   const oddness = (length: number): number => Math.abs(Math.log(floorAreaAt(context, length) / FLOOR_AREA.usual));
   const slip = others.feetAndInches;
   const likely = slip && isPlausible(slip) ? slip : nearest(others.inOtherUnits.filter(isPlausible), oddness, Infinity);
-  return { state: { ...context.state, doubted: { metres, likely } } };
+  return { state: { ...context.state, doubted: { typed, metres, likely } } };
 }
 
-function lengthQuestion(context: Context): Question<State> {
+function lengthQuestion(context: Context, initial?: string): Question<State> {
   const { t, unit } = context;
   return {
     kind: 'text',
     title: t('editor.scale.name'),
     message: t('editor.scale.message'),
+    initial,
     choice: {
       label: t('editor.scale.unit'),
       options: (['feet', 'metres'] as const).map((value) => ({ value, label: t(`editor.scale.${value}`) })),
@@ -100,9 +102,18 @@ function addEnd(context: Context, at: Point): Outcome<State> {
 
 const bothUnits = (metres: number): string => `${formatLength(metres, 'feet')} (${formatLength(metres, 'metres')})`;
 
-function doubtButtons(context: Context, { metres, likely }: NonNullable<State['doubted']>): ToolButton<State>[] {
+function doubtText(context: Context, { metres, likely }: Doubt): string {
+  const { unit, t, words } = context;
+  const gives = t('editor.scale.doubt', { area: formatArea(floorAreaAt(context, metres), unit, words) });
+  return likely ? `${gives} ${t('editor.scale.likely', { length: bothUnits(likely) })}` : gives;
+}
+
+function doubtButtons(context: Context, { typed, metres, likely }: Doubt): ToolButton<State>[] {
   const { state, t } = context;
-  const retype = (): Outcome<State> => ({ state: { ...state, doubted: null }, question: lengthQuestion(context) });
+  const retype = (): Outcome<State> => ({
+    state: { ...state, doubted: null },
+    question: lengthQuestion(context, typed),
+  });
   const instead = (length: number): ToolButton<State> => ({
     label: t('editor.scale.useLikely'),
     primary: true,
@@ -124,7 +135,7 @@ export const scaleTool: Tool<State> = {
   framing: framePage,
   tap: addEnd,
   undo: (context) => (context.state.ends.length ? withEnds(context, context.state.ends.slice(0, -1)) : null),
-  leave: ({ state, t }) => (state.doubted ? refuse(t('editor.scale.answerFirst')) : {}),
+  leave: (context) => (context.state.doubted ? refuse(doubtText(context, context.state.doubted)) : {}),
 
   grip(context, at) {
     const { ends } = context.state;
@@ -148,11 +159,7 @@ export const scaleTool: Tool<State> = {
 
   hint(context) {
     const { drawing, state, unit, t, words } = context;
-    if (state.doubted) {
-      const { metres, likely } = state.doubted;
-      const gives = t('editor.scale.doubt', { area: formatArea(floorAreaAt(context, metres), unit, words) });
-      return { text: likely ? `${gives} ${t('editor.scale.likely', { length: bothUnits(likely) })}` : gives };
-    }
+    if (state.doubted) return { text: doubtText(context, state.doubted) };
     if (state.ends.length)
       return { text: t(state.ends.length === 1 ? 'editor.scale.otherEnd' : 'editor.scale.adjust') };
     if (!drawing.scaleMetresPerPx) return { text: t('editor.scale.hint') };

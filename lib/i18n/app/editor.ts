@@ -51,7 +51,7 @@ export const editorWords = {
     firstCorner: 'Tap a corner of the outer wall, or try the wand. Analysis opens once the boundary is closed.',
     close: 'Tap the next corner, or the first point to close the boundary.',
     adjust: 'Drag a point to move it, or hold to delete it. Tap + to add one.',
-    settled: 'Your walls were moved onto the drawn ones. Undo puts them back.',
+    settled: 'Walls moved onto the drawn ones; Undo puts them back.',
     opened: 'Point deleted. Tap the large point to close.',
     cleared: 'Boundary cleared.',
     doorsDropped_one: '{{count}} door was dropped with its wall.',
@@ -76,6 +76,7 @@ export const editorWords = {
     nothingThere: 'Nothing was found at that tap.',
     failed: 'The plan’s image could not be read. Mark points manually.',
     accept: 'Accept',
+    acceptFirst: 'Accept this outline, or discard it.',
     markPoints: 'Mark points',
     showPage: 'Show the whole page',
     showOutline: 'Show the outline large',
@@ -101,7 +102,8 @@ export const editorWords = {
   north: {
     set: 'Set north',
     is: 'North {{angle}}',
-    hint: 'Which way is north? Turn the dial, type it, or take it from the plan.',
+    hint: 'Which way is north?',
+    ways: 'Turn the dial, type it, or take it from the plan.',
     dial: 'North dial',
     letter: 'N',
     field: 'North angle',
@@ -157,6 +159,5 @@ export const editorWords = {
     useLikely: 'Yes, use that',
     retype: 'Type again',
     keep: 'Keep mine',
-    answerFirst: 'The scale is not set yet. Choose one of these first.',
   },
 } as const;
