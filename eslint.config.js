@@ -4,7 +4,7 @@ const expo = require('eslint-config-expo/flat');
 const missing = require('./scripts/support/missing-in-hermes.json');
 
 const PURE =
-  'lib/{geometry,vastu,detect,editor,readings,text,scene,report,units,i18n,theme,validations,constants,utils}';
+  'lib/{geometry,vastu,detect,editor,projects,readings,text,scene,report,units,i18n,theme,validations,constants,utils}';
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**', 'bench/**'];
 
 const FRAMEWORKS = ['react', 'react-*', 'expo', 'expo-*', '@expo*/**', '@react-native*/**', 'zustand', '@tanstack/*'];
@@ -50,6 +50,8 @@ const ITERATOR_HELPERS = 'map|filter|flatMap|find|some|every|reduce|forEach|take
 const NOT_ON_A_PHONE = 'crypto Buffer WebAssembly localStorage indexedDB navigator document createImageBitmap'.split(
   ' ',
 );
+/** Pure folders are handed the time, and ids. */
+const CLOCKS = ['setTimeout', 'setInterval', 'requestAnimationFrame', 'performance'];
 const lackedByHermes = [
   `MemberExpression[property.name=/^(${missing.methods})$/]`,
   `NewExpression[callee.name=/^(${missing.constructors})$/]`,
@@ -67,6 +69,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
@@ -77,6 +80,18 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': ['error', ...lackedByHermes],
       'no-restricted-globals': ['error', ...NOT_ON_A_PHONE],
+    },
+  },
+  {
+    files: [`${PURE}/**`],
+    ignores: [...TESTS, 'lib/**/testing/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE, ...CLOCKS],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
     },
   },
   ...LAYERS.map((layer, depth) =>

@@ -1,5 +1,5 @@
 const PURE =
-  '<rootDir>/lib/(geometry|vastu|detect|editor|readings|text|scene|report|units|i18n|theme|validations|utils)/';
+  '<rootDir>/lib/(geometry|vastu|detect|editor|projects|readings|text|scene|report|units|i18n|theme|validations|utils)/';
 const ES_MODULES = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|clipper2-ts|fast-png|iobuffer';
 
 const project = (platform, testPathIgnorePatterns) => ({

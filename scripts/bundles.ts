@@ -21,7 +21,7 @@ function faultsOfBundle(platform: string): string[] {
     .flatMap(({ sources, sourcesContent }) => sources.map((path, at) => ({ path, source: sourcesContent[at] ?? '' })));
 
   // Without this, a change in the map's form would pass every check.
-  if (!modules.some(({ path, source }) => path === '/lib/platform/files.ts' && source)) {
+  if (!modules.some(({ path, source }) => path === '/lib/platform/files/files.ts' && source)) {
     return ['the source map does not list the phone’s adapters'];
   }
   console.log(`${platform}: checked ${modules.length} modules`);

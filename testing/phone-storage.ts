@@ -1,6 +1,6 @@
 // The real store over the real phone adapters. The test mocks expo-file-system and AsyncStorage with the doubles.
-import { files } from '@/lib/platform/files';
-import { keyValue } from '@/lib/platform/key-value';
+import { files } from '@/lib/platform/files/files';
+import { keyValue } from '@/lib/platform/key-value/key-value';
 import { createProjectStore } from '@/lib/storage/create-project-store';
 import type { NewPlan } from '@/lib/storage/project-store';
 

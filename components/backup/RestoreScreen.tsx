@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useBackup } from '@/lib/hooks/use-backup';
-import type { PickedFile } from '@/lib/platform/pickers.types';
+import type { PickedFile } from '@/lib/platform/pickers/pickers.types';
 import { restoreFile } from '@/lib/stores/backup-tasks';
 
 import { BackupStatus } from './BackupStatus';

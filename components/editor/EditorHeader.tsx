@@ -5,7 +5,7 @@ import { ProjectHeader } from '@/components/project/ProjectHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useEditorState, useOpenProject, useWorkspace } from '@/lib/hooks/use-workspace';
-import { projectStatus } from '@/lib/utils/project-status';
+import { projectStatus } from '@/lib/projects/project-status';
 
 export function EditorHeader({ mayLeave }: { mayLeave: () => boolean }): ReactElement {
   const { t } = useTranslation();

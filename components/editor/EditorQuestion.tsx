@@ -7,7 +7,7 @@ import { TextPrompt } from '@/components/ui/TextPrompt';
 import { ToggleChip } from '@/components/ui/ToggleChip';
 import type { Question } from '@/lib/editor/tool';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
-import { MEASURE_KEYPAD } from '@/lib/platform/keypad';
+import { MEASURE_KEYPAD } from '@/lib/platform/system-ui';
 
 /** So few options stand beside the field. More go beneath, and are then often all that is wanted. */
 const MOST_BESIDE = 2;

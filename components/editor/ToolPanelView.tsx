@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Field } from '@/components/ui/Field';
 import type { ToolButton, ToolField, ToolPanel } from '@/lib/editor/tool';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
-import { MEASURE_KEYPAD, SIGNED_KEYPAD } from '@/lib/platform/keypad';
+import { MEASURE_KEYPAD, SIGNED_KEYPAD } from '@/lib/platform/system-ui';
 import { watchPreview } from '@/lib/stores/editor-touch';
 import { SPACE } from '@/lib/theme/measures';
 

@@ -3,9 +3,9 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { Outcome } from '@/lib/editor/tool';
 import { imageAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
 import { distance, type ScreenPoint } from '@/lib/geometry/point';
+import { oncePerFrame } from '@/lib/platform/timing';
 import type { Editor } from '@/lib/stores/editor';
 import { landTap } from '@/lib/stores/last-tap';
-import { oncePerFrame } from '@/lib/utils/once-per-frame';
 
 /** A thumb cannot do better than this; the field takes tenths. */
 const STEP_DEG = 0.5;

@@ -11,7 +11,7 @@ import sharp from 'sharp';
 import { drawPlan, rectangle } from '@/e2e/support/fixtures';
 import { WorkspaceContext } from '@/lib/hooks/use-workspace';
 import { i18n, wordsFor } from '@/lib/i18n';
-import { files } from '@/lib/platform/files';
+import { files } from '@/lib/platform/files/files';
 import { textWidth } from '@/lib/text/text-width';
 import { outbox } from '@/lib/platform/outbox/outbox';
 import { projects } from '@/lib/storage/projects';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePageThumbnail } from '@/lib/hooks/use-import-thumbnail';
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
-import type { PdfPages } from '@/lib/platform/pdf-pages.types';
+import type { PdfPages } from '@/lib/platform/pdf-pages/pdf-pages.types';
 
 type Props = {
   pdf: PdfPages;

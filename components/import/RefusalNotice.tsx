@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { ImportRefusal } from '@/lib/utils/import-refusal';
+import type { ImportRefusal } from '@/lib/validations/import-refusal';
 
 import { STATED_LIMITS } from './stated-limits';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/lib/hooks/use-palette';
 import type { SourceStep } from '@/lib/import/import-flow';
-import type { PickSource } from '@/lib/platform/pickers.types';
+import type { PickSource } from '@/lib/platform/pickers/pickers.types';
 import { SPACE } from '@/lib/theme/measures';
 
 import { RefusalNotice } from './RefusalNotice';

@@ -8,7 +8,7 @@ import { I18nextProvider } from 'react-i18next';
 import ImportRoute from '@/app/import';
 import { colourNameAt, RED_GREEN_BLUE_PAGES } from '@/e2e/support/awkward-files';
 import { i18n } from '@/lib/i18n';
-import { files } from '@/lib/platform/files';
+import { files } from '@/lib/platform/files/files';
 import { projects } from '@/lib/storage/projects';
 import { File } from '@/testing/doubles/file-system';
 import { leftoverFiles, media } from '@/testing/doubles/phone-media';

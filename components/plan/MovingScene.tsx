@@ -2,7 +2,7 @@ import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Size } from '@/lib/geometry/box';
-import { MovingPath } from '@/lib/platform/moving-path';
+import { MovingPath } from '@/lib/platform/moving-path/moving-path';
 import type { Scene } from '@/types/scene';
 
 import { LabelFace, labelStyles } from './LabelFace';

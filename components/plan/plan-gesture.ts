@@ -6,7 +6,7 @@ import { followFingers, type CameraLimits } from '@/lib/editor/camera-moves';
 import { TAP_SLOP } from '@/lib/editor/finger';
 import { toPlan, type Camera } from '@/lib/geometry/camera';
 import type { Point, ScreenPoint } from '@/lib/geometry/point';
-import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/touches';
+import { GESTURE_OUTLIVES_CANCEL } from '@/lib/platform/system-ui';
 import { landTap } from '@/lib/stores/last-tap';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 

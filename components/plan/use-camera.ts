@@ -6,7 +6,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { cameraLimits, moveCamera, type CameraLimits } from '@/lib/editor/camera-moves';
 import type { Size } from '@/lib/geometry/box';
 import type { Camera } from '@/lib/geometry/camera';
-import { takePointer } from '@/lib/platform/plan-pointer';
+import { takePointer } from '@/lib/platform/plan-pointer/plan-pointer';
 import type { PlanTouch } from '@/types/plan-touch';
 
 import { createPlanGesture } from './plan-gesture';

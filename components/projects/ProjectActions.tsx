@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceSheet, type Choice } from '@/components/ui/ChoiceSheet';
 import { useDuplicateProject } from '@/lib/hooks/use-projects';
+import { copyName } from '@/lib/projects/copy-name';
 import type { ProjectSummary } from '@/lib/storage/project-store';
 import { showToast } from '@/lib/stores/toast';
-import { copyName } from '@/lib/utils/copy-name';
 
 import { DeleteDialog } from './DeleteDialog';
 import { RenameDialog } from './RenameDialog';

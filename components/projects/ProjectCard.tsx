@@ -9,8 +9,8 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ProjectSummary } from '@/lib/storage/project-store';
+import { showsSomething } from '@/lib/text/invisible-text';
 import { SPACE } from '@/lib/theme/measures';
-import { showsSomething } from '@/lib/utils/invisible-text';
 
 import { Thumbnail } from './Thumbnail';
 

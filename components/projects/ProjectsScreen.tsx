@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useProjectList } from '@/lib/hooks/use-projects';
+import { searchProjects, sortProjects } from '@/lib/projects/arrange-projects';
 import type { ProjectSummary } from '@/lib/storage/project-store';
 import { choosePreference, usePreferences } from '@/lib/stores/preferences';
 import { SPACE } from '@/lib/theme/measures';
-import { searchProjects, sortProjects } from '@/lib/utils/arrange-projects';
 
 import { LoadingCards } from './LoadingCards';
 import { ProjectActions } from './ProjectActions';

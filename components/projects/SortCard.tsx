@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { PROJECT_ORDERS, type ProjectOrder } from '@/lib/projects/arrange-projects';
 import { SPACE } from '@/lib/theme/measures';
-import { PROJECT_ORDERS, type ProjectOrder } from '@/lib/utils/arrange-projects';
 
 type Props = { value: ProjectOrder; onChange: (order: ProjectOrder) => void };
 

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { takeBackButton } from '@/lib/platform/back-button';
+import { takeBackButton } from '@/lib/platform/system-ui';
 
 import { IconButton } from './IconButton';
 

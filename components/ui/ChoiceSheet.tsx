@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/lib/hooks/use-palette';
 import { haptics } from '@/lib/platform/haptics';
-import { MODAL_CLOSES_LATE } from '@/lib/platform/modal';
+import { MODAL_CLOSES_LATE } from '@/lib/platform/system-ui';
 import { RADIUS, SPACE, WIDE_SCREEN } from '@/lib/theme/measures';
 
 import { Button } from './Button';

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { themedStyles, usePalette } from '@/lib/hooks/use-palette';
-import { selectText } from '@/lib/platform/text-selection';
+import { selectText } from '@/lib/platform/text-selection/text-selection';
 import { RADIUS, TOUCH_TARGET } from '@/lib/theme/measures';
 
 import { LiveInput } from './LiveInput';

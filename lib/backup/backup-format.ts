@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { BACKUP_FOLDER } from '@/lib/constants/app-folder';
 import { LIMITS } from '@/lib/constants/limits';
-import type { Files } from '@/lib/platform/files.types';
-import type { Scratch } from '@/lib/platform/scratch.types';
+import type { Files } from '@/lib/platform/files/files.types';
+import type { Scratch } from '@/lib/platform/scratch/scratch.types';
 import type { ProjectStore } from '@/lib/storage/project-store';
 
 export const BACKUP_VERSION = 1;

@@ -3,9 +3,9 @@ import '@/testing/mock-media';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { drawPlan } from '@/e2e/support/fixtures';
-import { files } from '@/lib/platform/files';
-import { keyValue } from '@/lib/platform/key-value';
-import { scratch } from '@/lib/platform/scratch';
+import { files } from '@/lib/platform/files/files';
+import { keyValue } from '@/lib/platform/key-value/key-value';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import { reportJson } from '@/lib/report/json';
 import { File, Paths } from '@/testing/doubles/file-system';
 import { disk, trapWrite, wipeDisk } from '@/testing/doubles/phone-disk';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { inspectStoredImage } from '@/lib/import/inspect-file';
-import type { ImageFormat } from '@/lib/platform/images.types';
+import type { ImageFormat } from '@/lib/platform/images/images.types';
 
 import { MOST_BYTES } from './backup-format';
 

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { HEAD_BYTES, isJsonReport, startsAsBackup } from '@/lib/import/file-format';
-import type { Scratch } from '@/lib/platform/scratch.types';
+import type { Scratch } from '@/lib/platform/scratch/scratch.types';
 import { extensionOf } from '@/lib/storage/project-files';
 import type { RestoredImages } from '@/lib/storage/project-store';
 import { decodeRecord } from '@/lib/storage/record-format';

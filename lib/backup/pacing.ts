@@ -1,4 +1,4 @@
-import { pause } from '@/lib/utils/pause';
+import { pause } from '@/lib/platform/timing';
 
 /** Small enough for a phone to checksum within a frame or two. */
 const SLICE_BYTES = 128 * 1024;

@@ -1,5 +1,5 @@
+import { copyName } from '@/lib/projects/copy-name';
 import { StoreError } from '@/lib/storage/project-store';
-import { copyName } from '@/lib/utils/copy-name';
 
 import type { Device, PlanEntries, Watcher } from './backup-format';
 import { openBackup, type OpenBackup } from './open-backup';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/lib/constants/limits';
 import type { Point } from '@/lib/geometry/point';
 import { nameOf } from '@/lib/readings/wording';
-import { cutText } from '@/lib/utils/cut-text';
+import { cutText } from '@/lib/text/cut-text';
 import { DETAIL_CATEGORIES } from '@/lib/validations/marks';
 import { typedLabel, typedOptionalLabel } from '@/lib/validations/typed-values';
 import { detailPoint } from '@/lib/vastu/detail';

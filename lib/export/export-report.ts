@@ -1,10 +1,10 @@
-import { files } from '@/lib/platform/files';
-import { reportImage } from '@/lib/platform/images';
+import { files } from '@/lib/platform/files/files';
+import { reportImage } from '@/lib/platform/images/images';
 import { outbox } from '@/lib/platform/outbox/outbox';
-import { printer } from '@/lib/platform/print';
-import { readReportFonts } from '@/lib/platform/report-fonts';
-import { scratch } from '@/lib/platform/scratch';
-import { shareFile } from '@/lib/platform/share';
+import { printer } from '@/lib/platform/print/print';
+import { readReportFonts } from '@/lib/platform/report-fonts/report-fonts';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { shareFile } from '@/lib/platform/share/share';
 import { reportOf, type Author } from '@/lib/report/content';
 import type { Embedded } from '@/lib/report/embedded';
 import { regionShown, type Figure, type PlanCrop } from '@/lib/report/figure';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { View } from 'react-native';
 
 import type { Picture } from '@/lib/export/export-report';
-import { captureView } from '@/lib/platform/capture';
-import { withinTime } from '@/lib/utils/within-time';
+import { captureView } from '@/lib/platform/capture/capture';
+import { withinTime } from '@/lib/platform/timing';
 
 /** A picture to put on screen, and whom to tell when all of it is there. */
 export type PictureRequest = Picture & { onDrawn(view: View): void; onFailed(error: unknown): void };

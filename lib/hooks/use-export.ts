@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { exportReport, type ExportStep } from '@/lib/export/export-report';
 import { i18n } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
+import { pause } from '@/lib/platform/timing';
 import { StoreError } from '@/lib/storage/project-store';
 import { DOUBLE_TAP_MS } from '@/lib/stores/last-tap';
 import { usePreferences } from '@/lib/stores/preferences';
-import { pause } from '@/lib/utils/pause';
 import type { ExportChoices } from '@/types/project';
 
 import { useExportPicture, type PictureRequest } from './use-export-picture';

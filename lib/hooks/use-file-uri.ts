@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { files } from '@/lib/platform/files';
+import { files } from '@/lib/platform/files/files';
 
 /** Where a stored file is now. It ends in an error if the file is missing. */
 export function useFileUri(relativePath: string): UseQueryResult<string> {

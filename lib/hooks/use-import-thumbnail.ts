@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { PdfPages } from '@/lib/platform/pdf-pages.types';
+import type { PdfPages } from '@/lib/platform/pdf-pages/pdf-pages.types';
 
 type Thumbnail = { uri?: string; hasFailed?: boolean };
 

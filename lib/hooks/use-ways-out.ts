@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { toolNamed } from '@/lib/editor/toolbox';
-import { takeBackButton } from '@/lib/platform/back-button';
+import { takeBackButton } from '@/lib/platform/system-ui';
 
 import { useOpenProject, useWorkspace } from './use-workspace';
 

@@ -52,14 +52,19 @@ void i18n.init({
 
 export type Words = TFunction<'labels'>;
 
-/** An analysis asks for the same few names hundreds of times, and a look-up in i18next is slow without a JIT. */
-function rememberingNames(language: LabelLanguage): Words {
-  const words = i18n.getFixedT(language, 'labels') as (key: string, values?: object) => string;
-  const names: Partial<Record<string, string>> = {};
-  return ((key: string, values?: object) => (values ? words(key, values) : (names[key] ??= words(key)))) as Words;
+/** An analysis or a drag asks for the same few texts hundreds of times, and a look-up in i18next is slow without a JIT. */
+function remembering<Translate>(translate: Translate): Translate {
+  const lookUp = translate as (key: string, values?: object) => string;
+  const known: Partial<Record<string, string>> = {};
+  return ((key: string, values?: object) => (values ? lookUp(key, values) : (known[key] ??= lookUp(key)))) as Translate;
 }
 
-const WORDS: Record<LabelLanguage, Words> = { en: rememberingNames('en'), hi: rememberingNames('hi') };
+export const appWords = remembering(i18n.getFixedT('en', 'app'));
+
+const WORDS: Record<LabelLanguage, Words> = {
+  en: remembering(i18n.getFixedT('en', 'labels')),
+  hi: remembering(i18n.getFixedT('hi', 'labels')),
+};
 
 export function wordsFor(language: LabelLanguage): Words {
   return WORDS[language];

@@ -1,7 +1,7 @@
 // A file is known by its first bytes, since names and stated types lie.
 import { BACKUP_FOLDER } from '@/lib/constants/app-folder';
 import { textAt } from '@/lib/utils/bytes';
-import { ImportRefusal, type ImportRefusalReason } from '@/lib/utils/import-refusal';
+import { ImportRefusal, type ImportRefusalReason } from '@/lib/validations/import-refusal';
 
 export type PictureFormat = 'JPEG' | 'PNG' | 'WebP' | 'GIF' | 'BMP' | 'AVIF' | 'HEIC';
 

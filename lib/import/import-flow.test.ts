@@ -82,7 +82,7 @@ describe('an image', () => {
   });
 
   it('that is large and transparent reaches JavaScript only as a thumbnail', async () => {
-    const decode = jest.spyOn(jest.requireActual('@/lib/platform/pixels-png'), 'decodePng');
+    const decode = jest.spyOn(jest.requireActual('@/lib/platform/images/pixels-png'), 'decodePng');
     await pick(await planFile({ width: 2400, height: 1800, paper: 'none' }));
     expect(prepared().size).toEqual([2400, 1800]);
     expect(Math.max(...decode.mock.results.map(({ value }) => value.width))).toBe(300);

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { openPdf } from '@/lib/platform/pdf-pages';
-import type { PdfPages } from '@/lib/platform/pdf-pages.types';
-import { pickers } from '@/lib/platform/pickers';
-import type { PickedFile, PickSource } from '@/lib/platform/pickers.types';
-import { scratch } from '@/lib/platform/scratch';
-import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
+import { openPdf } from '@/lib/platform/pdf-pages/pdf-pages';
+import type { PdfPages } from '@/lib/platform/pdf-pages/pdf-pages.types';
+import { pickers } from '@/lib/platform/pickers/pickers';
+import type { PickedFile, PickSource } from '@/lib/platform/pickers/pickers.types';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { ImportRefusal, refuseAs } from '@/lib/validations/import-refusal';
 
 import { holdFileUntil, holdUntil, inspectPicked, preparePlan, type PreparedPlan } from './prepare-plan';
 import { readPicture } from './read-picture';

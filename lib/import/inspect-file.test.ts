@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { AWKWARD_IMAGES, heicFile } from '@/e2e/support/awkward-files';
 import { drawPlan, pdfFile } from '@/e2e/support/fixtures';
-import { ImportRefusal } from '@/lib/utils/import-refusal';
+import { ImportRefusal } from '@/lib/validations/import-refusal';
 
 import { inspectFile } from './inspect-file';
 

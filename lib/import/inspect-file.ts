@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { lastPlaceOf } from '@/lib/utils/bytes';
-import { ImportRefusal } from '@/lib/utils/import-refusal';
+import { ImportRefusal } from '@/lib/validations/import-refusal';
 
 import { formatOf, type PictureFormat } from './file-format';
 import { outlineOf, type PictureOutline } from './picture-outline';

@@ -1,4 +1,4 @@
-import { overviewOf } from '@/lib/platform/images';
+import { overviewOf } from '@/lib/platform/images/images';
 import type { Pixels } from '@/types/pixels';
 
 // In levels of 255. Nearly every plan shows at a glance; only a faint or tiny drawing needs the slower, closer look.

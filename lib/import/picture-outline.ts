@@ -1,9 +1,9 @@
 // Decoders draw a cut-off file with a grey or blank end rather than fail, and only find that an image is too
 // large once they have the memory for it. So each format's outline is read here first.
 import type { Size } from '@/lib/geometry/box';
-import type { ImageFormat } from '@/lib/platform/images.types';
+import type { ImageFormat } from '@/lib/platform/images/images.types';
 import { lastPlaceOf, textAt, viewOf } from '@/lib/utils/bytes';
-import { ImportRefusal } from '@/lib/utils/import-refusal';
+import { ImportRefusal } from '@/lib/validations/import-refusal';
 
 import type { PictureFormat } from './file-format';
 

@@ -1,9 +1,9 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { thumbnailOf } from '@/lib/platform/images';
-import type { ScratchImage } from '@/lib/platform/images.types';
-import { scratch } from '@/lib/platform/scratch';
+import { thumbnailOf } from '@/lib/platform/images/images';
+import type { ScratchImage } from '@/lib/platform/images/images.types';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import type { NewPlan } from '@/lib/storage/project-store';
-import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
+import { ImportRefusal, refuseAs } from '@/lib/validations/import-refusal';
 
 import { formatOf, HEAD_BYTES, startsAsBackup } from './file-format';
 import { inspectFile, inspectStoredImage } from './inspect-file';

@@ -1,7 +1,7 @@
-import { normaliseImage } from '@/lib/platform/images';
-import type { ScratchImage } from '@/lib/platform/images.types';
-import { scratch } from '@/lib/platform/scratch';
-import { ImportRefusal } from '@/lib/utils/import-refusal';
+import { normaliseImage } from '@/lib/platform/images/images';
+import type { ScratchImage } from '@/lib/platform/images/images.types';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { ImportRefusal } from '@/lib/validations/import-refusal';
 
 import type { InspectedPicture } from './inspect-file';
 

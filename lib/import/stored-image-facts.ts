@@ -1,5 +1,5 @@
-import { files } from '@/lib/platform/files';
-import { scratch } from '@/lib/platform/scratch';
+import { files } from '@/lib/platform/files/files';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import type { PlanFacts } from '@/lib/storage/project-store';
 
 import { inspectStoredImage } from './inspect-file';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { cutText } from '@/lib/utils/cut-text';
-import { showsSomething } from '@/lib/utils/invisible-text';
+import { cutText } from '@/lib/text/cut-text';
+import { showsSomething } from '@/lib/text/invisible-text';
 
 /** Not the ".5" of "Flat 2.5" or the ".Shah" of "Mr.Shah". Where extensions are hidden, people type a second. */
 const EXTENSIONS = /(\.(jpe?g|jfif|png|hei[cf]|pdf|webp|gif|bmp|avif))+$/i;

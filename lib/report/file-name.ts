@@ -1,5 +1,5 @@
 import { reportWordsFor } from '@/lib/i18n';
-import { cutText } from '@/lib/utils/cut-text';
+import { cutText } from '@/lib/text/cut-text';
 import type { Project } from '@/types/project';
 
 import { oneLine } from './plain-text';

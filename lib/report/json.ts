@@ -1,5 +1,5 @@
 import { wordsFor } from '@/lib/i18n';
-import { projectStatus } from '@/lib/utils/project-status';
+import { projectStatus } from '@/lib/projects/project-status';
 import { analysePlan } from '@/lib/vastu/analyse';
 import { analysisJson } from '@/lib/vastu/analysis-json';
 import type { Project } from '@/types/project';

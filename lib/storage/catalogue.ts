@@ -1,4 +1,4 @@
-import { projectStatus } from '@/lib/utils/project-status';
+import { projectStatus } from '@/lib/projects/project-status';
 import type { Project } from '@/types/project';
 
 import { thumbnailPath } from './project-files';

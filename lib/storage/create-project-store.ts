@@ -1,6 +1,6 @@
-import type { Files } from '@/lib/platform/files.types';
-import type { KeyValue } from '@/lib/platform/key-value.types';
-import { newId } from '@/lib/utils/new-id';
+import type { Files } from '@/lib/platform/files/files.types';
+import type { KeyValue } from '@/lib/platform/key-value/key-value.types';
+import { newId } from '@/lib/platform/new-id';
 import { oneAtATime } from '@/lib/utils/one-at-a-time';
 import type { ExportRecord, Project } from '@/types/project';
 

@@ -1,5 +1,5 @@
-import type { Files } from '@/lib/platform/files.types';
-import type { KeyValue } from '@/lib/platform/key-value.types';
+import type { Files } from '@/lib/platform/files/files.types';
+import type { KeyValue } from '@/lib/platform/key-value/key-value.types';
 
 import { createProjectStore } from './create-project-store';
 import type { ProjectStore } from './project-store';

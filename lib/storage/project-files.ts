@@ -1,4 +1,4 @@
-import type { Files } from '@/lib/platform/files.types';
+import type { Files } from '@/lib/platform/files/files.types';
 import type { Project } from '@/types/project';
 
 // Exports lie beside the projects, not inside them, and each has a folder, so that two can have one name.

@@ -1,5 +1,5 @@
-import { files } from '@/lib/platform/files';
-import { keyValue } from '@/lib/platform/key-value';
+import { files } from '@/lib/platform/files/files';
+import { keyValue } from '@/lib/platform/key-value/key-value';
 
 import { createProjectStore } from './create-project-store';
 import type { ProjectStore } from './project-store';

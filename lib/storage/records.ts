@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { KeyValue } from '@/lib/platform/key-value.types';
+import type { KeyValue } from '@/lib/platform/key-value/key-value.types';
 
 import { bestEffort } from './best-effort';
 import { decodeRecord, encodeRecord, nameInText, type Decoded, type ProjectRecord } from './record-format';

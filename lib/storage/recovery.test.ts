@@ -1,5 +1,5 @@
-import { files } from '@/lib/platform/files';
-import { keyValue } from '@/lib/platform/key-value';
+import { files } from '@/lib/platform/files/files';
+import { keyValue } from '@/lib/platform/key-value/key-value';
 import { File } from '@/testing/doubles/file-system';
 import { disk, moveContainer, wipeDisk } from '@/testing/doubles/phone-disk';
 import { at, door } from '@/testing/driven-editor';

@@ -1,4 +1,4 @@
-import type { Files } from '@/lib/platform/files.types';
+import type { Files } from '@/lib/platform/files/files.types';
 
 import { bestEffort } from './best-effort';
 import { Catalogue } from './catalogue';

@@ -3,10 +3,10 @@ import { BackupError, type Watcher } from '@/lib/backup/backup-format';
 import { makeBackup } from '@/lib/backup/make-backup';
 import { restoreBackup, type Restored } from '@/lib/backup/restore-backup';
 import { i18n } from '@/lib/i18n';
-import { files } from '@/lib/platform/files';
+import { files } from '@/lib/platform/files/files';
 import { outbox } from '@/lib/platform/outbox/outbox';
-import { pickers } from '@/lib/platform/pickers';
-import { scratch } from '@/lib/platform/scratch';
+import { pickers } from '@/lib/platform/pickers/pickers';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import { projects } from '@/lib/storage/projects';
 
 import { autosavesEnded } from './autosave';

@@ -1,7 +1,7 @@
 import type { Outcome, Task } from '@/lib/editor/tool';
-import { files } from '@/lib/platform/files';
-import { readPixels } from '@/lib/platform/pixels';
-import { pause } from '@/lib/utils/pause';
+import { files } from '@/lib/platform/files/files';
+import { readPixels } from '@/lib/platform/images/pixels';
+import { pause } from '@/lib/platform/timing';
 import type { Pause, PlanPixels } from '@/types/pixels';
 import type { Drawing, Project } from '@/types/project';
 

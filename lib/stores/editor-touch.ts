@@ -11,7 +11,7 @@ import {
 import { isRefused, type Outcome, type Preview } from '@/lib/editor/tool';
 import { toolNamed } from '@/lib/editor/toolbox';
 import { haptics } from '@/lib/platform/haptics';
-import { oncePerFrame } from '@/lib/utils/once-per-frame';
+import { oncePerFrame } from '@/lib/platform/timing';
 import type { HeldTouch, PlanTouch } from '@/types/plan-touch';
 
 import type { Editor } from './editor';

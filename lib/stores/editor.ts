@@ -14,9 +14,9 @@ import {
 } from '@/lib/editor/editor-state';
 import type { Outcome, Preview, Surroundings, ToolContext, ToolName, WayOut } from '@/lib/editor/tool';
 import { visibleRegion } from '@/lib/geometry/visible-region';
-import { i18n, wordsFor } from '@/lib/i18n';
+import { appWords, wordsFor } from '@/lib/i18n';
 import { haptics } from '@/lib/platform/haptics';
-import { newId } from '@/lib/utils/new-id';
+import { newId } from '@/lib/platform/new-id';
 import type { SceneView } from '@/types/plan-touch';
 import type { Drawing, Project } from '@/types/project';
 
@@ -73,7 +73,7 @@ function surroundingsOf(project: Project, view: SceneView | null): Surroundings 
     seen: (view?.moved && visibleRegion(view.camera, view.viewport, page)) || { x: 0, y: 0, ...page },
     padaMethod: project.padaMethod,
     unit: usePreferences.getState().lengthUnit,
-    t: i18n.t,
+    t: appWords,
     words: wordsFor(project.labelLang),
     newId,
   };

@@ -4,9 +4,9 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 
 import { LIMITS } from '@/lib/constants/limits';
 import { i18n } from '@/lib/i18n';
-import { keyValue } from '@/lib/platform/key-value';
-import { PROJECT_ORDERS } from '@/lib/utils/arrange-projects';
-import { withinLines } from '@/lib/utils/cut-text';
+import { keyValue } from '@/lib/platform/key-value/key-value';
+import { PROJECT_ORDERS } from '@/lib/projects/arrange-projects';
+import { withinLines } from '@/lib/text/cut-text';
 import { LABEL_LANGUAGES } from '@/lib/validations/project';
 
 import { showToast } from './toast';

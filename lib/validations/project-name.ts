@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/lib/constants/limits';
 import { i18n } from '@/lib/i18n';
-import { showsSomething } from '@/lib/utils/invisible-text';
+import { showsSomething } from '@/lib/text/invisible-text';
 
 /** A name as typed or pasted: one line, without outer spaces. */
 export const projectNameSchema = z

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { faultsOfModule } from '@/scripts/support/bundle-faults';
 
 test.each([
-  ['/lib/platform/files.web.ts', ''],
+  ['/lib/platform/files/files.web.ts', ''],
   ['/lib/vastu/analyse.test.ts', ''],
   ['/lib/detect/testing/run-to-end.ts', ''],
   ['/testing/doubles/print.ts', ''],

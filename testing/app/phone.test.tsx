@@ -6,7 +6,7 @@ import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet } from 'r
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { RiseIn } from '@/components/ui/RiseIn';
-import { files } from '@/lib/platform/files';
+import { files } from '@/lib/platform/files/files';
 import { File } from '@/testing/doubles/file-system';
 import { disk } from '@/testing/doubles/phone-disk';
 

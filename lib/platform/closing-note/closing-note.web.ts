@@ -1,4 +1,4 @@
-import { newId } from '@/lib/utils/new-id';
+import { newId } from '@/lib/platform/new-id';
 
 import type { ClosingNote } from './closing-note.types';
 

@@ -1,7 +1,7 @@
 import type { ImageRef } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
-import { renderBitmap, withBitmap } from '@/lib/platform/images-native';
+import { renderBitmap, withBitmap } from '@/lib/platform/images/images-native';
 
 import type { HalvedCopies } from './halved-copies.types';
 

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 
-import { removeIfPossible } from '@/lib/platform/scratch-folder';
-import { shareFile } from '@/lib/platform/share';
+import { removeIfPossible } from '@/lib/platform/scratch/scratch-folder';
+import { shareFile } from '@/lib/platform/share/share';
 
 import type { Outbox } from './outbox.types';
 

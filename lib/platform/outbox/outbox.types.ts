@@ -1,4 +1,4 @@
-import type { SharedFile } from '@/lib/platform/share.types';
+import type { SharedFile } from '@/lib/platform/share/share.types';
 
 /** For what is shared but not stored. A file outlasts its share sheet, since the app that takes it may read it later. */
 export type Outbox = {

@@ -1,6 +1,6 @@
-import { scratch } from '@/lib/platform/scratch';
-import { blobAt } from '@/lib/platform/scratch-blobs';
-import { shareFile } from '@/lib/platform/share';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { blobAt } from '@/lib/platform/scratch/scratch-blobs';
+import { shareFile } from '@/lib/platform/share/share';
 
 import type { Outbox } from './outbox.types';
 

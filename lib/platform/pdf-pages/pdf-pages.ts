@@ -1,9 +1,9 @@
 import { NativeModules, Platform } from 'react-native';
 import PdfThumbnail from 'react-native-pdf-thumbnail';
 
-import { ImportRefusal } from '@/lib/utils/import-refusal';
+import { JPEG_QUALITY } from '@/lib/platform/images/images.types';
+import { ImportRefusal } from '@/lib/validations/import-refusal';
 
-import { JPEG_QUALITY } from './images.types';
 import type { OpenPdf } from './pdf-pages.types';
 import { thumbnailsBy } from './pdf-thumbnails';
 

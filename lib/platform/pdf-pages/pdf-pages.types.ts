@@ -1,4 +1,4 @@
-import type { ScratchImage } from './images.types';
+import type { ScratchImage } from '@/lib/platform/images/images.types';
 
 /** Pages count from 1. */
 export type PdfPages = {

@@ -1,13 +1,13 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import { LIMITS } from '@/lib/constants/limits';
-import { ImportRefusal, refuseAs } from '@/lib/utils/import-refusal';
+import { saveCanvas, whiteCanvas } from '@/lib/platform/images/images-canvas';
+import { JPEG_QUALITY, THUMBNAIL_SIDE, type ScratchImage } from '@/lib/platform/images/images.types';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { ImportRefusal, refuseAs } from '@/lib/validations/import-refusal';
 
-import { saveCanvas, whiteCanvas } from './images-canvas';
-import { JPEG_QUALITY, THUMBNAIL_SIDE, type ScratchImage } from './images.types';
 import type { OpenPdf } from './pdf-pages.types';
 import { thumbnailsBy } from './pdf-thumbnails';
-import { scratch } from './scratch';
 
 const PDFJS = '/pdfjs/';
 const PAGE_SCALE = 2;

@@ -1,9 +1,9 @@
 import type { Box, Size } from '@/lib/geometry/box';
+import { blobAt, holdBlob } from '@/lib/platform/scratch/scratch-blobs';
 import type { Pixels } from '@/types/pixels';
 
 import { pixelRegion } from './images-region';
 import { MIME_TYPES, type ImageFormat, type ScratchImage } from './images.types';
-import { blobAt, holdBlob } from './scratch-blobs';
 
 export function whiteCanvas({ width, height }: Size): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });

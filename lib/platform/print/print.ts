@@ -2,12 +2,12 @@ import { Directory, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { withinTime } from '@/lib/platform/timing';
 import { ENGINES, PAGE_MARGIN, PAPER } from '@/lib/report/paper';
 import { oneAtATime } from '@/lib/utils/one-at-a-time';
-import { withinTime } from '@/lib/utils/within-time';
 
 import type { Printer } from './print.types';
-import { scratch } from './scratch';
 
 /** A web view that dies while printing never answers. */
 const PRINT_TIMEOUT_MS = 60_000;

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { holdBlob } from '@/lib/platform/scratch/scratch-blobs';
+
 import type { PickedFile, Pickers } from './pickers.types';
-import { holdBlob } from './scratch-blobs';
 
 async function pick(type: string): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ type, base64: false })).assets?.[0];

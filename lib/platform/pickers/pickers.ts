@@ -3,8 +3,9 @@ import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { newScratchFile } from '@/lib/platform/scratch/scratch-folder';
+
 import type { PickedFile, Pickers } from './pickers.types';
-import { newScratchFile } from './scratch-folder';
 
 // The picker's copy keeps the user's extension, which may be wrong or not ASCII.
 async function adopt(uri: string, name: string): Promise<PickedFile> {

@@ -1,7 +1,8 @@
 import { captureRef } from 'react-native-view-shot';
 
+import { blobAt, holdBlob } from '@/lib/platform/scratch/scratch-blobs';
+
 import type { CaptureView } from './capture.types';
-import { blobAt, holdBlob } from './scratch-blobs';
 
 export const captureView: CaptureView = async (view) =>
   holdBlob(await blobAt(await captureRef(view, { format: 'png', result: 'data-uri' })));

@@ -3,11 +3,11 @@
 import type { ImageRef } from 'expo-image-manipulator';
 
 import { halvingSteps } from '@/lib/geometry/halving';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import type { Pixels } from '@/types/pixels';
 
 import { pixelsOf, withBitmap } from './images-native';
 import { THUMBNAIL_SIDE } from './images.types';
-import { scratch } from './scratch';
 
 const BMP_HEADER_BYTES = 54;
 

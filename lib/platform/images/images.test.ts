@@ -11,7 +11,7 @@ import { leftoverFiles, media, resetMedia } from '@/testing/doubles/phone-media'
 import { reportImage, thumbnailOf } from './images';
 import { readPixels } from './pixels';
 import { decodePng } from './pixels-png';
-import { scratch } from './scratch';
+import { scratch } from '@/lib/platform/scratch/scratch';
 
 jest.setTimeout(60_000);
 

@@ -2,11 +2,11 @@ import type { SharedRef } from 'expo-modules-core/types';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { Box, Size } from '@/lib/geometry/box';
+import { scratch } from '@/lib/platform/scratch/scratch';
 import type { Pixels } from '@/types/pixels';
 
 import { pixelRegion } from './images-region';
 import type { ImageFormat, ScratchImage } from './images.types';
-import { scratch } from './scratch';
 
 type Source = string | SharedRef<'image'>;
 type Change = { region?: Box; steps?: Size[] };

@@ -1,4 +1,4 @@
-import { withoutInvisible } from './invisible-text';
+import { withoutInvisible } from '@/lib/text/invisible-text';
 
 const DEVANAGARI_ZERO = 0x966;
 

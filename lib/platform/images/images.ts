@@ -4,12 +4,12 @@ import type { ImageRef } from 'expo-image-manipulator';
 
 import { LIMITS } from '@/lib/constants/limits';
 import { halvingSteps } from '@/lib/geometry/halving';
-import { refuseAs } from '@/lib/utils/import-refusal';
+import { scratch } from '@/lib/platform/scratch/scratch';
+import { refuseAs } from '@/lib/validations/import-refusal';
 
 import { holdsBitmap, saveBitmap, withBitmap, withShrunk } from './images-native';
 import { hasTransparency, pixelsOnWhite, withOpaque } from './images-on-white';
 import { JPEG_QUALITY, MIME_TYPES, THUMBNAIL_SIDE, type Images, type ScratchImage } from './images.types';
-import { scratch } from './scratch';
 
 const mayBeTransparent = (imageUri: string): boolean => imageUri.endsWith('.png');
 

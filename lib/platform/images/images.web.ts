@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { halvingSteps } from '@/lib/geometry/halving';
-import { refuseAs } from '@/lib/utils/import-refusal';
+import { refuseAs } from '@/lib/validations/import-refusal';
 
 import { decodeImage, drawShrunk, pixelsOf, saveCanvas } from './images-canvas';
 import { JPEG_QUALITY, THUMBNAIL_SIDE, type Images } from './images.types';

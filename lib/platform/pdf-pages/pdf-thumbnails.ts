@@ -1,7 +1,7 @@
+import { scratch } from '@/lib/platform/scratch/scratch';
 import { oneAtATime } from '@/lib/utils/one-at-a-time';
 
 import type { PdfPages } from './pdf-pages.types';
-import { scratch } from './scratch';
 
 /** Draws each page once, and one at a time, so that pages scrolled past are skipped and a chosen page hardly waits. */
 export function thumbnailsBy(draw: (page: number) => Promise<{ uri: string }>): Pick<PdfPages, 'thumbnail' | 'close'> {

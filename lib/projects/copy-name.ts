@@ -1,6 +1,5 @@
 import { LIMITS } from '@/lib/constants/limits';
-
-import { cutMiddle } from './cut-text';
+import { cutMiddle } from '@/lib/text/cut-text';
 
 /** "Flat copy", then "Flat copy 2": the first that is free. A long name loses some of its middle to the suffix. */
 export function copyName(name: string, suffix: string, taken: string[]): string {
