@@ -7,7 +7,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import type { Outcome } from '@/lib/editor/tool';
-import { pointAtAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
+import { asImageAngle, pointAtAngle, rounded, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import type { ScreenPoint } from '@/lib/geometry/point';
 import { usePalette } from '@/lib/hooks/use-palette';
 import { useEditorState, useWorkspace } from '@/lib/hooks/use-workspace';
@@ -21,7 +21,7 @@ const MIDDLE: ScreenPoint = { x: RADIUS, y: RADIUS };
 const KNOB = 26;
 
 const at = (angle: number, length: number): string => {
-  const { x, y } = pointAtAngle(MIDDLE, angle, length);
+  const { x, y } = pointAtAngle(MIDDLE, asImageAngle(angle), length);
   return `${x} ${y}`;
 };
 const TICKS = Array.from(
@@ -60,7 +60,7 @@ export function NorthDial({ turnTo }: { turnTo: (angle: ImageAngle) => Outcome<u
         aria-valuetext={formatDegrees(northDeg)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          editor.apply(turnTo(roundDegrees(northDeg + (nativeEvent.actionName === 'increment' ? 1 : -1))))
+          editor.apply(turnTo(rounded(turnedBy(northDeg, nativeEvent.actionName === 'increment' ? 1 : -1))))
         }
       >
         <Svg width={SIZE} height={SIZE} style={styles.inert}>

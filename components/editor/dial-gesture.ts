@@ -1,7 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { Outcome } from '@/lib/editor/tool';
-import { imageAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
+import { imageAngle, PAGE_UP, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import { distance, type ScreenPoint } from '@/lib/geometry/point';
 import { oncePerFrame } from '@/lib/platform/timing';
 import type { Editor } from '@/lib/stores/editor';
@@ -24,7 +24,7 @@ export function dialGesture(
   const pointAt = (finger: ScreenPoint): Outcome<unknown> =>
     distance(middle, finger) < HUB_RADIUS
       ? {}
-      : turnTo(roundDegrees(Math.round(imageAngle(middle, finger) / STEP_DEG) * STEP_DEG));
+      : turnTo(turnedBy(PAGE_UP, Math.round(imageAngle(middle, finger) / STEP_DEG) * STEP_DEG));
   const keep = (finger: ScreenPoint, completed: boolean): void => {
     if (completed && landing.counts()) editor.apply(pointAt(finger));
   };

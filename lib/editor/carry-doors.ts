@@ -1,4 +1,4 @@
-import { imageAngle, RADIANS_PER_DEGREE, type ImageAngle } from '@/lib/geometry/angle';
+import { imageAngle, toRadians, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import { boundingBox } from '@/lib/geometry/box';
 import { between, distance, type Point } from '@/lib/geometry/point';
 import { edgeAt, edgesOf } from '@/lib/geometry/polygon';
@@ -18,7 +18,7 @@ const firstPlaces = new WeakMap<Door, Place>();
 /** An edge runs under a door if it is within this share of the outline's diagonal: about a wall's thickness. */
 const UNDER = 0.025;
 /** A wall that turns further than this is another wall. */
-const LEAST_ALIGNMENT = Math.cos(60 * RADIANS_PER_DEGREE);
+const LEAST_ALIGNMENT = Math.cos(toRadians(60));
 /** A wall within this of square counts as a square one that has been tilted, perhaps before the plan was opened. */
 const TILT_DEG = 30;
 /** In plan pixels: what rounding a corner can take from its wall. */
@@ -27,7 +27,7 @@ const ROUNDING = 0.02;
 function placeOf(ends: Segment, square: ImageAngle): Place {
   const angle = imageAngle(...ends);
   const tilt = offSquare(angle, square);
-  const [along] = squareWays(Math.abs(tilt) <= TILT_DEG ? angle - tilt : angle);
+  const [along] = squareWays(Math.abs(tilt) <= TILT_DEG ? turnedBy(angle, -tilt) : angle);
   return { middle: between(...ends, 0.5), width: distance(...ends), along };
 }
 

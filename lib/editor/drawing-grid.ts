@@ -1,6 +1,6 @@
+import { PAGE_UP, type ImageAngle } from '@/lib/geometry/angle';
 import { edgesOf } from '@/lib/geometry/polygon';
 import { squareAngle } from '@/lib/geometry/square';
-import type { ImageAngle } from '@/lib/geometry/angle';
 import { rememberLast } from '@/lib/utils/remember-last';
 import { floorOf, type Floor } from '@/lib/vastu/floor';
 import { gridOf, type Grid } from '@/lib/vastu/grid';
@@ -23,5 +23,5 @@ export function drawingGrid({ drawing, padaMethod }: Pick<ToolContext, 'drawing'
 
 /** The way that the plan's walls run or, until there are any, the page's. */
 export function wallsAngle({ boundary, points }: Drawing): ImageAngle {
-  return boundary.closed ? squareAngle(edgesOf(points)) : 0;
+  return boundary.closed ? squareAngle(edgesOf(points)) : PAGE_UP;
 }

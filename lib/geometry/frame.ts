@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, type ImageAngle } from './angle';
+import { toRadians, type ImageAngle } from './angle';
 import type { Box } from './box';
 import { turn, type Point } from './point';
 import type { Polygon } from './polygon';
@@ -56,8 +56,8 @@ function caliper(hull: Polygon, origin: Point): (dx: number, dy: number) => numb
 export function frameFitter(hull: Polygon, origin: Point): (up: ImageAngle) => Frame {
   const [left, top, right, bottom] = Array.from({ length: 4 }, () => caliper(hull, origin));
   return (up) => {
-    const sin = Math.sin(up * RADIANS_PER_DEGREE);
-    const cos = Math.cos(up * RADIANS_PER_DEGREE);
+    const sin = Math.sin(toRadians(up));
+    const cos = Math.cos(toRadians(up));
     const x = -left(-cos, -sin);
     const y = -top(sin, -cos);
     return { origin, sin, cos, box: { x, y, width: right(cos, sin) - x, height: bottom(-sin, cos) - y } };

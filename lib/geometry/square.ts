@@ -1,4 +1,14 @@
-import { imageAngle, pointAtAngle, RADIANS_PER_DEGREE, wrapDegrees, type ImageAngle } from './angle';
+import {
+  asImageAngle,
+  degreesOf,
+  imageAngle,
+  PAGE_UP,
+  pointAtAngle,
+  toRadians,
+  turnedBy,
+  wrapDegrees,
+  type ImageAngle,
+} from './angle';
 import { distance, type Point } from './point';
 import type { Segment } from './segment';
 
@@ -14,17 +24,17 @@ export function offSquare(angle: ImageAngle, square: ImageAngle): number {
 export function squareAngle(segments: readonly Segment[]): ImageAngle {
   const runs = segments.map(([from, to]) => ({ angle: imageAngle(from, to), length: distance(from, to) }));
   const sum = (part: (radians: number) => number): number =>
-    runs.reduce((total, { angle, length }) => total + length * part(4 * angle * RADIANS_PER_DEGREE), 0);
-  const mean = Math.atan2(sum(Math.sin), sum(Math.cos)) / RADIANS_PER_DEGREE / 4;
+    runs.reduce((total, { angle, length }) => total + length * part(4 * toRadians(angle)), 0);
+  const mean = asImageAngle(degreesOf(sum(Math.sin), sum(Math.cos)) / 4);
   runs.sort((a, b) => offSquare(a.angle, mean) - offSquare(b.angle, mean));
   let toMiddle = sum(() => 0.5);
-  const median = runs.find(({ length }) => (toMiddle -= length) <= 0)?.angle ?? 0;
-  return Math.abs(offSquare(median, 0)) <= PAGE_SQUARE_DEG ? 0 : median;
+  const median = runs.find(({ length }) => (toMiddle -= length) <= 0)?.angle ?? PAGE_UP;
+  return Math.abs(offSquare(median, PAGE_UP)) <= PAGE_SQUARE_DEG ? PAGE_UP : median;
 }
 
 /** The unit vectors along `square` and across it. */
 export function squareWays(square: ImageAngle): Point[] {
-  return [square, square + 90].map((angle) => pointAtAngle({ x: 0, y: 0 }, angle, 1));
+  return [square, turnedBy(square, 90)].map((angle) => pointAtAngle({ x: 0, y: 0 }, angle, 1));
 }
 
 /** How far `to` lies beyond `from` along the unit vector `way`. */

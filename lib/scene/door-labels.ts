@@ -1,4 +1,4 @@
-import { imageAngle } from '@/lib/geometry/angle';
+import { imageAngle, turnedBy } from '@/lib/geometry/angle';
 import { boxContains } from '@/lib/geometry/box';
 import { between } from '@/lib/geometry/point';
 import { signedArea } from '@/lib/geometry/polygon';
@@ -26,6 +26,8 @@ export function placeDoorLabels(canvas: Canvas): void {
     const caption = nameCaption(nameOf(door, words));
     const tag = { key: `door-${door.id}`, caption, ...TILES.door };
     const along = imageAngle(...segment);
-    [along + inwards, along - inwards].some((towards) => placeWithLeader(layout, tag, middle, { ...leading, towards }));
+    [inwards, -inwards].some((turn) =>
+      placeWithLeader(layout, tag, middle, { ...leading, towards: turnedBy(along, turn) }),
+    );
   }
 }

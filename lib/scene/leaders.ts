@@ -1,4 +1,4 @@
-import { pointAtAngle, type ImageAngle } from '@/lib/geometry/angle';
+import { PAGE_UP, pointAtAngle, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import { boxAround } from '@/lib/geometry/box';
 import { meetsBox } from '@/lib/geometry/clip';
 import { moved, type ScreenPoint } from '@/lib/geometry/point';
@@ -26,13 +26,13 @@ const TURNS_FROM_A_WALL = [0, 20, -20, 40, -40, 60, -60];
 
 /** Puts the label as near to `target` as it can, with a leader that passes under no other label. */
 export function placeWithLeader(layout: LabelLayout, tag: Tag, target: ScreenPoint, leading: Leading): boolean {
-  const { colour, towards = 0, walls, longest = Infinity, suits } = leading;
+  const { colour, towards = PAGE_UP, walls, longest = Infinity, suits } = leading;
   const passesUnder = (line: Segment<'screen'>): boolean =>
     layout.covered.someNear(boundsOf(line), (box) => meetsBox(line, box));
   const crossesWall = (line: Segment<'screen'>): boolean =>
     !!walls?.someNear(boundsOf(line), (wall) => segmentsMeet(wall, line));
   let ways = (walls ? TURNS_FROM_A_WALL : TURNS).map((turn) =>
-    pointAtAngle<'screen'>({ x: 0, y: 0 }, towards + turn, 1),
+    pointAtAngle<'screen'>({ x: 0, y: 0 }, turnedBy(towards, turn), 1),
   );
   for (const length of LENGTHS.filter((each) => each <= longest)) {
     // A way that is blocked stays blocked further out, which ends the search early in a crowd.

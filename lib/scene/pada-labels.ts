@@ -1,3 +1,4 @@
+import { turnedBy } from '@/lib/geometry/angle';
 import { centreOf, centresIn } from '@/lib/geometry/box';
 import { pathLength } from '@/lib/geometry/path';
 import { distance, reversed } from '@/lib/geometry/point';
@@ -69,7 +70,7 @@ function placeOnLeader(
   return seen.slice(0, STRETCHES_TRIED).some((stretch) => {
     const { at, outwardAngle } = stretch.spotAt(0.5);
     const leading = {
-      towards: outwardAngle + (side === 'inside' ? 180 : 0),
+      towards: turnedBy(outwardAngle, side === 'inside' ? 180 : 0),
       colour: leader,
       walls: rim.walls,
       longest,

@@ -1,4 +1,4 @@
-import { pointAtAngle } from '@/lib/geometry/angle';
+import { pointAtAngle, turnedBy } from '@/lib/geometry/angle';
 import { chordsOf } from '@/lib/geometry/chords';
 import { moved, type ScreenPoint } from '@/lib/geometry/point';
 import type { Polygon } from '@/lib/geometry/polygon';
@@ -7,7 +7,7 @@ import { DIRECTION_DEG, type Grid } from '@/lib/vastu/grid';
 
 /** The unit vector so many directions clockwise from north; halves are the lines between directions. */
 export function wayOf({ northDeg }: Grid, directions: number): ScreenPoint {
-  return pointAtAngle<'screen'>({ x: 0, y: 0 }, northDeg + directions * DIRECTION_DEG, 1);
+  return pointAtAngle<'screen'>({ x: 0, y: 0 }, turnedBy(northDeg, directions * DIRECTION_DEG), 1);
 }
 
 /** The parts of a ray that lie inside the outline, nearest first, beginning `from` its start. */

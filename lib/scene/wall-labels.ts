@@ -1,3 +1,4 @@
+import { turnedBy } from '@/lib/geometry/angle';
 import { centreOf, growBox } from '@/lib/geometry/box';
 import { distance, reversed } from '@/lib/geometry/point';
 import { distanceToSegment, segmentsAlong, type Segment } from '@/lib/geometry/segment';
@@ -38,7 +39,7 @@ function placeWallNumber({ camera, walls, layout }: GridCanvas, wall: Wall): voi
   });
   if (place(layout, tag, spots, (box) => isOffWalls(box) && isByOwnWall(box))) return;
   const { at, outwardAngle } = seen.spotAt(0.5);
-  [outwardAngle + 180, outwardAngle].some((towards) =>
+  [turnedBy(outwardAngle, 180), outwardAngle].some((towards) =>
     placeWithLeader(layout, tag, at, { towards, colour: COLOUR.boundary, walls, suits: isOffWalls }),
   );
 }

@@ -1,4 +1,4 @@
-import { imageAngle, type ImageAngle } from '@/lib/geometry/angle';
+import { imageAngle, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import { clipSegment } from '@/lib/geometry/clip';
 import { pathBetween, pathLength } from '@/lib/geometry/path';
 import { heading, leftOf, type ScreenPoint } from '@/lib/geometry/point';
@@ -20,7 +20,7 @@ export function seenPath(path: readonly ScreenPoint[], screen: Area): SeenPath |
     length,
     spotAt(fraction) {
       const [at, next] = pathBetween(pieces, fraction * length, length);
-      return { at, outwards: leftOf(heading(at, next)), outwardAngle: imageAngle(at, next) - 90 };
+      return { at, outwards: leftOf(heading(at, next)), outwardAngle: turnedBy(imageAngle(at, next), -90) };
     },
   };
 }

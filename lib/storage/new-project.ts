@@ -1,3 +1,4 @@
+import { PAGE_UP } from '@/lib/geometry/angle';
 import type { Project } from '@/types/project';
 
 import { imagePaths } from './project-files';
@@ -15,7 +16,7 @@ export function blankProject(plan: PlanFacts): ProjectContent {
     pdfPage,
     planWidthPx,
     planHeightPx,
-    northDeg: 0,
+    northDeg: PAGE_UP,
     northSet: false,
     northFacingDeg: null,
     padaMethod: 'rectangle',

@@ -1,3 +1,4 @@
+import type { Degrees } from '@/lib/geometry/angle';
 import type { Words } from '@/lib/i18n';
 import type { LengthUnit } from '@/types/project';
 
@@ -45,7 +46,7 @@ export function wholePercents(fractions: readonly number[]): number[] {
 }
 
 /** Wrapped into [0, 360) after rounding: 359.96 reads 0.0°. */
-export function formatDegrees(degrees: number, places = 1): string {
+export function formatDegrees(degrees: Degrees, places = 1): string {
   const steps = 360 * 10 ** places;
   const wrapped = ((Math.round(degrees * 10 ** places) % steps) + steps) % steps;
   return `${(wrapped / 10 ** places).toFixed(places)}°`;

@@ -1,4 +1,4 @@
-import { roundDegrees } from '@/lib/geometry/angle';
+import { asImageAngle, rounded, type ImageAngle } from '@/lib/geometry/angle';
 
 import { plainTyping } from './typed-text';
 
@@ -21,7 +21,7 @@ export function readDegrees(text: string): number | null {
 }
 
 /** Degrees in [0, 360) to 0.1°, or null if the text is no angle. */
-export function parseAngle(text: string): number | null {
+export function parseAngle(text: string): ImageAngle | null {
   const degrees = readDegrees(text);
-  return degrees === null ? null : roundDegrees(degrees);
+  return degrees === null ? null : rounded(asImageAngle(degrees));
 }

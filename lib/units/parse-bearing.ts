@@ -1,4 +1,4 @@
-import { roundDegrees, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
+import { asBearing, rounded, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
 import { wordsFor } from '@/lib/i18n';
 import { LABEL_LANGUAGES } from '@/lib/validations/project';
 import { DIRECTIONS } from '@/lib/vastu/names';
@@ -44,18 +44,18 @@ function splitAtAngle(text: string): { before?: number; degrees: number; after?:
 /** A surveyor's "S 30 W": so many degrees from north or south, towards east or west. */
 function quadrantBearing(from: number, degrees: number, towards: number): Bearing | BearingFault {
   if (from % 180 !== 0 || towards % 180 !== 90 || degrees < 0 || degrees > 90) return 'not-a-bearing';
-  return roundDegrees(from + (wrapDegrees(towards - from) === 90 ? degrees : -degrees));
+  return rounded(asBearing(from + (wrapDegrees(towards - from) === 90 ? degrees : -degrees)));
 }
 
 /** A compass bearing to 0.1°, from "73", "73° E", "N 30 E" or "NE". */
 export function parseBearing(typed: string): Bearing | BearingFault {
   const text = plainTyping(typed);
   const named = BEARING_BY_NAME.get(squeezed(text));
-  if (named !== undefined) return named;
+  if (named !== undefined) return asBearing(named);
   const split = splitAtAngle(text);
   if (!split || Math.abs(split.degrees) > 360) return 'not-a-bearing';
   const { before, degrees, after } = split;
   if (before !== undefined && after !== undefined) return quadrantBearing(before, degrees, after);
   const offName = Math.abs(wrapDegrees(degrees - (before ?? after ?? degrees) + 180) - 180);
-  return offName <= NAMED_WITHIN ? roundDegrees(degrees) : 'disagrees';
+  return offName <= NAMED_WITHIN ? rounded(asBearing(degrees)) : 'disagrees';
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/lib/constants/limits';
+import { asBearing, asImageAngle } from '@/lib/geometry/angle';
 
 import { checkMarks, detailSchema, doorSchema, exclusionSchema, hasArea, pointsSchema } from './marks';
 
@@ -26,10 +27,10 @@ const projectFields = z.object({
   sourceType: z.enum(['image', 'pdf']),
   /** Counted from 1. */
   pdfPage: z.int().positive().nullable(),
-  northDeg: degrees,
+  northDeg: degrees.transform(asImageAngle),
   northSet: z.boolean(),
   /** The bearing of the wall from which north was worked out, if it was. */
-  northFacingDeg: degrees.nullable(),
+  northFacingDeg: degrees.transform(asBearing).nullable(),
   padaMethod: z.enum(PADA_METHODS),
   scaleMetresPerPx: z.number().positive().nullable(),
   notes: z.string().max(LIMITS.notesLength),

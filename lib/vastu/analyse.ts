@@ -1,4 +1,4 @@
-import { wrapDegrees, type Bearing } from '@/lib/geometry/angle';
+import { asBearing, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
 import { wedgeAreas } from '@/lib/geometry/fan';
 import type { Exclusion } from '@/types/project';
 
@@ -32,8 +32,8 @@ export type Analysis = {
 function directionZones(floor: Floor, grid: Grid): DirectionZone[] {
   return wedgeAreas(directionFan(grid), floor.rings).map((areaPx, i) => ({
     code: DIRECTIONS[i],
-    start: wrapDegrees((i - 0.5) * DIRECTION_DEG),
-    end: (i + 0.5) * DIRECTION_DEG,
+    start: asBearing(wrapDegrees((i - 0.5) * DIRECTION_DEG)),
+    end: asBearing((i + 0.5) * DIRECTION_DEG),
     areaPx,
   }));
 }

@@ -1,12 +1,12 @@
-import { imageAngle, roundDegrees, wrapDegrees, type Bearing, type ImageAngle } from '@/lib/geometry/angle';
+import { asImageAngle, imageAngle, rounded, turnedBy, type Bearing, type ImageAngle } from '@/lib/geometry/angle';
 import { edgeAt, signedArea, type Polygon } from '@/lib/geometry/polygon';
 
 /** The way that a wall faces, looking out from inside. */
 export function outwardAngle(points: Polygon, edgeIndex: number): ImageAngle {
-  return wrapDegrees(imageAngle(...edgeAt(points, edgeIndex)) + (signedArea(points) < 0 ? 90 : -90));
+  return turnedBy(imageAngle(...edgeAt(points, edgeIndex)), signedArea(points) < 0 ? 90 : -90);
 }
 
 /** North, to 0.1°, given the compass bearing that a wall faces. */
 export function northFromFacing(points: Polygon, edgeIndex: number, facing: Bearing): ImageAngle {
-  return roundDegrees(outwardAngle(points, edgeIndex) - facing);
+  return rounded(asImageAngle(outwardAngle(points, edgeIndex) - facing));
 }

@@ -1,8 +1,10 @@
 import {
+  asBearing,
+  asImageAngle,
   bearingOf,
+  degreesOf,
   imageAngle,
   pointAtAngle,
-  RADIANS_PER_DEGREE,
   type Bearing,
   type ImageAngle,
 } from '@/lib/geometry/angle';
@@ -86,7 +88,7 @@ export function isOnPadaLine(grid: Grid, point: Point): boolean {
 }
 
 export function bearingAt({ centre, northDeg }: Grid, point: Point): Bearing {
-  return isCentre(centre, point) ? 0 : bearingOf(imageAngle(centre, point), northDeg);
+  return isCentre(centre, point) ? asBearing(0) : bearingOf(imageAngle(centre, point), northDeg);
 }
 
 export function directionOf(bearing: Bearing): Direction {
@@ -107,9 +109,8 @@ export function directionFan({ centre, northDeg, frame }: Grid): Fan {
   const count = DIRECTIONS.length;
   return {
     centre,
-    through: DIRECTIONS.map((_, index) => pointAtAngle(centre, start + index * DIRECTION_DEG, reach)),
-    wedgeAt: ({ x, y }) =>
-      wholePart((Math.atan2(x - centre.x, centre.y - y) / RADIANS_PER_DEGREE - start) / DIRECTION_DEG + count, count),
+    through: DIRECTIONS.map((_, index) => pointAtAngle(centre, asImageAngle(start + index * DIRECTION_DEG), reach)),
+    wedgeAt: ({ x, y }) => wholePart((degreesOf(x - centre.x, centre.y - y) - start) / DIRECTION_DEG + count, count),
   };
 }
 

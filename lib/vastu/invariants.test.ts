@@ -1,7 +1,7 @@
 import { Clipper, FillRule, intersect } from 'clipper2-ts';
 import { assert, constantFrom, integer, property } from 'fast-check';
 
-import { RADIANS_PER_DEGREE, roundDegrees } from '@/lib/geometry/angle';
+import { rounded, toRadians } from '@/lib/geometry/angle';
 import { between, distance } from '@/lib/geometry/point';
 import { edgesOf } from '@/lib/geometry/polygon';
 import { anyPlan } from '@/testing/sample-plans';
@@ -103,9 +103,9 @@ test('a door keeps its pada to the end of its slack, and loses it one step furth
 
 test('turning the plan and north together changes no reading', () => {
   const check = (plan, tenths) => {
-    const [sin, cos] = [Math.sin, Math.cos].map((ratio) => ratio((tenths / 10) * RADIANS_PER_DEGREE));
+    const [sin, cos] = [Math.sin, Math.cos].map((ratio) => ratio(toRadians(tenths / 10)));
     const turned = moveAll(plan, ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos }));
-    expectSameReadings(plan, { ...turned, northDeg: roundDegrees(plan.northDeg + tenths / 10) });
+    expectSameReadings(plan, { ...turned, northDeg: rounded(plan.northDeg + tenths / 10) });
   };
   assert(property(anyPlan, integer({ min: 1, max: 3599 }), check), RUNS);
 });

@@ -1,3 +1,4 @@
+import { turnedBy } from '@/lib/geometry/angle';
 import { frameFitter, type Frame } from '@/lib/geometry/frame';
 import type { Point } from '@/lib/geometry/point';
 
@@ -22,7 +23,7 @@ export function northSlackFinder({ hull, centre, northDeg, method }: Grid): (poi
       let step = 0;
       while (next === pada && step < FULL_TURN) {
         step++;
-        frames[step] ??= fit(northDeg + (way * step) / STEPS_PER_DEGREE);
+        frames[step] ??= fit(turnedBy(northDeg, (way * step) / STEPS_PER_DEGREE));
         next = padaIndexAt({ frame: frames[step], method }, point);
       }
       return { degrees: (step - 1) / STEPS_PER_DEGREE, next: PADA_CODES[next] };

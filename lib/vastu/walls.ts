@@ -1,4 +1,4 @@
-import { bearingOf, imageAngle, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
+import { bearingOf, imageAngle, turnedBy, wrapDegrees, type Bearing } from '@/lib/geometry/angle';
 import { intoFrame } from '@/lib/geometry/frame';
 import { pathLength } from '@/lib/geometry/path';
 import { distance, type Point } from '@/lib/geometry/point';
@@ -51,7 +51,7 @@ export function wallsOf(points: Polygon, grid: Grid): Wall[] {
     const start = corners[(first + order) % corners.length];
     const end = corners[(first + order + 1) % corners.length];
     const path = start < end ? ring.slice(start, end + 1) : [...ring.slice(start), ...ring.slice(0, end + 1)];
-    const facing = bearingOf(imageAngle(ring[start], ring[end]) - 90, grid.northDeg);
+    const facing = bearingOf(turnedBy(imageAngle(ring[start], ring[end]), -90), grid.northDeg);
     return { number: order + 1, path, lengthPx: pathLength(path), facing };
   });
 }

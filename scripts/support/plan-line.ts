@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/lib/constants/limits';
+import { asImageAngle } from '@/lib/geometry/angle';
 import { polygonFault } from '@/lib/geometry/polygon';
 import { checkMarks, detailSchema, doorSchema, exclusionSchema, pointsSchema } from '@/lib/validations/marks';
 import { PADA_METHODS } from '@/lib/validations/project';
@@ -18,7 +19,7 @@ const listOf = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> => z.array
 
 const planSchema = z
   .object({
-    northDeg: z.number().overwrite((degrees) => degrees % 360),
+    northDeg: z.number().transform((degrees) => asImageAngle(degrees % 360)),
     padaMethod: z.enum(PADA_METHODS).default('rectangle'),
     points: pointsSchema.superRefine((points, context) => {
       const fault = polygonFault(points);

@@ -4,7 +4,7 @@ import { bold } from '@/lib/editor/handle-painter';
 import { nearest, ontoPage, REACH, SAME_SPOT, tappedPoint } from '@/lib/editor/reach';
 import { backToDialButton, setNorth } from '@/lib/editor/set-north';
 import { refuse, type Outcome, type Tool, type ToolButton, type ToolContext } from '@/lib/editor/tool';
-import { imageAngle, pointAtAngle, roundDegrees, type ImageAngle } from '@/lib/geometry/angle';
+import { imageAngle, PAGE_UP, pointAtAngle, rounded, turnedBy, type ImageAngle } from '@/lib/geometry/angle';
 import { boundingBox, growBox, type Box } from '@/lib/geometry/box';
 import { distance, type Point } from '@/lib/geometry/point';
 import { offSquare } from '@/lib/geometry/square';
@@ -30,7 +30,7 @@ const CLOSE_UP_MARGIN = 24;
 const END_RADIUS = 10;
 const SQUARE_WITHIN_DEG = 1;
 
-const angleOf = ([tail, tip]: End[]): ImageAngle => roundDegrees(imageAngle(tail.at, tip.at));
+const angleOf = ([tail, tip]: End[]): ImageAngle => rounded(imageAngle(tail.at, tip.at));
 
 function areTooClose({ ends: [tail, tip] }: State): boolean {
   return distance(tail.at, tip.at) * Math.min(tail.zoom, tip.zoom) < LEAST_APART;
@@ -40,7 +40,7 @@ function areTooClose({ ends: [tail, tip] }: State): boolean {
 function squareWithWalls({ drawing, state }: Context): ImageAngle | null {
   const angle = angleOf(state.ends);
   const off = offSquare(angle, wallsAngle(drawing));
-  const square = roundDegrees(angle - off);
+  const square = rounded(turnedBy(angle, -off));
   return Math.abs(off) <= SQUARE_WITHIN_DEG && square !== angle ? square : null;
 }
 
@@ -78,7 +78,7 @@ function setButtons(context: Context): ToolButton<State>[] {
     primary,
     press: () => ({ ...setNorth(drawing, northDeg), next: 'north', refit: true }),
   });
-  if (state.ends.length < 2) return [{ ...setting(0, t('editor.north.set'), true), disabled: true }];
+  if (state.ends.length < 2) return [{ ...setting(PAGE_UP, t('editor.north.set'), true), disabled: true }];
   if (areTooClose(state)) return [zoomInButton(context)];
   const [angle, square] = [angleOf(state.ends), squareWithWalls(context)];
   if (square === null) return [setting(angle, t('editor.north.set'), true)];
@@ -141,7 +141,9 @@ export const arrowTool: Tool<State> = {
     const angle = imageAngle(tail, tip);
     const across = [-1, 1].map((side) => pointAtAngle(tip, angle, side * (page.width + page.height)));
     const point = pointAtAngle(tip, angle, (3 * END_RADIUS) / zoom);
-    const [left, right] = [150, -150].map((turn) => pointAtAngle(point, angle + turn, (1.3 * END_RADIUS) / zoom));
+    const [left, right] = [150, -150].map((turn) =>
+      pointAtAngle(point, turnedBy(angle, turn), (1.3 * END_RADIUS) / zoom),
+    );
     return [
       paint.line('north-line', across, false, { stroke: LIGHT.danger, strokeWidth: 1 }),
       paint.line('arrow', [left, point, right], false, bold(LIGHT.info)),

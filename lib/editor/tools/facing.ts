@@ -3,7 +3,7 @@ import { bold } from '@/lib/editor/handle-painter';
 import { edgesNear, REACH } from '@/lib/editor/reach';
 import { backToDialButton, setNorth } from '@/lib/editor/set-north';
 import { refuse, type Outcome, type Tool, type ToolContext } from '@/lib/editor/tool';
-import { pointAtAngle } from '@/lib/geometry/angle';
+import { pointAtAngle, turnedBy } from '@/lib/geometry/angle';
 import { between } from '@/lib/geometry/point';
 import { edgeAt } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
@@ -82,7 +82,7 @@ export const facingTool: Tool<State> = {
     const [tail, tip] = [-0.5, 0.5].map((part) =>
       pointAtAngle(between(...edge, 0.5), angle, (part * ARROW_LENGTH) / zoom),
     );
-    const [left, right] = [145, -145].map((turn) => pointAtAngle(tip, angle + turn, BARB_LENGTH / zoom));
+    const [left, right] = [145, -145].map((turn) => pointAtAngle(tip, turnedBy(angle, turn), BARB_LENGTH / zoom));
     return [
       ...paint.casedLine('held-line', edge, false, bold(LIGHT.info, 5)),
       ...paint.casedLine('arrow', [tail, tip, left, tip, right], false, bold(LIGHT.info, 3.5)),

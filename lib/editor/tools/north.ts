@@ -1,6 +1,7 @@
 import { framePage } from '@/lib/editor/framing';
 import { setNorth } from '@/lib/editor/set-north';
 import { refuse, type Outcome, type Tool, type ToolButton, type ToolContext, type ToolName } from '@/lib/editor/tool';
+import { PAGE_UP } from '@/lib/geometry/angle';
 import { formatDegrees } from '@/lib/units/format';
 import { parseAngle } from '@/lib/units/parse-angle';
 
@@ -36,7 +37,7 @@ function finishButton(context: Context): ToolButton<State> {
 }
 
 function unknownButton({ drawing, t }: Context): ToolButton<State> {
-  const changes = drawing.northSet ? { northDeg: 0, northSet: false, northFacingDeg: null } : undefined;
+  const changes = drawing.northSet ? { northDeg: PAGE_UP, northSet: false, northFacingDeg: null } : undefined;
   const notice = { kind: 'advice', text: t('editor.north.howToFind') } as const;
   return { label: t('editor.north.unknown'), press: () => ({ changes, notice, next: 'previous' }) };
 }

@@ -1,11 +1,11 @@
-import { RADIANS_PER_DEGREE } from '@/lib/geometry/angle';
+import { toRadians } from '@/lib/geometry/angle';
 import { PADA_CODES } from '@/lib/vastu/names';
 
 import type { PadaRays } from './pada-rays';
 
 const PADA_RADIANS = (2 * Math.PI) / PADA_CODES.length;
 /** N1 starts due north-west. */
-const START_RADIANS = -45 * RADIANS_PER_DEGREE;
+const START_RADIANS = toRadians(-45);
 
 /** The chakra: 11.25° each, whatever the plan's shape. */
 export const equalAngleRays: PadaRays = {
