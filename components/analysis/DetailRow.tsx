@@ -38,5 +38,5 @@ export const DetailRow = memo(function DetailRow({
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

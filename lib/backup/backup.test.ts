@@ -3,6 +3,7 @@ import '@/testing/mock-media';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { drawPlan } from '@/e2e/support/fixtures';
+import { inspectPicked } from '@/lib/import/prepare-plan';
 import { files } from '@/lib/platform/files/files';
 import { keyValue } from '@/lib/platform/key-value/key-value';
 import { scratch } from '@/lib/platform/scratch/scratch';
@@ -145,6 +146,58 @@ it('restores beside a damaged record, and beside a project that has lost its ima
   expect((await restore()).counts).toEqual({ ...NONE, added: 1, copied: 1 });
   expect((await restore()).counts).toEqual({ ...NONE, skipped: 2 });
   expect(await keyValue.getItem(`vastu:project:${flat.id}`)).toBe('{');
+});
+
+it.each([
+  ['inside another folder', (name) => `Backup 2027/${name}`],
+  ['without its own folder', (name) => name.replace('vastu-backup/', '')],
+  ['with backslashes', (name) => name.replaceAll('/', '\\')],
+])('restores a backup that was zipped again %s, also through Import', async (_, renamed) => {
+  const entries = Object.entries(unzipSync(backup)).map(([name, bytes]) => [renamed(name), bytes]);
+  await restore(zipSync({ '.DS_Store': new Uint8Array(9), ...Object.fromEntries(entries) }));
+  expect(await contents()).toEqual(original);
+  expect(await inspectPicked(new File(Paths.cache, 'picked').uri)).toBe('backup');
+});
+
+it.each([false, true])('does not take a cut image for the backup’s whole one (record lost: %p)', async (isLost) => {
+  await restore();
+  new File(await files.uriOf(original[0].project.planFileUri)).write(pictures.jpg.subarray(0, 300));
+  if (isLost) disk.keys.clear();
+  await restore();
+  const store = startApp();
+  const ids = (await store.list()).projects.map(({ id }) => id);
+  const copy = await store.get(ids.find((id) => id.endsWith('copy1')));
+  expect([copy.name, storedFiles().get(copy.planFileUri)]).toEqual([
+    isLost ? 'Flat' : 'Flat copy',
+    original[0].images[0],
+  ]);
+});
+
+it('keeps a plan’s name if that is free, and takes no change of view for a change of work', async () => {
+  await restore();
+  const [{ project: flat }, { project: house }] = original;
+  await startApp().save({ ...flat, name: 'Recovered plan 1', doors: [] });
+  await startApp().save({
+    ...house,
+    layers: { ...house.layers, padas: false },
+    exportChoices: { ...house.exportChoices, format: 'png' },
+  });
+  await restore();
+  expect((await contents()).map(({ project }) => project.name)).toEqual(['Flat', 'Recovered plan 1', 'घर']);
+});
+
+it('backs up the plans that another tab has added, and adds none that another tab has just restored', async () => {
+  const [first, second] = [startApp(), startApp()];
+  await first.list();
+  const compare = first.compare;
+  first.compare = async (...args) => {
+    const likeness = await compare(...args);
+    await restore(backup, second);
+    return likeness;
+  };
+  expect((await restore(backup, first)).counts).toEqual({ ...NONE, skipped: 2 });
+  await second.duplicate(original[0].project.id, 'New client');
+  expect((await backUp(first)).plans).toBe(3);
 });
 
 it('migrates a record of the first release, in a backup that was zipped again', async () => {

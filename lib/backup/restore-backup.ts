@@ -1,5 +1,5 @@
 import { copyName } from '@/lib/projects/copy-name';
-import { StoreError } from '@/lib/storage/project-store';
+import { StoreError, type ImageCheck } from '@/lib/storage/project-store';
 
 import type { Device, PlanEntries, Watcher } from './backup-format';
 import { openBackup, type OpenBackup } from './open-backup';
@@ -17,22 +17,27 @@ export type Restored = {
 };
 
 async function restorePlan(
-  { projects }: Device,
+  { projects, files, scratch }: Device,
   backup: OpenBackup,
   plan: PlanEntries,
   copySuffix: string,
 ): Promise<Fate> {
   const project = await backup.projectOf(plan);
   if (typeof project === 'string') return project;
-  const likeness = await projects.compare(project, plan.image !== null);
+  // Images are copied byte for byte, so another size is damage.
+  const bytes = backup.imageBytesOf(plan);
+  const sizeAt = async (path: string): Promise<number> => scratch.sizeOf(await files.uriOf(path));
+  const isSameImage: ImageCheck = async (path) => bytes === undefined || (await sizeAt(path).catch(() => 0)) === bytes;
+  const likeness = await projects.compare(project, isSameImage);
   if (likeness === 'identical') return 'skipped';
   const images = await backup.imagesOf(plan, project);
   if (images === 'corrupt') return images;
 
-  const taken = likeness === 'differs' && (await projects.list()).projects.map(({ name }) => name);
+  const taken = likeness === 'differs' ? (await projects.list()).projects.map(({ name }) => name) : [];
+  const name = taken.includes(project.name) ? copyName(project.name, copySuffix, taken) : project.name;
   try {
-    await projects.restore(taken ? { ...project, name: copyName(project.name, copySuffix, taken) } : project, images);
-    return taken ? 'copied' : 'added';
+    if (!(await projects.restore({ ...project, name }, images, isSameImage))) return 'skipped';
+    return likeness === 'differs' ? 'copied' : 'added';
   } catch (error) {
     if (error instanceof StoreError && error.fault === 'too-large') return 'corrupt';
     throw error;

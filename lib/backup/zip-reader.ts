@@ -19,7 +19,9 @@ type ReadPart = (at: number, length: number) => Promise<Uint8Array>;
 type Entry = { isDeflated: boolean; checksum: number; packedBytes: number; bytes: number; at: number };
 
 export type ZipReader = {
-  has(name: string): boolean;
+  /** With "/" between folders, whichever program wrote them. */
+  names: string[];
+  sizeOf(name: string): number | undefined;
   /** Rejects if the entry is missing, damaged, or unpacks to more than `mostBytes`. */
   read(name: string, mostBytes: number): Promise<Uint8Array>;
 };
@@ -30,7 +32,7 @@ function entriesIn(directory: Uint8Array): Map<string, Entry> {
   for (let at = 0; at + LISTING.bytes <= directory.length && textAt(directory, at, 4) === LISTING.signature;) {
     const short = (offset: number): number => view.getUint16(at + offset, true);
     const long = (offset: number): number => view.getUint32(at + offset, true);
-    entries.set(textAt(directory, at + LISTING.bytes, Math.min(short(28), 1024)), {
+    entries.set(textAt(directory, at + LISTING.bytes, Math.min(short(28), 1024)).replaceAll('\\', '/'), {
       isDeflated: short(10) === DEFLATED,
       checksum: long(16),
       packedBytes: long(20),
@@ -66,7 +68,8 @@ export async function zipReader(readPart: ReadPart, fileBytes: number, pace: Pac
   if (!entries.size && end + END.bytes < tail.length) return null;
 
   return {
-    has: (name) => entries.has(name),
+    names: [...entries.keys()],
+    sizeOf: (name) => entries.get(name)?.bytes,
 
     async read(name, mostBytes) {
       const entry = entries.get(name);

@@ -57,3 +57,10 @@ export const isJsonReport = (bytes: Uint8Array): boolean => JSON_REPORT.test(tex
 
 export const startsAsBackup = (bytes: Uint8Array): boolean =>
   textAt(bytes, 0, 4) === 'PK\x03\x04' && textAt(bytes, 30, BACKUP_FOLDER.length + 1) === `${BACKUP_FOLDER}/`;
+
+/** A ZIP ends with its list of names, and so much of it is enough to find a plan's record in. */
+export const TAIL_BYTES = 4096;
+
+/** For a backup that another program has zipped again. */
+export const endsAsBackup = (tail: Uint8Array): boolean =>
+  /plans[/\\]\w+[/\\]record\.json/.test(textAt(tail, 0, TAIL_BYTES));

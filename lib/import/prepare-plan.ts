@@ -5,7 +5,7 @@ import { scratch } from '@/lib/platform/scratch/scratch';
 import type { NewPlan } from '@/lib/storage/project-store';
 import { ImportRefusal, refuseAs } from '@/lib/validations/import-refusal';
 
-import { formatOf, HEAD_BYTES, startsAsBackup } from './file-format';
+import { endsAsBackup, formatOf, HEAD_BYTES, startsAsBackup, TAIL_BYTES } from './file-format';
 import { inspectFile, inspectStoredImage } from './inspect-file';
 import { isBlank } from './is-blank';
 
@@ -29,7 +29,8 @@ export async function inspectPicked(uri: string): Promise<ReturnType<typeof insp
   const size = await scratch.sizeOf(uri);
   if (size === 0) throw new ImportRefusal('empty');
   const head = await scratch.bytesOf(uri, { at: 0, length: HEAD_BYTES });
-  if (startsAsBackup(head)) return 'backup';
+  const tail = await scratch.bytesOf(uri, { at: Math.max(0, size - TAIL_BYTES), length: TAIL_BYTES });
+  if (startsAsBackup(head) || endsAsBackup(tail)) return 'backup';
   // A smaller copy is no help if the format cannot be read.
   formatOf(head);
   if (size > LIMITS.fileBytes) throw new ImportRefusal('tooLarge');

@@ -37,6 +37,8 @@ it.each([
   ['A402', 'A-402'],
   ['a-402', 'Wing A 402'],
   ['A 402', 'A/402'],
+  ['30x60', 'Plot 30×60'],
+  ['2-402', 'Tower 2 - 402'],
 ])('finds by the everyday spelling "%s" the name "%s"', (search, name) => {
   expect(namesOf(searchProjects(listed(name, 'B-4 02', 'मेज़'), search))).toEqual([name]);
 });

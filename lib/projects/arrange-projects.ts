@@ -29,11 +29,12 @@ export function sortProjects<Item extends Listed>(projects: Item[], order: Proje
 
 /** Those whose name holds every word, in any order. */
 export function searchProjects<Item extends Listed>(projects: Item[], search: string): Item[] {
-  const wanted = searchable(search).match(/\S+/g);
-  if (!wanted) return projects;
+  // "2-402" may be one word or two.
+  const [joined, parted] = ['', ' '].map((gap) => searchable(search, gap).match(/\S+/g));
+  if (!joined || !parted) return projects;
   return projects.filter((project) => {
     const text = knownNames.get(project) ?? searchableName(project.name);
     knownNames.set(project, text);
-    return wanted.every((word) => text.includes(word));
+    return joined.every((word) => text.includes(word)) || text.includes(searchableName(parted.join(' ')));
   });
 }

@@ -29,8 +29,8 @@ export function withPart(name: string, part: string): string {
 
 /**
  * A line must not break between a code and its share, which would then seem to be the next code's, nor at a hyphen of
- * "पू-उ-पू", whose end alone names another direction.
+ * "पू-उ-पू", whose end alone names another direction, nor before the 2 of "Toilet 2".
  */
 export function unparted(text: string): string {
-  return text.replace(/\S+ (?=\d+%)/g, (code) => code.replaceAll('-', '-\u2060')).replace(/ (?=\S+%)/g, '\u00a0');
+  return text.replace(/\S+ (?=\d+%)/g, (code) => code.replaceAll('-', '-\u2060')).replace(/ (?=\S+%|\d+\b)/g, '\u00a0');
 }

@@ -42,7 +42,7 @@ address div:nth-child(2) { font-weight: 600; }
 .notes { white-space: pre-wrap; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
 tr { break-inside: avoid; }
-th, td { padding: 2.5pt 5pt 2.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${INK.rule}; }
+th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${INK.rule}; }
 th { font-size: 8pt; color: ${INK.muted}; border-bottom-color: ${INK.muted}; vertical-align: bottom; }
 .tiled { display: flex; align-items: baseline; }
 .tiled > b { flex: none; min-width: 1.5em; padding: 0 2pt; margin-right: 4pt; border-radius: 3pt; text-align: center; }

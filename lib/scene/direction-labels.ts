@@ -1,11 +1,15 @@
-import { centreOf, centresIn } from '@/lib/geometry/box';
-import { distance, moved, type ScreenPoint } from '@/lib/geometry/point';
+import { imageAngle } from '@/lib/geometry/angle';
+import { boxContains, centreOf, centresIn } from '@/lib/geometry/box';
+import { toPlan } from '@/lib/geometry/camera';
+import { between, distance, moved, type ScreenPoint } from '@/lib/geometry/point';
 import { containsPoint } from '@/lib/geometry/polygon';
+import { directionAt } from '@/lib/vastu/grid';
 import { DIRECTIONS } from '@/lib/vastu/names';
 
 import { onScreen, type GridCanvas } from './canvas';
 import { gridCaptions } from './captions';
-import { beside, clearOf, place, type Tag } from './label-layout';
+import { beside, clearOf, place, type Suits, type Tag } from './label-layout';
+import { placeWithLeader } from './leaders';
 import { rayWithin, wayOf } from './rays';
 import { COLOUR, rankOf, ZONE_COLOURS } from './styles';
 import { wedgeSpots } from './wedge-spots';
@@ -52,19 +56,28 @@ function placeOutside(canvas: GridCanvas, direction: number, tag: Tag): boolean 
   });
 }
 
-function placeInside(canvas: GridCanvas, direction: number, tag: Tag): void {
+function placeInside(canvas: GridCanvas, direction: number, tag: Tag): boolean {
   const { grid, centre, rim, layout } = canvas;
   const reach = distance(centre, exitAlong(canvas, wayOf(grid, direction)));
   const edge = (half: number): ScreenPoint => moved(centre, wayOf(grid, direction + half), reach);
   const spots = wedgeSpots(centre, edge(-0.5), edge(0.5), centresIn(layout.screen, tag.caption));
   const isOffWalls = clearOf(rim.walls, WALL_GAP - 1);
-  place(layout, tag, spots, (box) => isOffWalls(box) && containsPoint(rim.outline, centreOf(box)));
+  return place(layout, tag, spots, (box) => isOffWalls(box) && containsPoint(rim.outline, centreOf(box)));
 }
 
-/** Each goes just outside the wall or, where that is taken or out of view, into its own zone. */
+function placeOnLeader(canvas: GridCanvas, direction: number, tag: Tag): void {
+  const { grid, camera, centre, layout } = canvas;
+  const rim = exitAlong(canvas, wayOf(grid, direction));
+  const suits: Suits = (box) => directionAt(grid, toPlan(camera, centreOf(box))) === DIRECTIONS[direction];
+  const leading = { colour: COLOUR.ink, towards: imageAngle(centre, rim), suits };
+  if (boxContains(layout.screen, rim)) placeWithLeader(layout, tag, between(centre, rim, 0.9), leading);
+}
+
+/** Each goes just outside the wall or, where that is taken or out of view, into its own zone, or else on a leader. */
 export function placeDirectionLabels(canvas: GridCanvas, directions: number[]): void {
-  for (const direction of directions) {
+  const homeless = directions.filter((direction) => {
     const tag = tagOf(canvas, direction);
-    if (!placeOutside(canvas, direction, tag)) placeInside(canvas, direction, tag);
-  }
+    return !placeOutside(canvas, direction, tag) && !placeInside(canvas, direction, tag);
+  });
+  if (!canvas.moving) for (const direction of homeless) placeOnLeader(canvas, direction, tagOf(canvas, direction));
 }

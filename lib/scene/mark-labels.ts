@@ -115,7 +115,7 @@ function placePinLabel(canvas: Canvas, pin: Detail, regions: Region[]): void {
 }
 
 export function placeMarkLabels(canvas: Canvas, regions: MarkedRegion[]): void {
-  placeDoorLabels(canvas);
+  placeDoorLabels(canvas, regions);
   const homeless = regions.filter((region, i) => !placeInRegion(canvas, region, regions.slice(0, i)));
   for (const detail of canvas.plan.details) if (detail.kind === 'pin') placePinLabel(canvas, detail, regions);
   for (const region of homeless) placeOnLeader(canvas, labellingOf(canvas, region.item), middleOf(region), regions);

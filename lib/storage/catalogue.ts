@@ -4,7 +4,7 @@ import type { Project } from '@/types/project';
 import { thumbnailPath } from './project-files';
 import type { ProjectListing, ProjectSummary, UnreadableRecord } from './project-store';
 
-/** What the list shows, held in memory, so that listing after a save reads nothing. */
+/** What the list shows, held in memory, so that listing after a save reads no record. */
 export class Catalogue {
   private readonly entries = new Map<string, ProjectSummary | UnreadableRecord>();
 

@@ -85,7 +85,7 @@ export function createProjectStore(keyValue: KeyValue, files: Files): ProjectSto
   }
 
   return {
-    list: inTurn('read-failed', async ({ catalogue }) => catalogue.listing()),
+    list: inTurn('read-failed', (shelf) => shelf.list()),
     get: inTurn('read-failed', get),
     create: inTurn('write-failed', (shelf, plan: NewPlan) => add(shelf, blankProject(plan), plan)),
     save: inTurn('write-failed', save),

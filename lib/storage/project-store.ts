@@ -23,6 +23,9 @@ export type RestoredImages = { format: 'png' | 'jpg'; plan: Uint8Array | null; t
 /** How a backed-up project stands to the stored one, and to the copies that earlier restores made of it. */
 export type Likeness = 'identical' | 'differs' | 'absent';
 
+/** Says whether the stored image at this path can stand for a backed-up one. */
+export type ImageCheck = (planFileUri: string) => Promise<boolean>;
+
 export type StoreFault =
   | 'not-found'
   | 'corrupt'
@@ -57,8 +60,8 @@ export type ProjectStore = {
   addExport(projectId: string, report: NewExport): Promise<ExportRecord>;
   /** Makes a draft of the image that a missing record left. */
   recover(id: string, facts: PlanFacts): Promise<void>;
-  /** A stored project that has lost its image differs from a backed-up one that has it. */
-  compare(project: Project, hasImage: boolean): Promise<Likeness>;
-  /** Adds a backed-up project, with its dates, and under its own id if that is free. */
-  restore(project: Project, images: RestoredImages): Promise<void>;
+  /** A stored project whose image is lost or damaged differs from a backed-up one that has it. */
+  compare(project: Project, isSameImage: ImageCheck): Promise<Likeness>;
+  /** Adds a backed-up project, with its dates, and under its own id if that is free. False if another tab just has. */
+  restore(project: Project, images: RestoredImages, isSameImage: ImageCheck): Promise<boolean>;
 };

@@ -3,7 +3,7 @@ import type { Files } from '@/lib/platform/files/files.types';
 import { bestEffort } from './best-effort';
 import type { Catalogue } from './catalogue';
 import { projectFolder, removeFilesOf } from './project-files';
-import { StoreError } from './project-store';
+import { StoreError, type ProjectListing } from './project-store';
 import type { ProjectRecord } from './record-format';
 import type { Records } from './records';
 
@@ -24,6 +24,14 @@ export class Shelf {
     if (found === 'not-found') this.catalogue.noteAbsent(id);
     else this.catalogue.noteUnreadable(id, { reason: found });
     throw new StoreError(found);
+  }
+
+  /** With any projects that another browser tab has added. */
+  async list(): Promise<ProjectListing> {
+    const known = new Set(this.catalogue.ids());
+    const { ids } = await this.records.survey();
+    for (const id of ids) if (!known.has(id)) await bestEffort(async () => void (await this.read(id)));
+    return this.catalogue.listing();
   }
 
   async write(record: ProjectRecord): Promise<void> {
