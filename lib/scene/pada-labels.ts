@@ -24,6 +24,8 @@ const NAMES_FROM = 90;
 const LEADER_OVER_FLOOR = 14;
 /** A further stretch repeats its pada's code if it is this long, and this far from the first. */
 const REPEAT = { length: 24, apart: 56 };
+/** More codes crowd each other, and the search for their places would fill a drag's frame. */
+const MOST_WHILE_MOVING = 6;
 
 type WallSide = 'inside' | 'outside';
 
@@ -129,7 +131,8 @@ function stressedPadas({ perimeter, layers, presentation }: GridCanvas): Map<Pad
 /** Where there is no room by the wall, these alone may stand on a long leader over the floor. */
 export function placeStressedCodes(canvas: GridCanvas): void {
   const named = hasRoomForNames(canvas);
-  const padas = [...stressedPadas(canvas)].map(([code, fill]) => wanted(canvas, code, named, fill));
+  const stressed = [...stressedPadas(canvas)].slice(0, canvas.moving ? MOST_WHILE_MOVING : undefined);
+  const padas = stressed.map(([code, fill]) => wanted(canvas, code, named, fill));
   for (const pada of placeAll(canvas, padas)) placeOnLeader(canvas, pada, 'inside');
 }
 
