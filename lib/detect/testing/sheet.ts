@@ -1,4 +1,4 @@
-import { pointAtAngle, RADIANS_PER_DEGREE } from '@/lib/geometry/angle';
+import { asImageAngle, pointAtAngle, toRadians } from '@/lib/geometry/angle';
 import type { Size } from '@/lib/geometry/box';
 import { between, distance, type Point } from '@/lib/geometry/point';
 import { edgesOf } from '@/lib/geometry/polygon';
@@ -31,8 +31,8 @@ export class Sheet {
   /** Where these corners fall in the pixels. */
   place(corners: Corners): Point[] {
     const { width, height } = this.pixels;
-    const cos = (Math.cos(this.tilt * RADIANS_PER_DEGREE) * width) / 800;
-    const sin = (Math.sin(this.tilt * RADIANS_PER_DEGREE) * width) / 800;
+    const cos = (Math.cos(toRadians(this.tilt)) * width) / 800;
+    const sin = (Math.sin(toRadians(this.tilt)) * width) / 800;
     return corners.map(([x, y]) => ({
       x: width / 2 + (x - 400) * cos - (y - 300) * sin,
       y: height / 2 + (x - 400) * sin + (y - 300) * cos,
@@ -100,7 +100,9 @@ export function drawOpenDoors(sheet: Sheet): void {
 
 /** Part of a circle, clockwise between two angles from straight up. */
 export function arc(x: number, y: number, radius: number, from: number, to: number): Corners {
-  const points = Array.from({ length: 17 }, (_, i) => pointAtAngle({ x, y }, from + ((to - from) * i) / 16, radius));
+  const points = Array.from({ length: 17 }, (_, i) =>
+    pointAtAngle({ x, y }, asImageAngle(from + ((to - from) * i) / 16), radius),
+  );
   return points.map((point) => [point.x, point.y]);
 }
 
