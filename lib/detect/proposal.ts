@@ -1,92 +1,105 @@
-import { boxContains, type Box } from '@/lib/geometry/box';
-import type { Point } from '@/lib/geometry/point';
-import { containsPoint } from '@/lib/geometry/polygon';
-import { clamp } from '@/lib/geometry/scalar';
+import { boxContains, centreOf, type Box } from '@/lib/geometry/box';
+import { distance, type Point } from '@/lib/geometry/point';
+import { containsPoint, signedArea } from '@/lib/geometry/polygon';
 import type { Pause, PlanPixels } from '@/types/pixels';
 
-import { findDrawing, type Drawing } from './drawings';
-import { withoutSpurs } from './enclose';
-import { trimMargins } from './margins';
-import { findMarks } from './marks';
-import { covers, sizeOf, subtract, union, type Mask } from './mask';
-import { grow } from './morphology';
-import { outlineOf } from './outline';
-import { fillHoles, piecesOf } from './regions';
-import { readTones, type Tones } from './tones';
-import { viewEdgeOf } from './view-edge';
+import { isOpenGround, outlineOnPage, type Dwelling } from './dwelling';
+import { leftOut } from './floor/leave-out';
+import { takenIn } from './floor/take-in';
+import { sizeOf } from './page/clusters';
+import type { Survey } from './page/survey';
+import { clustersAt, clustersIn, findDwelling, shareIn, surveyRegion } from './search';
+import { intoAnatomy } from './sighting';
+import { pacedBy, type Run } from './steps';
 
-type Look = { plan: PlanPixels; region: Box; tones: Tones; marks: Mask; drawing: Drawing | null };
-
-/** `outline` is in plan pixels. A proposal never changes, so earlier ones can be kept for Undo. */
+/** `outline` is a simple polygon in plan pixels. A proposal never changes, so earlier ones can be kept for Undo. */
 export type Proposal = {
   outline: Point[] | null;
-  look: Look;
-  floor: Mask | null;
-  last?: { part: Mask; before: Proposal };
+  plan: PlanPixels;
+  /** Of the whole page, in which other drawings are sought. */
+  survey: Survey;
+  dwelling: Dwelling | null;
+  last?: LastTap;
 };
+/** The tap that made a proposal of the one `before`. */
+type LastTap = { at: Point; before: Proposal };
 export type Correction = { proposal: Proposal; change: 'left-out' | 'taken-in' | 'other-drawing' | 'taken-back' };
 
-async function paced<Result>(steps: Generator<void, Result>, from: number, to: number, pause: Pause): Promise<Result> {
-  for (let progress = from; ; progress += (to - progress) / 10) {
-    await pause(progress);
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+// For a usual plan.
+const STEPS_TO_PROPOSE = 150;
+const STEPS_TO_CORRECT = 25;
+/** A view that holds less than this share of a drawing was zoomed on purpose, as to one flat of several. */
+const LEAST_IN_VIEW = 0.5;
+/** Such a view is filled to this share by the dwelling. */
+const FILLS_VIEW = 0.25;
+/** Two taps this close, as a share of the dwelling's size, mean the same part. */
+const SAME_PLACE = 0.08;
+/** So does a tap that would undo this share of what the last one did. */
+const SAME_PART = 0.5;
+
+const wholePageOf = ({ page }: PlanPixels): Box => ({ x: 0, y: 0, ...page });
+const outlinedArea = ({ outline }: Proposal): number => Math.abs(signedArea(outline ?? []));
+const holds = ({ outline }: Proposal, at: Point): boolean => outline !== null && containsPoint(outline, at);
+
+async function proposalOf(plan: PlanPixels, survey: Survey, dwelling: Dwelling | null, run: Run): Promise<Proposal> {
+  return { outline: dwelling && (await run(outlineOnPage(dwelling, plan.page))), plan, survey, dwelling };
 }
 
-async function outlined(look: Look, floor: Mask, pause: Pause): Promise<Proposal> {
-  const { region, tones, drawing, plan } = look;
-  const corners = await paced(outlineOf(floor, drawing?.axis ?? 0, tones), 0.9, 1, pause);
-  const outline = corners?.map(({ x, y }) => ({
-    x: clamp(region.x + (x * region.width) / tones.width, 0, plan.page.width),
-    y: clamp(region.y + (y * region.height) / tones.height, 0, plan.page.height),
-  }));
-  return { outline: outline ?? null, look, floor };
-}
-
-/** Looks for a dwelling in `seen`, the whole pixels of the page that are on screen. */
+/**
+ * Looks for a dwelling in `seen`, the whole pixels of the page that are on screen. The view only chooses among the page's
+ * drawings, so one that it cuts is still proposed whole; but where it holds a small part of one, that part is searched alone.
+ */
 export async function proposeBoundary(plan: PlanPixels, seen: Box, pause: Pause): Promise<Proposal> {
-  const pixels = await plan.read(seen);
-  const cut = {
-    left: seen.x > 0,
-    top: seen.y > 0,
-    right: seen.x + seen.width < plan.page.width,
-    bottom: seen.y + seen.height < plan.page.height,
-  };
-  const { tones, light } = await paced(readTones(pixels), 0.25, 0.35, pause);
-  const marks = await paced(findMarks(tones, light), 0.35, 0.55, pause);
-  const drawing = await paced(findDrawing(marks, tones, viewEdgeOf(pixels, cut)), 0.55, 0.75, pause);
-  const look = { plan, region: seen, tones, marks: marks.all, drawing };
-  if (!drawing) return { outline: null, look, floor: null };
-  return outlined(look, await paced(trimMargins(drawing, tones, marks), 0.75, 0.9, pause), pause);
+  const run = pacedBy(pause, STEPS_TO_PROPOSE);
+  const survey = await surveyRegion(plan, wholePageOf(plan), run);
+  const whole = await proposalOf(plan, survey, await findDwelling(plan, survey, clustersIn(survey, seen), run), run);
+  if (sizeOf(seen) >= sizeOf(plan.page) || (whole.outline && shareIn(whole.outline, seen) > LEAST_IN_VIEW))
+    return whole;
+
+  const view = await surveyRegion(plan, seen, run);
+  const part = await proposalOf(plan, survey, await findDwelling(plan, view, view.clusters, run), run);
+  const fillsView = outlinedArea(part) > FILLS_VIEW * seen.width * seen.height;
+  return !fillsView && holds(whole, centreOf(seen)) ? whole : part;
+}
+
+/** The proposal with the tapped part left out or taken in. */
+async function reshaped(proposal: Proposal, at: Point, run: Run): Promise<Proposal | null> {
+  const { plan, survey, dwelling, outline } = proposal;
+  if (!dwelling || !outline) return null;
+  const { anatomy, inner, lined } = dwelling;
+  const tapped = intoAnatomy(dwelling, at);
+  const floor = await run(
+    holds(proposal, at)
+      ? leftOut(anatomy, dwelling.floor, inner, tapped)
+      : takenIn(anatomy, dwelling.floor, lined, tapped),
+  );
+  const next = floor && (await proposalOf(plan, survey, { ...dwelling, floor }, run));
+  return next?.outline && holds(next, at) !== holds(proposal, at) ? { ...next, last: { at, before: proposal } } : null;
+}
+
+/** The last tap, if it changed whether this point is inside. */
+function lastChanged(proposal: Proposal, at: Point): LastTap | null {
+  const { last } = proposal;
+  return last && holds(last.before, at) !== holds(proposal, at) ? last : null;
+}
+
+async function otherDrawing({ plan, survey, dwelling }: Proposal, at: Point, run: Run): Promise<Correction | null> {
+  if (dwelling && isOpenGround(dwelling, at)) return null;
+  const other = await proposalOf(plan, survey, await findDwelling(plan, survey, clustersAt(survey, at), run, at), run);
+  return holds(other, at) ? { proposal: other, change: 'other-drawing' } : null;
 }
 
 /** What a tap makes of a proposal; null when it can do nothing. */
 export async function correctProposal(proposal: Proposal, at: Point, pause: Pause): Promise<Correction | null> {
-  const { look, floor, outline, last } = proposal;
-  const { region, tones, marks, drawing } = look;
-  if (!boxContains(region, at)) return null;
-  const tap = {
-    x: ((at.x - region.x) * tones.width) / region.width,
-    y: ((at.y - region.y) * tones.height) / region.height,
-  };
-  if (last && covers(last.part, tap)) return { proposal: last.before, change: 'taken-back' };
+  if (!boxContains(wholePageOf(proposal.plan), at)) return null;
+  const last = lastChanged(proposal, at);
+  const back: Correction | null = last && { proposal: last.before, change: 'taken-back' };
+  if (last && distance(at, last.at) < SAME_PLACE * Math.sqrt(outlinedArea(proposal))) return back;
 
-  const solid = fillHoles(drawing ? union(marks, drawing.floor) : marks);
-  const cell = piecesOf(subtract(solid, marks))
-    .map(fillHoles)
-    .findLast((piece) => covers(piece, tap));
-  if (!cell) return null;
-  const part = grow(cell, 4);
-  const isInside = outline !== null && containsPoint(outline, at);
-  const changed = floor && withoutSpurs((isInside ? subtract : union)(floor, part), drawing?.axis ?? 0);
-  const isElsewhere = !isInside && !(changed && covers(changed, tap));
-  const next = isElsewhere
-    ? piecesOf(fillHoles(marks)).find((piece) => covers(piece, tap))
-    : changed && fillHoles(changed);
-  if (!next || (floor && sizeOf(next) === sizeOf(floor))) return null;
-  const corrected = await outlined(look, next, pause);
-  if (!corrected.outline) return null;
-  if (isElsewhere) return { proposal: corrected, change: 'other-drawing' };
-  return { proposal: { ...corrected, last: { part, before: proposal } }, change: isInside ? 'left-out' : 'taken-in' };
+  const run = pacedBy(pause, STEPS_TO_CORRECT);
+  const next = await reshaped(proposal, at, run);
+  const changeTo = (other: Proposal): number => Math.abs(outlinedArea(other) - outlinedArea(proposal));
+  if (last && (!next || changeTo(next) > SAME_PART * changeTo(last.before))) return back;
+  if (holds(proposal, at)) return next && { proposal: next, change: 'left-out' };
+  return next ? { proposal: next, change: 'taken-in' } : otherDrawing(proposal, at, run);
 }

@@ -6,7 +6,7 @@ import { distance } from '@/lib/geometry/point';
 import { polygonFault } from '@/lib/geometry/polygon';
 
 import { settleWalls } from './settle-walls';
-import { drawnPlan, FLAT, FLAT_ZOOM, ringOf, wallsInside } from './testing/drawn-plan';
+import { drawnPlan, FLAT, FLAT_ZOOM, ringOf, wallsInside } from '@/lib/detect/testing/drawn-plan';
 
 /** In screen points. */
 const REACH = 20;

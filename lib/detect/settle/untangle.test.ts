@@ -1,6 +1,6 @@
 import { polygonFault } from '@/lib/geometry/polygon';
 
-import { ringOf } from './testing/drawn-plan';
+import { ringOf } from '@/lib/detect/testing/drawn-plan';
 import { untangled } from './untangle';
 
 const NOTCHED = ringOf(0, 0, 40, 0, 40, 50, 50, 50, 50, 0, 100, 0, 100, 100, 0, 100);
