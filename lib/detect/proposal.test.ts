@@ -148,6 +148,15 @@ test.each([
   expect(wrongCorners(await proposalFor(around + SOLID_HOUSE), HOUSE)).toEqual([]);
 });
 
+test.each([
+  ['solid', line('M208 108H592V492H208Z', 16, '#111')],
+  ['hollow', line('M201 101H599V499H201ZM215 115H585V485H215Z', 2, '#111')],
+])('keeps the outer face of a thick %s wall that no door or window breaks', async (_, wall) => {
+  const rooms = line('M215 270H350M390 270H585M370 115V270M470 485V370H585M215 380H330V440', 5, '#111');
+  const corners = ringOf(200, 100, 600, 100, 600, 500, 200, 500);
+  expect(wrongCorners(await proposalFor(wall + rooms), corners)).toEqual([]);
+});
+
 test('reads a drawing that is small on its page again, at full size', async () => {
   const small = `<g transform="translate(2000 1500)">${HOLLOW_HOUSE + chains('#d22')}</g>`;
   const plan = await drawnPlan(small, 'white', { width: 3200, height: 2400 });

@@ -42,6 +42,8 @@ const PLAN_FLANKS = 35;
 const LOOSE_GAP = 0.06;
 const LARGEST_LOOSE_PIECE = 1.5;
 const SURROUNDINGS = 0.15;
+/** What runs round it this closely is no border, but the outer face of an unbroken wall. */
+const OUTER_FACE = 0.05;
 
 /** The side of a square of the same area: the unit in which a drawing's walls, doors and margins are judged. */
 export function sizeOf({ width, height }: Size): number {
@@ -134,7 +136,8 @@ export function surroundingsOf(
   for (const other of clusters) {
     if (other.flanks === cluster.flanks) continue;
     const box = boundingBox(other.flanks.map(({ from }) => intoFrame(frame, from)));
-    if (sizeOf(box) > size && boxContains(box, centreOf(frame.box)))
+    const isOuterFace = cornersOf(box).every((corner) => boxContains(growBox(frame.box, OUTER_FACE * size), corner));
+    if (!isOuterFace && sizeOf(box) > size && boxContains(box, centreOf(frame.box)))
       other.flanks.forEach((flank) => borders.add(flank));
     else if (sizeOf(box) < LARGEST_LOOSE_PIECE * size && boxesMeet(growBox(box, LOOSE_GAP * size), frame.box))
       boxes.push(box);
