@@ -103,7 +103,8 @@ export function heldBy(preview: Preview | null): Held {
 /** All that stands still while a finger holds that. */
 export function stillScene(sight: EditorSight, { part, list, id }: Held): Scene {
   if (part === 'marks') return NOTHING;
-  if (part === 'nothing') return over(marks(sight, { inHand: handlePlaces(sight) }), handles(sight));
+  // At rest the marks label every item, and a tool's own label would cover one of theirs.
+  if (part === 'nothing') return over(marks(sight, { inHand: handlePlaces(sight) }), { ...handles(sight), labels: [] });
   const { context } = sight;
   const rest = list && { [list]: context.drawing[list].filter((item) => item.id !== id) };
   return marks({ ...sight, context: contextAfter(context, { changes: rest }) });

@@ -16,7 +16,7 @@ export type HandlePainter = {
   /** A line over a pale one, which keeps it in sight on black walls. */
   casedLine(key: string, points: Polygon, closed: boolean, paint: Paint): Shape[];
   outside(key: string, polygon: Polygon, paint: Paint): Shape;
-  /** A pada's code. */
+  /** A pada's code, which shows during a drag. */
   code(key: string, text: string, at: Point, background: string): Label | Shape;
 };
 
