@@ -162,14 +162,6 @@ export async function addDetail(page: Page, points: Corner[], category: string, 
 
 export const lengthField = (page: Page) => page.getByRole('textbox', { name: 'Real length' });
 
-export async function setScale(page: Page, from: Corner, to: Corner, length: string) {
-  await toggle(page, 'Scale').setChecked(true);
-  await tapPlan(page, from, to);
-  await lengthField(page).fill(length);
-  await button(page, 'Save').tap();
-  await expect(hint(page)).toContainText('The scale is set');
-}
-
 export async function openAnalysis(page: Page) {
   await button(page, 'Analysis').tap();
   await expect(page.getByRole('heading', { name: 'Analysis' })).toBeVisible();

@@ -3,7 +3,7 @@ import type { Point } from '@/lib/geometry/point';
 import { polygonFault } from '@/lib/geometry/polygon';
 import { clamp } from '@/lib/geometry/scalar';
 
-import { noSpots, spotAt } from './anatomy/grid';
+import { noSpots, spotAt } from './anatomy/lattice';
 import { shelterOf } from './anatomy/shelter';
 import { withBalconies, withWings } from './floor/annexes';
 import type { CellSet } from './floor/cell-sets';
@@ -26,10 +26,11 @@ export function* dwellingOf(sighting: Sighting): Steps<Dwelling> {
 
 /** True for a point of the page within a dwelling's drawing that lines do not surround, so that no other is there. */
 export function isOpenGround(dwelling: Dwelling, onPage: Point): boolean {
-  const { grid, lines, frame } = dwelling.anatomy;
+  const { lattice, lines, frame } = dwelling.anatomy;
   const at = intoAnatomy(dwelling, onPage);
   return (
-    boxContains(frame.box, at) && shelterOf(grid, lines.facing, noSpots(grid))[spotAt(grid, at.x, at.y)] < ALL_ROUND
+    boxContains(frame.box, at) &&
+    shelterOf(lattice, lines.facing, noSpots(lattice))[spotAt(lattice, at.x, at.y)] < ALL_ROUND
   );
 }
 

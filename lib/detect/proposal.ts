@@ -10,7 +10,7 @@ import { sizeOf } from './page/clusters';
 import type { Survey } from './page/survey';
 import { clustersAt, clustersIn, findDwelling, shareIn, surveyRegion } from './search';
 import { intoAnatomy } from './sighting';
-import { pacedBy, type Run } from './steps';
+import { pacedBy, type RunSteps } from './steps';
 
 /** `outline` is a simple polygon in plan pixels. A proposal never changes, so earlier ones can be kept for Undo. */
 export type Proposal = {
@@ -41,7 +41,12 @@ const wholePageOf = ({ page }: PlanPixels): Box => ({ x: 0, y: 0, ...page });
 const outlinedArea = ({ outline }: Proposal): number => Math.abs(signedArea(outline ?? []));
 const holds = ({ outline }: Proposal, at: Point): boolean => outline !== null && containsPoint(outline, at);
 
-async function proposalOf(plan: PlanPixels, survey: Survey, dwelling: Dwelling | null, run: Run): Promise<Proposal> {
+async function proposalOf(
+  plan: PlanPixels,
+  survey: Survey,
+  dwelling: Dwelling | null,
+  run: RunSteps,
+): Promise<Proposal> {
   return { outline: dwelling && (await run(outlineOnPage(dwelling, plan.page))), plan, survey, dwelling };
 }
 
@@ -63,7 +68,7 @@ export async function proposeBoundary(plan: PlanPixels, seen: Box, pause: Pause)
 }
 
 /** The proposal with the tapped part left out or taken in. */
-async function reshaped(proposal: Proposal, at: Point, run: Run): Promise<Proposal | null> {
+async function reshaped(proposal: Proposal, at: Point, run: RunSteps): Promise<Proposal | null> {
   const { plan, survey, dwelling, outline } = proposal;
   if (!dwelling || !outline) return null;
   const { anatomy, inner, lined } = dwelling;
@@ -83,7 +88,11 @@ function lastChanged(proposal: Proposal, at: Point): LastTap | null {
   return last && holds(last.before, at) !== holds(proposal, at) ? last : null;
 }
 
-async function otherDrawing({ plan, survey, dwelling }: Proposal, at: Point, run: Run): Promise<Correction | null> {
+async function otherDrawing(
+  { plan, survey, dwelling }: Proposal,
+  at: Point,
+  run: RunSteps,
+): Promise<Correction | null> {
   if (dwelling && isOpenGround(dwelling, at)) return null;
   const other = await proposalOf(plan, survey, await findDwelling(plan, survey, clustersAt(survey, at), run, at), run);
   return holds(other, at) ? { proposal: other, change: 'other-drawing' } : null;

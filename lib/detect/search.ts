@@ -9,7 +9,7 @@ import { dwellingOf, type Dwelling } from './dwelling';
 import { sizeOf, type Cluster } from './page/clusters';
 import { fromPage, shrinkageOf, surveyOf, toPage, type Survey } from './page/survey';
 import { firstLook, secondLook, type Sighting } from './sighting';
-import type { Run } from './steps';
+import type { RunSteps } from './steps';
 
 /** A drawing under this many pixels in size is read again on its own, if that makes it this many times as large. */
 const SMALL_DRAWING = 380;
@@ -21,7 +21,7 @@ const MOST_TRIED = 3;
 /** One with less than this share of the best merit is only a symbol or a caption. */
 const LEAST_MERIT = 0.5;
 
-export async function surveyRegion(plan: PlanPixels, region: Box, run: Run): Promise<Survey> {
+export async function surveyRegion(plan: PlanPixels, region: Box, run: RunSteps): Promise<Survey> {
   return run(surveyOf(await plan.read(region), region));
 }
 
@@ -47,7 +47,12 @@ export function clustersIn(survey: Survey, box: Box): Cluster[] {
 }
 
 /** A survey of a drawing on its own, where it is small and was shrunk; else null. */
-async function closerSurvey(plan: PlanPixels, survey: Survey, { frame }: Cluster, run: Run): Promise<Survey | null> {
+async function closerSurvey(
+  plan: PlanPixels,
+  survey: Survey,
+  { frame }: Cluster,
+  run: RunSteps,
+): Promise<Survey | null> {
   const size = sizeOf(frame.box);
   if (size > SMALL_DRAWING || shrinkageOf(survey).x < WORTH_READING) return null;
   const box = boundingBox(cornersOnPage(survey, frame, DRAWING_MARGIN * size));
@@ -61,7 +66,7 @@ async function sightClosely(
   plan: PlanPixels,
   survey: Survey,
   cluster: Cluster,
-  run: Run,
+  run: RunSteps,
   near?: Point,
 ): Promise<Sighting | null> {
   const { frame } = cluster;
@@ -75,7 +80,7 @@ export async function findDwelling(
   plan: PlanPixels,
   survey: Survey,
   clusters: Cluster[],
-  run: Run,
+  run: RunSteps,
   near?: Point,
 ): Promise<Dwelling | null> {
   for (const cluster of clusters.slice(0, MOST_TRIED).filter(({ merit }) => merit > LEAST_MERIT * clusters[0].merit)) {

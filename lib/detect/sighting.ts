@@ -3,7 +3,7 @@ import { intoFrame, outOfFrame } from '@/lib/geometry/frame';
 import type { Point } from '@/lib/geometry/point';
 
 import { anatomyOf, type Anatomy } from './anatomy/anatomy';
-import { noSpots, type SpotSet } from './anatomy/grid';
+import { noSpots, type SpotSet } from './anatomy/lattice';
 import { annotationColourOf } from './floor/annotation';
 import { cellAt, type CellSet } from './floor/cell-sets';
 import { coreOf } from './floor/core';
@@ -53,7 +53,7 @@ function* look(
 ): Steps<Sighting | null> {
   const anatomy = yield* anatomyOf(survey, cluster, size, annotation);
   const cell = near ? cellAt(anatomy, intoAnatomy({ survey, anatomy }, near)) : -1;
-  const outdoors = known ?? noSpots(anatomy.grid);
+  const outdoors = known ?? noSpots(anatomy.lattice);
   const core = yield* coreOf(anatomy, outdoors, cell);
   if (!core.includes(1)) return null;
   const seen = (floor: CellSet): Sighting => ({

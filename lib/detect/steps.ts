@@ -2,10 +2,10 @@ import type { Pause } from '@/types/pixels';
 
 /** Long work that yields every few milliseconds, so that the screen can answer. */
 export type Steps<Result> = Generator<void, Result>;
-export type Run = <Result>(steps: Steps<Result>) => Promise<Result>;
+export type RunSteps = <Result>(steps: Steps<Result>) => Promise<Result>;
 
 /** Runs work with a pause before each step. How many there will be is not known, so progress nears 1 after about `usual`. */
-export function pacedBy(pause: Pause, usual: number): Run {
+export function pacedBy(pause: Pause, usual: number): RunSteps {
   let taken = 0;
   return async (steps) => {
     for (;;) {

@@ -91,7 +91,7 @@ function handlePlaces({ state, context, view }: EditorSight): Point[] {
 }
 
 /** What a finger has hold of: all the marks if it moves the grid, or else the handles and any item that they draw. */
-export type Held = { part: 'nothing' | 'handles' | 'marks' } & Partial<ItemRef>;
+type Held = { part: 'nothing' | 'handles' | 'marks' } & Partial<ItemRef>;
 
 export function heldBy(preview: Preview | null): Held {
   if (!preview?.changes && !preview?.focus) return { part: 'nothing' };

@@ -3,7 +3,7 @@ import type { ToolContext, ToolName, ToolSwitch } from './tool';
 import { TOOL_NAMES, toolNamed } from './toolbox';
 
 /** `chooses` is the tool that a tap takes up: of those that share the button, the one last in hand. */
-export type ShownSwitch = ToolSwitch & { name: ToolName; on: boolean; chooses: ToolName };
+type ShownSwitch = ToolSwitch & { name: ToolName; on: boolean; chooses: ToolName };
 
 export function toolSwitches({ tool, recentTools }: EditorState, context: ToolContext): ShownSwitch[] {
   return TOOL_NAMES.flatMap((name) => {

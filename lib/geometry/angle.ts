@@ -7,7 +7,7 @@ declare const kind: unique symbol;
 export type ImageAngle = number & { readonly [kind]: 'image' };
 /** Degrees clockwise from north. */
 export type Bearing = number & { readonly [kind]: 'compass' };
-export type Radians = number & { readonly [kind]: 'radians' };
+type Radians = number & { readonly [kind]: 'radians' };
 /** A turn, or either kind of direction. */
 export type Degrees = number & { readonly [kind]?: 'image' | 'compass' };
 type Unmarked = number & { readonly [kind]?: never };

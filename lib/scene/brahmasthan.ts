@@ -7,7 +7,7 @@ import { gridCaptions } from './captions';
 import { keepClear, place, type Suits } from './label-layout';
 import { placeWithLeader } from './leaders';
 import { crossPath, fillsPath, type Area } from './paths';
-import { holds, liesOver, regionOf, spotsIn, type Region } from './regions';
+import { holds, liesOver, regionOf, labelSpotsIn, type Region } from './regions';
 import { COLOUR, MARK_RADIUS, shapesOf } from './styles';
 
 const LABEL_GROUND = '#F8F0E2';
@@ -36,6 +36,6 @@ export function placeBrahmasthanLabel({ grid, camera, layout, words }: GridCanva
   const caption = gridCaptions(words).brahmasthan;
   const tag = { key: 'brahmasthan', caption, colour: COLOUR.brahmasthan, background: LABEL_GROUND };
   const isInside: Suits = (box) => holds(region, box);
-  if (!place(layout, tag, spotsIn(region), (box) => isInside(box) && !marked.some((room) => liesOver(room, box))))
+  if (!place(layout, tag, labelSpotsIn(region), (box) => isInside(box) && !marked.some((room) => liesOver(room, box))))
     placeWithLeader(layout, tag, cross, { colour: COLOUR.brahmasthan, suits: isInside });
 }

@@ -24,17 +24,17 @@ export type Canvas = SceneInput & {
 };
 
 /** A stretch on screen, clockwise. */
-export type Run = { pada: PadaCode; path: ScreenPoint[] };
+export type PadaRun = { pada: PadaCode; path: ScreenPoint[] };
 
 /** The line that the grid is drawn out to and labelled along. */
-type Rim = Pick<Canvas, 'outline' | 'edges' | 'walls'> & { runs: Run[] };
+type Rim = Pick<Canvas, 'outline' | 'edges' | 'walls'> & { runs: PadaRun[] };
 
 export type GridCanvas = Canvas & {
   grid: Grid;
   perimeter: Perimeter;
   centre: ScreenPoint;
   /** The boundary's own runs. */
-  runs: Run[];
+  runs: PadaRun[];
   rim: Rim;
   /** The layers that are on and not quiet. */
   forward: Layers;
@@ -71,7 +71,7 @@ function forwardLayers({ layers, presentation }: Canvas): Layers {
 
 export function gridCanvasOf(canvas: Canvas, grid: Grid): GridCanvas {
   const { plan, camera, outline, edges, walls, layout, presentation } = canvas;
-  const runsOf = ({ stretches }: Perimeter): Run[] =>
+  const runsOf = ({ stretches }: Perimeter): PadaRun[] =>
     stretches.map(({ pada, path }) => ({ pada, path: onScreen(camera, path) }));
   const perimeter = presentation?.perimeter ?? perimeterOf(plan.points, plan.doors, grid);
   const runs = runsOf(perimeter);

@@ -11,7 +11,7 @@ import { placeDoorLabels } from './door-labels';
 import { beside, clearOf, keepClear, place, placeOnMark, type Suits, type Tag } from './label-layout';
 import { placeWithLeader } from './leaders';
 import { doorsOnScreen, pinsOnScreen } from './mark-shapes';
-import { holds, liesOver, middleOf, regionOf, spotsIn, type Region } from './regions';
+import { holds, liesOver, middleOf, regionOf, labelSpotsIn, type Region } from './regions';
 import { COLOUR } from './styles';
 
 type MarkedRegion = Region & { item: Detail | Exclusion };
@@ -94,7 +94,7 @@ function placeInRegion(canvas: Canvas, region: MarkedRegion, smaller: Region[]):
     !!tag &&
     tag.caption.width <= width &&
     tag.caption.height <= height &&
-    place(canvas.layout, tag, spotsIn(region), suits);
+    place(canvas.layout, tag, labelSpotsIn(region), suits);
   const caption = captionWithin(name, region.bounds.width);
   const hidesLittle = caption && caption.width * caption.height <= MOST_COVERED * region.size;
   return fits(hidesLittle ? named(caption) : null) || fits(numbered);

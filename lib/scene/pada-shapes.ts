@@ -3,7 +3,7 @@ import { segmentsAlong, type Segment } from '@/lib/geometry/segment';
 import { indexOnSide } from '@/lib/vastu/names';
 import type { Shape } from '@/types/scene';
 
-import { onScreen, type GridCanvas, type Run } from './canvas';
+import { onScreen, type GridCanvas, type PadaRun } from './canvas';
 import { linesPath, type Area } from './paths';
 import { rayWithin } from './rays';
 import { shapesOf } from './styles';
@@ -13,7 +13,7 @@ const RAYS_FROM = 22;
 const TICK = { forward: 7, quiet: 4 };
 
 /** A short line outwards wherever one pada gives way to the next. */
-function ticksPath(runs: Run[], length: number, area: Area): string {
+function ticksPath(runs: PadaRun[], length: number, area: Area): string {
   const ticks = runs
     .filter(({ pada }, i) => pada !== runs[(i || runs.length) - 1].pada)
     .map(({ path }): Segment<'screen'> => [path[0], moved(path[0], leftOf(heading(path[0], path[1])), length)]);

@@ -34,7 +34,7 @@ export function middleOf({ outline }: Region): ScreenPoint {
 }
 
 /** Places for a label, from the middle outwards. */
-export function spotsIn(region: Region): ScreenPoint[] {
+export function labelSpotsIn(region: Region): ScreenPoint[] {
   const { x, y } = middleOf(region);
   return SHIFTED.map((shift) => ({ x: x + shift.x * region.bounds.width, y: y + shift.y * region.bounds.height }));
 }

@@ -6,7 +6,7 @@ import { growBox } from '@/lib/geometry/box';
 import { intoFrame, type Frame } from '@/lib/geometry/frame';
 
 import { heavyEvidence, lineEvidence, wallEvidence, type Evidence } from './evidence';
-import { gridOver, spotsIn, type Grid } from './grid';
+import { latticeOver, spotsIn, type Lattice } from './lattice';
 import { mosaicOf, type Mosaic, type Seam } from './mosaic';
 import { partitionOf } from './partition';
 import { weighFlanks, type WeighedFlank } from './weights';
@@ -14,18 +14,18 @@ import { weighFlanks, type WeighedFlank } from './weights';
 /** Arc `2 * i` leads from the right cell of seam `i` to its `head`, the left; the next arc leads back. A cell's arcs are chained. */
 export type Arcs = { first: Int32Array; next: Int32Array; head: Int32Array };
 
-/** A drawing taken apart, in its own `frame`. `spots` lists the grid's spots in each cell. */
+/** A drawing taken apart, in its own `frame`. `spots` lists the lattice's spots in each cell. */
 export type Anatomy = Mosaic &
   Record<'heavy' | 'walls' | 'lines', Evidence> & {
     frame: Frame;
     size: number;
     flanks: WeighedFlank[];
     arcs: Arcs;
-    grid: Grid;
+    lattice: Lattice;
     spots: number[][];
   };
 
-/** Blank paper round the flanks, as a share of their extent, so that no spot near one is off the grid. */
+/** Blank paper round the flanks, as a share of their extent, so that no spot near one is off the lattice. */
 const CLEAR_MARGIN = 0.03;
 
 export function arcsOf(cellCount: number, seams: Pick<Seam, 'left' | 'right'>[]): Arcs {
@@ -51,18 +51,18 @@ export function* anatomyOf(
 ): Steps<Anatomy> {
   const { frame } = cluster;
   const near = surroundingsOf(cluster, clusters, all);
-  const grid = gridOver(growBox(near.box, CLEAR_MARGIN * Math.max(near.box.width, near.box.height)));
+  const lattice = latticeOver(growBox(near.box, CLEAR_MARGIN * Math.max(near.box.width, near.box.height)));
   yield;
   const flanks = yield* weighFlanks(near.flanks, tones, size, annotation);
   for (const flank of flanks) [flank.from, flank.to] = [intoFrame(frame, flank.from), intoFrame(frame, flank.to)];
-  const { cells, seams } = yield* mosaicOf(yield* partitionOf(grid.box, flanks, size));
+  const { cells, seams } = yield* mosaicOf(yield* partitionOf(lattice.box, flanks, size));
   yield;
-  const spots = cells.map(({ corners }) => spotsIn(grid, corners));
+  const spots = cells.map(({ corners }) => spotsIn(lattice, corners));
   const arcs = arcsOf(cells.length, seams);
   yield;
-  const heavy = heavyEvidence(grid, flanks, seams);
+  const heavy = heavyEvidence(lattice, flanks, seams);
   yield;
-  const walls = wallEvidence(grid, flanks, seams);
+  const walls = wallEvidence(lattice, flanks, seams);
   yield;
   return {
     frame,
@@ -71,10 +71,10 @@ export function* anatomyOf(
     cells,
     seams,
     arcs,
-    grid,
+    lattice,
     spots,
     heavy,
     walls,
-    lines: lineEvidence(grid, flanks, seams, size),
+    lines: lineEvidence(lattice, flanks, seams, size),
   };
 }

@@ -1,4 +1,4 @@
-import type { Grid } from './grid';
+import type { Lattice } from './lattice';
 import { slantOf, type Drawn, type Seam } from './mosaic';
 import { facingOf, type Facing } from './shelter';
 import type { WeighedFlank } from './weights';
@@ -48,27 +48,27 @@ function costsOf(seams: Seam[], prices: Prices): Float64Array {
 }
 
 /** Only the drawing's main walls bound a floor. */
-export function heavyEvidence(grid: Grid, flanks: WeighedFlank[], seams: Seam[]): Evidence {
+export function heavyEvidence(lattice: Lattice, flanks: WeighedFlank[], seams: Seam[]): Evidence {
   return {
-    facing: facingOf(grid, flanks, ({ wall, heavy }, k) => LIGHT_SHELTER * wall[k] + (1 - LIGHT_SHELTER) * heavy[k]),
+    facing: facingOf(lattice, flanks, ({ wall, heavy }, k) => LIGHT_SHELTER * wall[k] + (1 - LIGHT_SHELTER) * heavy[k]),
     gain: WALL_GAIN,
     costs: costsOf(seams, PRICES_AMONG_HEAVY),
   };
 }
 
 /** Any wall does, and so do railings and tints. */
-export function wallEvidence(grid: Grid, flanks: WeighedFlank[], seams: Seam[]): Evidence {
+export function wallEvidence(lattice: Lattice, flanks: WeighedFlank[], seams: Seam[]): Evidence {
   return {
-    facing: facingOf(grid, flanks, ({ wall }, k) => wall[k]),
+    facing: facingOf(lattice, flanks, ({ wall }, k) => wall[k]),
     gain: WALL_GAIN,
     costs: costsOf(seams, PRICES_AMONG_WALLS),
   };
 }
 
 /** Any line does. */
-export function lineEvidence(grid: Grid, flanks: WeighedFlank[], seams: Seam[], size: number): Evidence {
+export function lineEvidence(lattice: Lattice, flanks: WeighedFlank[], seams: Seam[], size: number): Evidence {
   return {
-    facing: facingOf(grid, flanks, ({ length, wall }, k) =>
+    facing: facingOf(lattice, flanks, ({ length, wall }, k) =>
       Math.max(wall[k], Math.min(1, length / (SHORT_LINE * size))),
     ),
     gain: LINE_GAIN,

@@ -1,4 +1,4 @@
-import { spotAt, type Grid, type SpotSet } from './grid';
+import { spotAt, type Lattice, type SpotSet } from './lattice';
 import type { WeighedFlank } from './weights';
 
 /** For each spot, the weight of a flank just beyond it that faces right, left, down or up. */
@@ -10,11 +10,11 @@ const SAMPLES_A_SPOT = 1.2;
 
 /** `weightOf` is given a flank and the number of a step along it. */
 export function facingOf(
-  grid: Grid,
+  lattice: Lattice,
   flanks: WeighedFlank[],
   weightOf: (flank: WeighedFlank, step: number) => number,
 ): Facing {
-  const { pitch, columns, rows } = grid;
+  const { pitch, columns, rows } = lattice;
   const [right, left, down, up] = Array.from({ length: 4 }, () => new Float32Array(columns * rows));
   for (const flank of flanks) {
     const { from, to, length, wall } = flank;
@@ -28,7 +28,7 @@ export function facingOf(
       const weight = weightOf(flank, (share * wall.length) | 0);
       if (!weight) continue;
       const spot = spotAt(
-        grid,
+        lattice,
         from.x + dx * length * share - (dy * pitch) / 2,
         from.y + dy * length * share + (dx * pitch) / 2,
       );
@@ -40,7 +40,11 @@ export function facingOf(
 }
 
 /** For each spot, from 0 to 4: on how many sides a flank faces away from it, with nothing `outdoors` between them. */
-export function shelterOf({ columns, rows }: Grid, { right, left, down, up }: Facing, outdoors: SpotSet): Float32Array {
+export function shelterOf(
+  { columns, rows }: Lattice,
+  { right, left, down, up }: Facing,
+  outdoors: SpotSet,
+): Float32Array {
   const shelter = new Float32Array(columns * rows);
   const cast = (weights: Float32Array, start: number, stride: number, count: number): void => {
     for (let spot = start, best = 0; count-- > 0; spot += stride) {

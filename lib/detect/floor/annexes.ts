@@ -1,5 +1,5 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
-import { widened, type SpotSet } from '@/lib/detect/anatomy/grid';
+import { widened, type SpotSet } from '@/lib/detect/anatomy/lattice';
 import type { Steps } from '@/lib/detect/steps';
 
 import { isAnnotated } from './annotation';
@@ -35,9 +35,9 @@ const LINED_RIM = 0.45;
 
 /** The cells of a set that are more than a narrow strip. */
 export function broadCells(anatomy: Anatomy, set: CellSet): CellSet {
-  const { grid, size, spots } = anatomy;
-  const middles = allBut(widened(grid, spotsOutside(anatomy, set), STRIP_HALF_WIDTH * size));
-  const broad = widened(grid, middles, STRIP_HALF_WIDTH * size + grid.pitch);
+  const { lattice, size, spots } = anatomy;
+  const middles = allBut(widened(lattice, spotsOutside(anatomy, set), STRIP_HALF_WIDTH * size));
+  const broad = widened(lattice, middles, STRIP_HALF_WIDTH * size + lattice.pitch);
   return set.map((belongs, cell) =>
     belongs && 2 * spots[cell].filter((spot) => broad[spot]).length > spots[cell].length ? 1 : 0,
   );

@@ -1,5 +1,5 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
-import { noSpots, type SpotSet } from '@/lib/detect/anatomy/grid';
+import { noSpots, type SpotSet } from '@/lib/detect/anatomy/lattice';
 import type { Point } from '@/lib/geometry/point';
 import { containsPoint } from '@/lib/geometry/polygon';
 
@@ -36,8 +36,8 @@ export function cellAt({ cells }: Anatomy, at: Point): number {
 }
 
 /** The spots that lie in no cell of the set. */
-export function spotsOutside({ grid, spots }: Anatomy, set: CellSet): SpotSet {
-  const outside = noSpots(grid).fill(1);
+export function spotsOutside({ lattice, spots }: Anatomy, set: CellSet): SpotSet {
+  const outside = noSpots(lattice).fill(1);
   for (let cell = 0; cell < spots.length; cell++) {
     if (set[cell]) for (let i = 0, own = spots[cell]; i < own.length; i++) outside[own[i]] = 0;
   }

@@ -1,5 +1,5 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
-import type { SpotSet } from '@/lib/detect/anatomy/grid';
+import type { SpotSet } from '@/lib/detect/anatomy/lattice';
 import type { Steps } from '@/lib/detect/steps';
 
 import { areaOf, bodyOf, spotsOutside, wallsWithin, type CellSet } from './cell-sets';

@@ -1,6 +1,6 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
 import type { Evidence } from '@/lib/detect/anatomy/evidence';
-import type { SpotSet } from '@/lib/detect/anatomy/grid';
+import type { SpotSet } from '@/lib/detect/anatomy/lattice';
 import { shelterOf } from '@/lib/detect/anatomy/shelter';
 import type { Steps } from '@/lib/detect/steps';
 
@@ -29,8 +29,8 @@ export function gainsOf({ cells, spots, size }: Anatomy, worth: Float32Array): F
   return gains;
 }
 
-function worthOf({ grid }: Anatomy, { facing, gain }: Evidence, outdoors: SpotSet, neutral: number): Float32Array {
-  const worth = shelterOf(grid, facing, outdoors);
+function worthOf({ lattice }: Anatomy, { facing, gain }: Evidence, outdoors: SpotSet, neutral: number): Float32Array {
+  const worth = shelterOf(lattice, facing, outdoors);
   for (let spot = 0; spot < worth.length; spot++) {
     const over = worth[spot] - neutral;
     worth[spot] = over > 0 ? over * gain : over < -1 ? -LOSS : over * LOSS;

@@ -1,5 +1,5 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
-import { movesFrom, spotAt, spotsRound, type SpotSet } from '@/lib/detect/anatomy/grid';
+import { movesFrom, spotAt, spotsRound, type SpotSet } from '@/lib/detect/anatomy/lattice';
 import type { Steps } from '@/lib/detect/steps';
 import type { Point } from '@/lib/geometry/point';
 
@@ -56,11 +56,11 @@ function* pushedOut(
   thumb: SpotSet,
   space: SpotSet,
 ): Steps<CellSet> {
-  const { grid, size } = anatomy;
+  const { lattice, size } = anatomy;
   let nearest = Infinity;
   for (let spot = 0; spot < space.length; spot++) if (space[spot] && depth[spot] < nearest) nearest = depth[spot];
-  if (nearest * grid.pitch > THICKEST_RIM * size) return floor;
-  const fromSpace = movesFrom(grid, space);
+  if (nearest * lattice.pitch > THICKEST_RIM * size) return floor;
+  const fromSpace = movesFrom(lattice, space);
   const worth = new Float32Array(space.length);
   for (let spot = 0; spot < worth.length; spot++) {
     if (outside[spot]) continue;
@@ -93,13 +93,15 @@ function doubtOf(anatomy: Anatomy, { floor, uncounted, innerWalls }: Tapped, res
  * The part is the least doubtful of what lies beyond each of the `inner` floors, what the spaces round the tap give, and a yard.
  */
 export function* leftOut(anatomy: Anatomy, floor: CellSet, inner: CellSet[], at: Point): Steps<CellSet | null> {
-  const { grid, size, arcs, walls, heavy } = anatomy;
-  const [cell, spot] = [cellAt(anatomy, at), spotAt(grid, at.x, at.y)];
+  const { lattice, size, arcs, walls, heavy } = anatomy;
+  const [cell, spot] = [cellAt(anatomy, at), spotAt(lattice, at.x, at.y)];
   const outside = spotsOutside(anatomy, floor);
-  const depth = movesFrom(grid, outside);
-  const thumb = spotsRound(grid, spot, THUMB_REACH * size);
+  const depth = movesFrom(lattice, outside);
+  const thumb = spotsRound(lattice, spot, THUMB_REACH * size);
   const [light, strong] = [walls, heavy].map(({ facing }) => barriersOf(facing, outside));
-  const furniture = [light, strong].map((barriers) => furnitureIn(grid, barriers, outside, LARGEST_FURNITURE * size));
+  const furniture = [light, strong].map((barriers) =>
+    furnitureIn(lattice, barriers, outside, LARGEST_FURNITURE * size),
+  );
   const uncounted = joined(
     furniture[1],
     depth.map((moves) => (moves > OWN_WALL ? 0 : 1)),
@@ -109,7 +111,7 @@ export function* leftOut(anatomy: Anatomy, floor: CellSet, inner: CellSet[], at:
   const smaller = [...inner, yield* pushedOut(anatomy, tapped, cut, thumb, thumb)];
   for (const barriers of [without(light, furniture[0]), without(strong, furniture[1])]) {
     yield;
-    const space = joined(thumb, openSpaceAround(grid, barriers, spot, DOOR * size));
+    const space = joined(thumb, openSpaceAround(lattice, barriers, spot, DOOR * size));
     smaller.push(yield* pushedOut(anatomy, tapped, cut, thumb, space));
   }
 

@@ -1,4 +1,4 @@
-import { movesFrom, noSpots, type Grid, type SpotSet } from '@/lib/detect/anatomy/grid';
+import { movesFrom, noSpots, type Lattice, type SpotSet } from '@/lib/detect/anatomy/lattice';
 import type { Facing } from '@/lib/detect/anatomy/shelter';
 import { boundingBox } from '@/lib/geometry/box';
 
@@ -26,9 +26,9 @@ export function barriersOf({ right, left, down, up }: Facing, beyond: SpotSet): 
 }
 
 /** The barriers that stand on their own and span less than `largest` pixels. */
-export function furnitureIn(grid: Grid, barriers: SpotSet, outside: SpotSet, largest: number): SpotSet {
-  const { columns, pitch } = grid;
-  const [furniture, waiting] = [noSpots(grid), without(barriers, outside)];
+export function furnitureIn(lattice: Lattice, barriers: SpotSet, outside: SpotSet, largest: number): SpotSet {
+  const { columns, pitch } = lattice;
+  const [furniture, waiting] = [noSpots(lattice), without(barriers, outside)];
   const moves = kingsMoves(columns);
   for (let seed = waiting.indexOf(1); seed >= 0; seed = waiting.indexOf(1, seed)) {
     const spots = [seed];
@@ -62,12 +62,12 @@ function middleNear(clearance: Uint8Array, tapped: number, moves: number[]): num
 }
 
 /** The open space round a spot, up to the barriers and to any doorway between them that is at most `door` pixels wide. */
-export function openSpaceAround(grid: Grid, barriers: SpotSet, tapped: number, door: number): SpotSet {
-  const { columns, pitch } = grid;
-  const clearance = movesFrom(grid, barriers);
+export function openSpaceAround(lattice: Lattice, barriers: SpotSet, tapped: number, door: number): SpotSet {
+  const { columns, pitch } = lattice;
+  const clearance = movesFrom(lattice, barriers);
   const moves = kingsMoves(columns);
   const middle = middleNear(clearance, tapped, moves);
-  const space = noSpots(grid);
+  const space = noSpots(lattice);
   if (!clearance[middle]) return space;
 
   const neck = Math.max(1, Math.min(Math.round(door / 2 / pitch), Math.floor(NECK * clearance[middle])));
@@ -80,7 +80,7 @@ export function openSpaceAround(grid: Grid, barriers: SpotSet, tapped: number, d
     }
   }
   return without(
-    movesFrom(grid, space).map((apart) => (apart <= neck ? 1 : 0)),
+    movesFrom(lattice, space).map((apart) => (apart <= neck ? 1 : 0)),
     barriers,
   );
 }

@@ -1,5 +1,5 @@
 import type { Anatomy } from '@/lib/detect/anatomy/anatomy';
-import { noSpots, spotAt, widened, type SpotSet } from '@/lib/detect/anatomy/grid';
+import { noSpots, spotAt, widened, type SpotSet } from '@/lib/detect/anatomy/lattice';
 import { shelterOf } from '@/lib/detect/anatomy/shelter';
 import type { Steps } from '@/lib/detect/steps';
 import type { Point } from '@/lib/geometry/point';
@@ -32,8 +32,8 @@ const FEWEST_SIDES = 2.5;
 
 /** The floor with a space and its walls added, as far as the cheapest rim round them. */
 function* pulledIn(anatomy: Anatomy, floor: CellSet, inside: SpotSet, space: SpotSet): Steps<CellSet> {
-  const { grid, size, arcs, lines } = anatomy;
-  const [nearSpace, nearFloor] = [space, inside].map((spots) => widened(grid, spots, SPACE_WALL * size));
+  const { lattice, size, arcs, lines } = anatomy;
+  const [nearSpace, nearFloor] = [space, inside].map((spots) => widened(lattice, spots, SPACE_WALL * size));
   const worth = new Float32Array(space.length).fill(OTHER_WORTH);
   for (let spot = 0; spot < worth.length; spot++) {
     // The wall between the two must come too, or they would not join.
@@ -45,8 +45,8 @@ function* pulledIn(anatomy: Anatomy, floor: CellSet, inside: SpotSet, space: Spo
 
 /** The floor with the tapped part beside it; null where nothing bounds that part, or it stands apart. */
 export function* takenIn(anatomy: Anatomy, floor: CellSet, lined: CellSet, at: Point): Steps<CellSet | null> {
-  const { grid, size, lines, walls } = anatomy;
-  const [cell, spot] = [cellAt(anatomy, at), spotAt(grid, at.x, at.y)];
+  const { lattice, size, lines, walls } = anatomy;
+  const [cell, spot] = [cellAt(anatomy, at), spotAt(lattice, at.x, at.y)];
   if (cell < 0) return null;
   const grownBy = (cells: CellSet): CellSet =>
     joinedTo(anatomy, floor, [partHolding(anatomy, without(cells, floor), cell)]);
@@ -62,13 +62,13 @@ export function* takenIn(anatomy: Anatomy, floor: CellSet, lined: CellSet, at: P
       return grown;
   }
 
-  const shelter = shelterOf(grid, lines.facing, noSpots(grid));
+  const shelter = shelterOf(lattice, lines.facing, noSpots(lattice));
   if (shelter[spot] >= FEWEST_SIDES) {
     const inside = allBut(spotsOutside(anatomy, floor));
     const beyond = inside.map((isInside, i) => (isInside || shelter[i] < FEWEST_SIDES ? 1 : 0));
     for (const { facing } of [lines, walls]) {
       yield;
-      const space = openSpaceAround(grid, barriersOf(facing, beyond), spot, GATE * size);
+      const space = openSpaceAround(lattice, barriersOf(facing, beyond), spot, GATE * size);
       const grown = grownBy(yield* pulledIn(anatomy, floor, inside, space));
       if (grown[cell]) return grown;
     }

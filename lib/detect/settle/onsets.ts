@@ -2,7 +2,7 @@ import type { Scan } from './scan';
 import { WALL_DEPTH } from './taps';
 
 /** Where ink begins on a scan that runs inwards. `weight`, about 1 at best, is how much it looks like an outer face. */
-export type Onset = { depth: number; weight: number };
+type Onset = { depth: number; weight: number };
 
 /** In levels of 255: the least rise that counts on clean paper, and the rise that counts half as much as black. */
 const FAINTEST = 5;

@@ -5,8 +5,6 @@ import type { PlanPixels } from '@/types/pixels';
 import { fitWalls } from './fit-walls';
 import { areAllFixed, sightOf, type TappedCorner } from './taps';
 
-export type { TappedCorner };
-
 /** The whole pixels of the page that the fit will look at. */
 function regionAround(corners: TappedCorner[], page: Size): Box {
   const box = boundingBox(corners.map(({ at }) => at));

@@ -7,7 +7,7 @@ import type { Paper } from './paper';
 import { scanInk } from './scan';
 import { WALL_DEPTH, type Tap } from './taps';
 
-export type TappedWall = { from: Tap; to: Tap; paper: Paper };
+type TappedWall = { from: Tap; to: Tap; paper: Paper };
 
 /** An onset on one of a strip's scans, measured from the strip's middle: along it, and outwards. */
 export type Spot = { scan: number; along: number; out: number; weight: number };

@@ -17,10 +17,10 @@ declare module '@/lib/editor/tool' {
   }
 }
 
-type Held = { list: 'exclusions' | 'details'; item: Item<'exclusions' | 'details'>; outline: Outline };
+type SelectedOutline = { list: 'exclusions' | 'details'; item: Item<'exclusions' | 'details'>; outline: Outline };
 
 /** The selected pin, room or exclusion. */
-function heldIn(context: ToolContext): Held | null {
+function selectedOutline(context: ToolContext): SelectedOutline | null {
   const list = context.selected?.list === 'exclusions' ? 'exclusions' : 'details';
   const item = selectedIn(context, list);
   if (!item) return null;
@@ -38,7 +38,7 @@ export const lookTool: Tool<null> = {
   grip(context, at) {
     const door = selectedIn(context, 'doors');
     if (door) return gripDoor(context, door, at);
-    const held = heldIn(context);
+    const held = selectedOutline(context);
     if (!held) return null;
     const { list, item, outline } = held;
     const [first] = item.points;
@@ -68,7 +68,7 @@ export const lookTool: Tool<null> = {
   handles(context, paint) {
     const door = selectedIn(context, 'doors');
     if (door) return doorHandles(context, door, paint);
-    const held = heldIn(context);
+    const held = selectedOutline(context);
     if (!held) return [];
     const { points } = held.item;
     if (points.length === 1) return pinHandles(points, paint);

@@ -1,4 +1,3 @@
-import type { SharedRef } from 'expo-modules-core/types';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { Box, Size } from '@/lib/geometry/box';
@@ -6,9 +5,9 @@ import { scratch } from '@/lib/platform/scratch/scratch';
 import type { Pixels } from '@/types/pixels';
 
 import { pixelRegion } from './images-region';
-import type { ImageFormat, ScratchImage } from './images.types';
+import type { ImageFormat, NativeBitmap, ScratchImage } from './images.types';
 
-type Source = string | SharedRef<'image'>;
+type Source = string | NativeBitmap;
 type Change = { region?: Box; steps?: Size[] };
 
 /** A bitmap, cropped and then resized through each step. */
@@ -38,7 +37,7 @@ export async function withBitmap<Result>(
 }
 
 /** Android loads a GIF, an AVIF or any animation as a drawable with no bitmap, and says so only by refusing it here. */
-export function holdsBitmap(image: SharedRef<'image'>): boolean {
+export function holdsBitmap(image: NativeBitmap): boolean {
   try {
     ImageManipulator.manipulate(image).release();
     return true;

@@ -1,5 +1,10 @@
+import type { SharedRef } from 'expo';
+
 import type { Box, Size } from '@/lib/geometry/box';
 import type { Pixels } from '@/types/pixels';
+
+/** An image in the phone's own memory, which Expo's modules pass to each other. */
+export type NativeBitmap = InstanceType<SharedRef<'image'>>;
 
 export type ImageFormat = 'png' | 'jpg';
 

@@ -2,39 +2,39 @@ import type { Box } from '@/lib/geometry/box';
 import type { Point } from '@/lib/geometry/point';
 
 /** Evenly spaced spots over a box, numbered row by row. */
-export type Grid = { box: Box; pitch: number; columns: number; rows: number };
-/** 1 for each spot of a grid that belongs, else 0. */
+export type Lattice = { box: Box; pitch: number; columns: number; rows: number };
+/** 1 for each spot of a lattice that belongs, else 0. */
 export type SpotSet = Uint8Array;
 
 const SPOTS_ALONG = 115;
-/** More moves than any grid is wide, where it matters. */
+/** More moves than any lattice is wide, where it matters. */
 const FURTHEST = 250;
 
-export function gridOver(box: Box): Grid {
+export function latticeOver(box: Box): Lattice {
   const pitch = Math.sqrt(box.width * box.height) / SPOTS_ALONG;
   return { box, pitch, columns: Math.ceil(box.width / pitch), rows: Math.ceil(box.height / pitch) };
 }
 
-export function noSpots({ columns, rows }: Grid): SpotSet {
+export function noSpots({ columns, rows }: Lattice): SpotSet {
   return new Uint8Array(columns * rows);
 }
 
-export function spotAt({ box, pitch, columns }: Grid, x: number, y: number): number {
+export function spotAt({ box, pitch, columns }: Lattice, x: number, y: number): number {
   return (((y - box.y) / pitch) | 0) * columns + (((x - box.x) / pitch) | 0);
 }
 
 /** The square of spots within `reach` pixels of one. */
-export function spotsRound(grid: Grid, spot: number, reach: number): SpotSet {
-  const [round, most] = [noSpots(grid), Math.round(reach / grid.pitch)];
-  for (let middle = spot - most * grid.columns; middle <= spot + most * grid.columns; middle += grid.columns) {
+export function spotsRound(lattice: Lattice, spot: number, reach: number): SpotSet {
+  const [round, most] = [noSpots(lattice), Math.round(reach / lattice.pitch)];
+  for (let middle = spot - most * lattice.columns; middle <= spot + most * lattice.columns; middle += lattice.columns) {
     if (middle >= most) round.fill(1, middle - most, middle + most + 1);
   }
   return round;
 }
 
 /** The spots in a clockwise convex shape; for one too thin to hold any, the spot nearest its middle. */
-export function spotsIn(grid: Grid, corners: Point[]): number[] {
-  const { box, pitch, columns } = grid;
+export function spotsIn(lattice: Lattice, corners: Point[]): number[] {
+  const { box, pitch, columns } = lattice;
   let top = Infinity;
   let bottom = -Infinity;
   let sumX = 0;
@@ -58,11 +58,11 @@ export function spotsIn(grid: Grid, corners: Point[]): number[] {
     }
     for (let column = Math.ceil(left); column < right; column++) spots.push(row * columns + column);
   }
-  return spots.length ? spots : [spotAt(grid, sumX / corners.length, (top + bottom) / 2)];
+  return spots.length ? spots : [spotAt(lattice, sumX / corners.length, (top + bottom) / 2)];
 }
 
 /** How many king's moves each spot is from the nearest in the set. */
-export function movesFrom({ columns }: Grid, set: SpotSet): Uint8Array {
+export function movesFrom({ columns }: Lattice, set: SpotSet): Uint8Array {
   const moves = new Uint8Array(set.length);
   for (let spot = 0; spot < set.length; spot++) if (!set[spot]) moves[spot] = FURTHEST;
   for (const way of [1, -1]) {
@@ -80,9 +80,9 @@ export function movesFrom({ columns }: Grid, set: SpotSet): Uint8Array {
 }
 
 /** The set, and the spots within `reach` pixels of it. */
-export function widened(grid: Grid, set: SpotSet, reach: number): SpotSet {
-  const most = Math.max(1, Math.round(reach / grid.pitch));
-  const near = movesFrom(grid, set);
+export function widened(lattice: Lattice, set: SpotSet, reach: number): SpotSet {
+  const most = Math.max(1, Math.round(reach / lattice.pitch));
+  const near = movesFrom(lattice, set);
   for (let spot = 0; spot < near.length; spot++) near[spot] = near[spot] > most ? 0 : 1;
   return near;
 }
