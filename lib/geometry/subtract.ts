@@ -1,12 +1,14 @@
 import { difference, FillRule } from 'clipper2-ts';
 
-import { clockwise, type Polygon } from './polygon';
+import { boundingBox, boxesMeet, cornersOf, growBox, type Box } from './box';
+import { clockwise, containsPoint, edgesOf, type Polygon } from './polygon';
+import { TOLERANCE } from './scalar';
+import type { Segment } from './segment';
 
 /** Clipper works in whole numbers. Steps finer than TOLERANCE cannot move the centre enough to take a point off a line. */
 const STEPS_PER_PIXEL = 1e8;
 
-/** What is left of `polygon` without the union of `holes`: outlines clockwise, their holes anticlockwise. */
-export function subtract(polygon: Polygon, holes: readonly Polygon[]): Polygon[] {
+function clipAway(polygon: Polygon, holes: readonly Polygon[]): Polygon[] {
   const toSteps = (ring: Polygon): { x: number; y: number }[] =>
     clockwise(ring).map(({ x, y }) => ({
       x: Math.round(x * STEPS_PER_PIXEL),
@@ -15,4 +17,30 @@ export function subtract(polygon: Polygon, holes: readonly Polygon[]): Polygon[]
   return difference([toSteps(polygon)], holes.map(toSteps), FillRule.NonZero).map((ring) =>
     ring.map(({ x, y }) => ({ x: x / STEPS_PER_PIXEL, y: y / STEPS_PER_PIXEL })),
   );
+}
+
+const mayEnter =
+  ({ x, y, width, height }: Box) =>
+  (edge: Segment): boolean =>
+    (edge[0].x >= x || edge[1].x >= x) &&
+    (edge[0].y >= y || edge[1].y >= y) &&
+    (edge[0].x <= x + width || edge[1].x <= x + width) &&
+    (edge[0].y <= y + height || edge[1].y <= y + height);
+
+/** What is left of `polygon` without the union of `holes`: outlines clockwise, their holes anticlockwise. */
+export function subtract(polygon: Polygon, holes: readonly Polygon[]): Polygon[] {
+  if (!holes.length) return [clockwise(polygon)];
+  // This runs in every frame of a drag, and a shaft that touches nothing needs no clipping.
+  const boxes = holes.map((hole) => growBox(boundingBox(hole), TOLERANCE));
+  const nearEdges = edgesOf(polygon).filter(mayEnter(boundingBox(boxes.flatMap(cornersOf))));
+  const isApart = boxes.map(
+    (box) => !nearEdges.some(mayEnter(box)) && !boxes.some((other) => other !== box && boxesMeet(box, other)),
+  );
+  const touching = holes.filter((_, index) => !isApart[index]);
+  const areAllInside = !nearEdges.length && containsPoint(polygon, holes[0][0]);
+  const within = holes.filter((hole, index) => isApart[index] && (areAllInside || containsPoint(polygon, hole[0])));
+  return [
+    ...(touching.length ? clipAway(polygon, touching) : [clockwise(polygon)]),
+    ...within.map((hole) => [...clockwise(hole)].reverse()),
+  ];
 }

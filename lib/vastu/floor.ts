@@ -25,7 +25,7 @@ const areaOf = (rings: Polygon[]): number => rings.reduce((sum, ring) => sum + s
 export function floorOf(points: Polygon, exclusions: readonly { points: Polygon }[]): Floor {
   const whole = [clockwise(points)];
   const holes = exclusions.map((exclusion) => exclusion.points);
-  const left = holes.length ? subtract(points, holes) : whole;
+  const left = subtract(points, holes);
   const covered = areaOf(left) <= areaOf(whole) * (1 - COVERED_FROM);
   const rings = covered ? whole : left;
   return { hull: convexHull(points), rings, centre: centroidOf(rings), areaPx: areaOf(rings), covered };
