@@ -32,9 +32,10 @@ export function searchProjects<Item extends Listed>(projects: Item[], search: st
   // "2-402" may be one word or two.
   const [joined, parted] = ['', ' '].map((gap) => searchable(search, gap).match(/\S+/g));
   if (!joined || !parted) return projects;
+  const phrase = searchableName(parted.join(' '));
   return projects.filter((project) => {
     const text = knownNames.get(project) ?? searchableName(project.name);
     knownNames.set(project, text);
-    return joined.every((word) => text.includes(word)) || text.includes(searchableName(parted.join(' ')));
+    return joined.every((word) => text.includes(word)) || text.includes(phrase);
   });
 }
