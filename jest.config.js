@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const PURE =
   '<rootDir>/lib/(geometry|vastu|detect|editor|projects|readings|text|scene|report|units|i18n|theme|validations|utils)/';
 const ES_MODULES = '(jest-)?react-native|@react-native|expo|@expo|standard-navigation|clipper2-ts|fast-png|iobuffer';
@@ -12,5 +14,9 @@ const project = (platform, testPathIgnorePatterns) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
 });
 
-// Pure code is the same on both platforms, so it runs once.
-module.exports = { projects: [project('ios', []), project('android', [PURE, 'bundle-faults'])] };
+module.exports = {
+  // Pure code is the same on both platforms, so it runs once.
+  projects: [project('ios', []), project('android', [PURE, 'bundle-faults'])],
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
+};

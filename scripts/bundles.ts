@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { faultsOfModule } from './support/bundle-faults';
-import { runExpo } from './support/run';
+import { exportBundles } from './support/run';
 
 const OUTPUT = 'dist-phone';
 const PLATFORMS = ['ios', 'android'];
@@ -29,8 +29,7 @@ function faultsOfBundle(platform: string): string[] {
 }
 
 rmSync(OUTPUT, { recursive: true, force: true });
-runExpo([
-  'export',
+exportBundles([
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ...(canCompile ? [] : ['--no-bytecode']),
   '--source-maps',

@@ -1,7 +1,7 @@
-import { ensureChromium, ensureReportReaders, runPlaywright } from './support/system-tools';
+import { ensureHeadlessShell, ensureReportReaders, runPlaywright } from './support/system-tools';
 import { buildWebIfStale } from './support/web-build';
 
-const chromium = ensureChromium();
+const chromium = ensureHeadlessShell();
 ensureReportReaders();
 buildWebIfStale();
 runPlaywright(['test', ...process.argv.slice(2)], { CHROMIUM_PATH: chromium });

@@ -31,6 +31,13 @@ export function ensureChromium(): string {
   return find() ?? '';
 }
 
+/** Chromium without a window to build for each test, which takes a third off their time; else the whole browser. */
+export function ensureHeadlessShell(): string {
+  const find = (): string | undefined => process.env.CHROMIUM_PATH || findOnPath('chromium-headless-shell');
+  if (!find()) installSystemPackage('chromium-headless-shell');
+  return find() ?? ensureChromium();
+}
+
 /** The export tests open real files with these. */
 export function ensureReportReaders(): void {
   if (!findOnPath('pdftotext')) installSystemPackage('poppler-utils', 'poppler');

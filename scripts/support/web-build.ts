@@ -1,7 +1,7 @@
 import { cpSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { runExpo } from './run';
+import { exportBundles } from './run';
 
 export const WEB_BUILD = process.env.WEB_BUILD ?? 'dist';
 
@@ -24,7 +24,7 @@ function lastChange(path: string): number {
 }
 
 export function buildWeb(): void {
-  runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
+  exportBundles(['--platform', 'web', '--output-dir', WEB_BUILD]);
   for (const [from, to] of Object.entries(PDFJS_FILES)) {
     cpSync(join('node_modules/pdfjs-dist', from), join(WEB_BUILD, 'pdfjs', to), { recursive: true });
   }
