@@ -18,6 +18,7 @@ export default defineConfig({
     deviceScaleFactor: 2,
     isMobile: true,
     hasTouch: true,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH || undefined },
+    // The headless shell would round each glyph's width to whole pixels, which the whole browser does not.
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH || undefined, args: ['--font-render-hinting=none'] },
   },
 });

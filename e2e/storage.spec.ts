@@ -1,3 +1,5 @@
+import { spawnSync } from 'node:child_process';
+
 import { chromium, expect, test } from '@playwright/test';
 
 import firstRelease from '@/testing/fixtures/browser-of-first-release.json';
@@ -26,8 +28,8 @@ test('storage: a browser that is killed keeps what was saved', async ({
 
   const { processInfo } = await (await context.browser().newBrowserCDPSession()).send('SystemInfo.getProcessInfo');
   const closed = context.waitForEvent('close');
-  // The browser leads a process group of its own, which holds its storage process too.
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  // All of them, since storage may have a process of its own, which would finish the writing.
+  spawnSync(`kill -KILL ${processInfo.map(({ id }) => id).join(' ')}`, { shell: true });
   await closed;
 
   const again = await start();
