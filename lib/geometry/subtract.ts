@@ -1,9 +1,9 @@
 import { difference, FillRule } from 'clipper2-ts';
 
-import { boundingBox, boxesMeet, cornersOf, growBox, type Box } from './box';
+import { boundingBox, boxesMeet, cornersOf, growBox } from './box';
+import { meetsBox } from './clip';
 import { clockwise, containsPoint, edgesOf, type Polygon } from './polygon';
 import { TOLERANCE } from './scalar';
-import type { Segment } from './segment';
 
 /** Clipper works in whole numbers. Steps finer than TOLERANCE cannot move the centre enough to take a point off a line. */
 const STEPS_PER_PIXEL = 1e8;
@@ -19,22 +19,16 @@ function clipAway(polygon: Polygon, holes: readonly Polygon[]): Polygon[] {
   );
 }
 
-const mayEnter =
-  ({ x, y, width, height }: Box) =>
-  (edge: Segment): boolean =>
-    (edge[0].x >= x || edge[1].x >= x) &&
-    (edge[0].y >= y || edge[1].y >= y) &&
-    (edge[0].x <= x + width || edge[1].x <= x + width) &&
-    (edge[0].y <= y + height || edge[1].y <= y + height);
-
 /** What is left of `polygon` without the union of `holes`: outlines clockwise, their holes anticlockwise. */
 export function subtract(polygon: Polygon, holes: readonly Polygon[]): Polygon[] {
   if (!holes.length) return [clockwise(polygon)];
   // This runs in every frame of a drag, and a shaft that touches nothing needs no clipping.
   const boxes = holes.map((hole) => growBox(boundingBox(hole), TOLERANCE));
-  const nearEdges = edgesOf(polygon).filter(mayEnter(boundingBox(boxes.flatMap(cornersOf))));
+  const aroundAll = boundingBox(boxes.flatMap(cornersOf));
+  const nearEdges = edgesOf(polygon).filter((edge) => meetsBox(edge, aroundAll));
   const isApart = boxes.map(
-    (box) => !nearEdges.some(mayEnter(box)) && !boxes.some((other) => other !== box && boxesMeet(box, other)),
+    (box) =>
+      !nearEdges.some((edge) => meetsBox(edge, box)) && !boxes.some((other) => other !== box && boxesMeet(box, other)),
   );
   const touching = holes.filter((_, index) => !isApart[index]);
   const areAllInside = !nearEdges.length && containsPoint(polygon, holes[0][0]);
