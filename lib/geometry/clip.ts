@@ -7,20 +7,28 @@ import type { Segment } from './segment';
 export function clipSegment<S extends Space>(segment: Segment<S>, box: Box<S>): Segment<S> | null {
   const a = segment[0];
   const b = segment[1];
-  if (box.width < 0 || box.height < 0) return null;
+  const { x: left, y: top, width, height } = box;
+  const right = left + width;
+  const bottom = top + height;
+  const isToOneSide =
+    (a.x < left && b.x < left) ||
+    (a.x > right && b.x > right) ||
+    (a.y < top && b.y < top) ||
+    (a.y > bottom && b.y > bottom);
+  if (isToOneSide || width < 0 || height < 0) return null;
   if (boxContains(box, a) && boxContains(box, b)) return segment;
-  let enter = 0;
-  let leave = 1;
-  const narrow = (start: number, run: number, low: number, size: number): void => {
-    if (run === 0) {
-      if (start < low || start > low + size) leave = -1;
-      return;
-    }
-    enter = Math.max(enter, ((run > 0 ? low : low + size) - start) / run);
-    leave = Math.min(leave, ((run > 0 ? low + size : low) - start) / run);
-  };
-  narrow(a.x, b.x - a.x, box.x, box.width);
-  narrow(a.y, b.y - a.y, box.y, box.height);
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  const enter = Math.max(
+    0,
+    dx ? ((dx > 0 ? left : right) - a.x) / dx : 0,
+    dy ? ((dy > 0 ? top : bottom) - a.y) / dy : 0,
+  );
+  const leave = Math.min(
+    1,
+    dx ? ((dx > 0 ? right : left) - a.x) / dx : 1,
+    dy ? ((dy > 0 ? bottom : top) - a.y) / dy : 1,
+  );
   return enter < leave ? [between(a, b, enter), between(a, b, leave)] : null;
 }
 
@@ -44,14 +52,5 @@ export function clipPolygon<S extends Space>(polygon: Polygon<S>, box: Box<S>): 
 }
 
 export function meetsBox<S extends Space>(segment: Segment<S>, box: Box<S>): boolean {
-  const a = segment[0];
-  const b = segment[1];
-  const right = box.x + box.width;
-  const bottom = box.y + box.height;
-  const isToOneSide =
-    (a.x < box.x && b.x < box.x) ||
-    (a.x > right && b.x > right) ||
-    (a.y < box.y && b.y < box.y) ||
-    (a.y > bottom && b.y > bottom);
-  return !isToOneSide && clipSegment(segment, box) !== null;
+  return clipSegment(segment, box) !== null;
 }

@@ -17,17 +17,20 @@ export function outOfFrame({ origin, sin, cos }: Frame, { x, y }: Point): Point 
   return { x: origin.x + x * cos - y * sin, y: origin.y + x * sin + y * cos };
 }
 
+/** Of points in order from one end of a hull to the other, the corners that it has on their left, less the last. */
+function halfHull(sorted: Point[]): Point[] {
+  const chain: Point[] = [];
+  let count = 0;
+  for (let i = 0; i < sorted.length; i++) {
+    while (count > 1 && turn(chain[count - 2], chain[count - 1], sorted[i]) <= 0) count--;
+    chain[count++] = sorted[i];
+  }
+  return chain.slice(0, count - 1);
+}
+
 export function convexHull(points: readonly Point[]): Polygon {
-  const half = (sorted: Point[]): Point[] => {
-    const chain: Point[] = [];
-    for (const point of sorted) {
-      while (chain.length > 1 && turn(chain[chain.length - 2], chain[chain.length - 1], point) <= 0) chain.pop();
-      chain.push(point);
-    }
-    return chain.slice(0, -1);
-  };
   const sorted = [...points].sort((a, b) => a.x - b.x || a.y - b.y);
-  return [...half(sorted), ...half(sorted.reverse())];
+  return [...halfHull(sorted), ...halfHull(sorted.reverse())];
 }
 
 /** Measures how far a convex polygon reaches in a direction, walking on from the corner that reached furthest last. */

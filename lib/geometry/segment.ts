@@ -15,7 +15,9 @@ export function boundsOf<S extends Space>(segment: Segment<S>): Box<S> {
 }
 
 /** Where `point` falls along the segment's line: 0 at its start, 1 at its end, beyond them outside. */
-export function fractionAlong<S extends Space>([a, b]: Segment<S>, point: Point<S>): number {
+export function fractionAlong<S extends Space>(segment: Segment<S>, point: Point<S>): number {
+  const a = segment[0];
+  const b = segment[1];
   const dx = b.x - a.x;
   const dy = b.y - a.y;
   const lengthSquared = dx * dx + dy * dy;
@@ -32,8 +34,10 @@ export function touchesSegment<S extends Space>(segment: Segment<S>, point: Poin
 
 /** True when the segments cross or merely touch. */
 export function segmentsMeet<S extends Space>(first: Segment<S>, second: Segment<S>): boolean {
-  const [a, b] = first;
-  const [c, d] = second;
+  const a = first[0];
+  const b = first[1];
+  const c = second[0];
+  const d = second[1];
   const apart =
     Math.max(a.x, b.x) < Math.min(c.x, d.x) ||
     Math.max(c.x, d.x) < Math.min(a.x, b.x) ||

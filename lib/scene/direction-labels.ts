@@ -69,7 +69,7 @@ function placeOnLeader(canvas: GridCanvas, direction: number, tag: Tag): void {
   const { grid, camera, centre, layout } = canvas;
   const rim = exitAlong(canvas, wayOf(grid, direction));
   const suits: Suits = (box) => directionAt(grid, toPlan(camera, centreOf(box))) === DIRECTIONS[direction];
-  const leading = { colour: COLOUR.ink, towards: imageAngle(centre, rim), suits };
+  const leading = { colour: COLOUR.ink, towards: [imageAngle(centre, rim)], suits };
   if (boxContains(layout.screen, rim)) placeWithLeader(layout, tag, between(centre, rim, 0.9), leading);
 }
 

@@ -23,20 +23,15 @@ const ROOM_KEPT = { width: 16, height: 16 };
 export function placeDoorLabels(canvas: Canvas, regions: Region[]): void {
   const { layout, outline, walls, words } = canvas;
   const inwards = signedArea(outline) < 0 ? -90 : 90;
-  const isOffWalls = clearOf(walls, WALL_GAP);
   const middles = regions.map((region) => boxAround(middleOf(region), ROOM_KEPT));
-  const leavesRoomsTheirs: Suits = (box) => isOffWalls(box) && !middles.some((middle) => boxesMeet(middle, box));
-  const leading = { colour: COLOUR.door, walls, longest: LONGEST_LEADER };
+  const leavesRoomsTheirs: Suits = (box) => !middles.some((middle) => boxesMeet(middle, box));
+  const leading = { colour: COLOUR.door, walls, longest: LONGEST_LEADER, suits: clearOf(walls, WALL_GAP) };
   for (const { door, segment } of doorsOnScreen(canvas)) {
     const middle = between(...segment, 0.5);
     if (!boxContains(layout.screen, middle)) continue;
     const caption = nameCaption(nameOf(door, words));
     const tag = { key: `door-${door.id}`, caption, ...TILES.door };
-    const along = imageAngle(...segment);
-    [leavesRoomsTheirs, isOffWalls].some((suits) =>
-      [inwards, -inwards].some((turn) =>
-        placeWithLeader(layout, tag, middle, { ...leading, suits, towards: turnedBy(along, turn) }),
-      ),
-    );
+    const towards = [inwards, -inwards].map((turn) => turnedBy(imageAngle(...segment), turn));
+    placeWithLeader(layout, tag, middle, { ...leading, towards, prefers: leavesRoomsTheirs });
   }
 }

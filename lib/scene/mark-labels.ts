@@ -79,9 +79,8 @@ function placeOnLeader(canvas: Canvas, labelling: Labelling, target: ScreenPoint
   if (showsWallNumbers(canvas)) return;
   const { name, colour, named, numbered } = labelling;
   const tag = numbered ?? named(nameCaption(name));
-  const isOffWalls = clearOf(canvas.walls, 2);
-  const isOffRooms: Suits = (box) => isOffWalls(box) && !others.some((region) => liesOver(region, box));
-  [isOffRooms, isOffWalls].some((suits) => placeWithLeader(canvas.layout, tag, target, { colour, suits }));
+  const isOffRooms: Suits = (box) => !others.some((region) => liesOver(region, box));
+  placeWithLeader(canvas.layout, tag, target, { colour, suits: clearOf(canvas.walls, 2), prefers: isOffRooms });
 }
 
 /** Wholly inside its own region, and off any smaller one there. Says whether it found such a place. */

@@ -41,7 +41,8 @@ function wanted(canvas: GridCanvas, code: PadaCode, named: boolean, fill?: strin
     code,
     tags: choices.slice(named ? 0 : 1).map((caption) => ({ key: `pada-${code}`, caption, ...paint })),
     seen: rim.runs
-      .flatMap(({ pada, path }) => (pada === code && seenPath(path, layout.screen)) || [])
+      .filter(({ pada }) => pada === code)
+      .flatMap(({ path }) => seenPath(path, layout.screen) ?? [])
       .sort((a, b) => b.length - a.length),
     leader: fill ?? COLOUR.boundary,
   };
@@ -72,7 +73,7 @@ function placeOnLeader(
   return seen.slice(0, STRETCHES_TRIED).some((stretch) => {
     const { at, outwardAngle } = stretch.spotAt(0.5);
     const leading = {
-      towards: turnedBy(outwardAngle, side === 'inside' ? 180 : 0),
+      towards: [turnedBy(outwardAngle, side === 'inside' ? 180 : 0)],
       colour: leader,
       walls: rim.walls,
       longest,

@@ -39,9 +39,8 @@ function placeWallNumber({ camera, walls, layout }: GridCanvas, wall: Wall): voi
   });
   if (place(layout, tag, spots, (box) => isOffWalls(box) && isByOwnWall(box))) return;
   const { at, outwardAngle } = seen.spotAt(0.5);
-  [turnedBy(outwardAngle, 180), outwardAngle].some((towards) =>
-    placeWithLeader(layout, tag, at, { towards, colour: COLOUR.boundary, walls, suits: isOffWalls }),
-  );
+  const towards = [turnedBy(outwardAngle, 180), outwardAngle];
+  placeWithLeader(layout, tag, at, { towards, colour: COLOUR.boundary, walls, suits: isOffWalls });
 }
 
 /** The longest walls first. */

@@ -23,10 +23,16 @@ const areaOf = (rings: Polygon[]): number => rings.reduce((sum, ring) => sum + s
 
 /** `points` must be a valid polygon. */
 export function floorOf(points: Polygon, exclusions: readonly { points: Polygon }[]): Floor {
-  const whole = [clockwise(points)];
   const holes = exclusions.map((exclusion) => exclusion.points);
   const left = subtract(points, holes);
-  const covered = areaOf(left) <= areaOf(whole) * (1 - COVERED_FROM);
-  const rings = covered ? whole : left;
-  return { hull: convexHull(points), rings, centre: centroidOf(rings), areaPx: areaOf(rings), covered };
+  const [wholeArea, areaLeft] = [Math.abs(signedArea(points)), areaOf(left)];
+  const covered = areaLeft <= wholeArea * (1 - COVERED_FROM);
+  const rings = covered ? [clockwise(points)] : left;
+  return {
+    hull: convexHull(points),
+    rings,
+    centre: centroidOf(rings),
+    areaPx: covered ? wholeArea : areaLeft,
+    covered,
+  };
 }
