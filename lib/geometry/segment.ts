@@ -29,7 +29,11 @@ export function distanceToSegment<S extends Space>(segment: Segment<S>, point: P
 }
 
 export function touchesSegment<S extends Space>(segment: Segment<S>, point: Point<S>): boolean {
-  return distanceToSegment(segment, point) <= TOLERANCE;
+  const a = segment[0];
+  const b = segment[1];
+  // Nearly every point is well off the segment's line, which takes no square root to see.
+  const isOffLine = turn(a, b, point) ** 2 > TOLERANCE * ((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
+  return !isOffLine && distanceToSegment(segment, point) <= TOLERANCE;
 }
 
 /** True when the segments cross or merely touch. */

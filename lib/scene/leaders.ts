@@ -46,7 +46,7 @@ function leaderEnd(layout: LabelLayout, size: Size, target: ScreenPoint, leading
       for (const way of ways) {
         const end = beside(target, way, length, size);
         const box = boxAround(end, size);
-        if (!isFree(layout, box) || (suits && !suits(box)) || crossesWall([moved(target, way, 1), end])) continue;
+        if (!isFree(layout, box) || crossesWall([moved(target, way, 1), end]) || (suits && !suits(box))) continue;
         if (!prefers || prefers(box)) return { end, box };
         nearest ??= { end, box };
       }

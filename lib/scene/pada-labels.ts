@@ -69,7 +69,7 @@ function placeOnLeader(
   longest?: number,
 ): boolean {
   const isOffWalls = clearOf(rim.walls, WALL_GAP - 2);
-  const suits: Suits = (box) => containsPoint(rim.outline, centreOf(box)) === (side === 'inside') && isOffWalls(box);
+  const suits: Suits = (box) => isOffWalls(box) && containsPoint(rim.outline, centreOf(box)) === (side === 'inside');
   return seen.slice(0, STRETCHES_TRIED).some((stretch) => {
     const { at, outwardAngle } = stretch.spotAt(0.5);
     const leading = {
