@@ -90,6 +90,31 @@ test('workspace: the list is searched by everyday spellings, and keeps its order
   await expect(projectCards(page)).toHaveCount(4);
 });
 
+test('workspace: typing a search draws little beyond the screen, and scrolling reaches every match', async ({
+  page,
+}) => {
+  await seedProjects(
+    page,
+    Array.from({ length: 120 }, (_, index) => ({
+      name: `${index % 2 ? 'Villa' : 'Flat'} ${index}`,
+      updatedAt: new Date(2027, 0, -index).toISOString(),
+    })),
+  );
+  await expect.poll(() => projectCards(page).count()).toBeGreaterThan(20);
+  await page.getByRole('searchbox').fill('villa');
+  await expect(page.getByText('60 of 120 shown')).toBeVisible();
+  await expect.poll(() => projectCards(page).count()).toBeLessThan(15);
+  await expect(projectCards(page).last()).not.toBeInViewport();
+
+  await projectCard(page, 'Villa 1').hover();
+  await page.mouse.wheel(0, 20);
+  await expect.poll(() => projectCards(page).count()).toBeGreaterThan(20);
+  await expect(async () => {
+    await projectCards(page).last().scrollIntoViewIfNeeded();
+    await expect(projectCard(page, 'Villa 119')).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 15_000 });
+});
+
 test('workspace: the search for a plan that is then deleted does not hide the next', async ({ page }) => {
   await seedProjects(page, [{ name: 'Old flat' }]);
   await page.getByRole('searchbox').fill('old');

@@ -20,6 +20,9 @@ import { SearchCard } from './SearchCard';
 import { SortCard } from './SortCard';
 import { UnreadableNotices } from './UnreadableNotices';
 
+/** Each keystroke may replace every card, so few are drawn out of view until the matches are scrolled. */
+const SCREENS_DRAWN = { typing: 2, browsing: 7 };
+
 // A list measures its separators, but not a flex gap.
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
@@ -27,6 +30,7 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const { data, isError, refetch } = useProjectList();
   const [search, setSearch] = useState('');
+  const [scrolledSearch, setScrolledSearch] = useState('');
   const order = usePreferences((preferences) => preferences.listOrder);
   const [actionsFor, setActionsFor] = useState<ProjectSummary>();
   const all = useMemo(() => sortProjects(data?.projects ?? [], order), [data, order]);
@@ -97,7 +101,8 @@ export function ProjectsScreen(): ReactElement {
         ListHeaderComponent={all.length || data?.unreadable.length ? header : null}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={whyEmpty()}
-        windowSize={7}
+        windowSize={search && search !== scrolledSearch ? SCREENS_DRAWN.typing : SCREENS_DRAWN.browsing}
+        onScroll={() => setScrolledSearch(search)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
