@@ -1,6 +1,6 @@
 import { imageAngle } from './angle';
 import { centreOf, cornersOf, growBox } from './box';
-import { clipSegment } from './clip';
+import { meetsBox } from './clip';
 import { convexHull, frameFitter, intoFrame, type Frame } from './frame';
 import { containsPoint, edgesOf, type Polygon } from './polygon';
 import { distanceToSegment } from './segment';
@@ -26,5 +26,5 @@ export function isRectangular(polygon: Polygon, fraction: number): boolean {
   );
   const core = growBox(frame.box, -allowed);
   if (!reachesCorners || core.width <= 0 || core.height <= 0) return reachesCorners;
-  return containsPoint(upright, centreOf(core)) && !edges.some((edge) => clipSegment(edge, core));
+  return containsPoint(upright, centreOf(core)) && !edges.some((edge) => meetsBox(edge, core));
 }

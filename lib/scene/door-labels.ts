@@ -31,7 +31,8 @@ export function placeDoorLabels(canvas: Canvas, regions: Region[]): void {
     if (!boxContains(layout.screen, middle)) continue;
     const caption = nameCaption(nameOf(door, words));
     const tag = { key: `door-${door.id}`, caption, ...TILES.door };
-    const towards = [inwards, -inwards].map((turn) => turnedBy(imageAngle(...segment), turn));
+    const along = imageAngle(...segment);
+    const towards = [inwards, -inwards].map((turn) => turnedBy(along, turn));
     placeWithLeader(layout, tag, middle, { ...leading, towards, prefers: leavesRoomsTheirs });
   }
 }
